@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { id, maybe, money, placeFields, recordFields, requiredText, text } from './fields.ts';
+
+const contactSchema = z.object({
+  name: text(200).default(''),
+  phone: text(50).default(''),
+  email: text(200).default(''),
+});
+export type Contact = z.infer<typeof contactSchema>;
+
+export const customerSchema = z.object({
+  ...recordFields,
+  ...placeFields,
+  code: requiredText(64),
+  name: requiredText(200),
+  address: text(500).default(''),
+  territoryId: id,
+  /** Null is no limit; 0 is no credit. */
+  creditLimit: maybe(money),
+  paymentTermsDays: z.int().min(0).max(365).default(0),
+  assortmentId: maybe(id),
+  contacts: z.array(contactSchema).max(20).default([]),
+  deleted: z.boolean().default(false),
+});
+export type Customer = z.infer<typeof customerSchema>;

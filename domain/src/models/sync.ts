@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { id, maybe, recordFields } from './fields.ts';
+
+export const MAX_OPS_PER_PUSH = 1000;
+
+/** How long a closed document stays on phones. */
+export const HISTORY_DAYS = 90;
+
+export type Fields = Record<string, unknown>;
+/** Records by entity name. */
+export type RecordSet = Record<string, Fields[]>;
+
+export const opSchema = z.object({
+  id,
+  entity: z.string().regex(/^\w{1,64}$/),
+  op: z.enum(['create', 'update', 'delete']),
+  payload: z.record(z.string(), z.unknown()),
+});
+export type Op = z.infer<typeof opSchema>;
+export type OpKind = Op['op'];
+
+export const pushSchema = z.object({
+  // Each op is checked alone, so that a malformed one does not hold up the others.
+  ops: z.array(z.unknown().describe('{id, entity, op, payload}')).max(MAX_OPS_PER_PUSH),
+  epoch: z.string().optional().describe('The epoch last pulled. A stale one answers 409.'),
+});
+export type PushRequest = z.infer<typeof pushSchema>;
+
+export type OpResult = {
+  id: string;
+  status: number;
+  code?: string;
+  message?: string;
+  records?: RecordSet;
+};
+export type PushReply = { results: OpResult[] };
+
+export const pullSchema = z.object({
+  since: z.iso.datetime({ offset: true }).optional(),
+  limit: z.coerce.number().min(1).optional(),
+});
+export type PullRequest = z.infer<typeof pullSchema>;
+
+export type PullPage = {
+  changes: RecordSet;
+  removed: Record<string, string[]>;
+  cursor: string;
+  more: boolean;
+  view: string;
+  epoch: string;
+  serverTime: string;
+  /** On the first page only: how many pages the whole pull will take. */
+  pages?: number;
+};
+
+/** What an author's phone learns about an op of theirs that the server refused and kept. */
+export const refusedOpSchema = z.object({
+  ...recordFields,
+  userId: id,
+  /** `settled` means that the office dealt with it some other way, told in `outcome`. */
+  status: z.enum(['open', 'applied', 'settled']),
+  outcome: maybe(z.string()),
+  /** Its author discarded it, so it is never applied by itself. */
+  withdrawn: z.boolean(),
+});
+export type RefusedOp = z.infer<typeof refusedOpSchema>;
+
+export const errorBodySchema = z.object({
+  statusCode: z.number(),
+  code: z.string(),
+  message: z.string(),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { id, latitude, longitude, maybe, recordFields, requiredText } from './fields.ts';
+
+const position = z.tuple([longitude, latitude], z.number());
+const rings = z.array(z.array(position).min(4)).min(1);
+
+export const polygonSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: rings }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(rings).min(1) }),
+]);
+export type Polygon = z.infer<typeof polygonSchema>;
+
+export const territorySchema = z.object({
+  ...recordFields,
+  name: requiredText(200),
+  code: maybe(requiredText(64)),
+  parentId: maybe(id),
+  polygon: maybe(polygonSchema),
+});
+export type Territory = z.infer<typeof territorySchema>;
