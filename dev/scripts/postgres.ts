@@ -1,0 +1,52 @@
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+const DEFAULT_URL = `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/shelfround_dev`;
+
+/** The dev database's address, or that of another database on the same PostgreSQL. */
+export function databaseUrl(name?: string): string {
+  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_URL);
+  if (name) url.pathname = name;
+  return url.href;
+}
+
+async function administer(work: (client: pg.Client) => Promise<unknown>): Promise<void> {
+  const url = new URL(databaseUrl('postgres'));
+  const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
+  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot use PostgreSQL at ${url.host} as "${url.username}" (${message || code}). ` +
+        'Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/shelfround_dev',
+    );
+  });
+  try {
+    await work(client);
+  } finally {
+    await client.end();
+  }
+}
+
+function nameIn(url: string): string {
+  return decodeURIComponent(new URL(url).pathname.slice(1));
+}
+
+export function ensureDatabase(url: string): Promise<void> {
+  return administer(async (client) => {
+    const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [
+      nameIn(url),
+    ]);
+    if (!rowCount) await client.query(`CREATE DATABASE ${pg.escapeIdentifier(nameIn(url))}`);
+  });
+}
+
+export function dropDatabase(url: string): Promise<void> {
+  return administer((client) =>
+    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameIn(url))} WITH (FORCE)`),
+  );
+}
+
+export async function createScratchDatabase(): Promise<string> {
+  const url = databaseUrl(`shelfround_scratch_${crypto.randomUUID().slice(0, 8)}`);
+  await ensureDatabase(url);
+  return url;
+}

@@ -1,0 +1,49 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { ScheduleModule } from '@nestjs/schedule';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import type { DataSource } from 'typeorm';
+import { AuthModule } from './auth/auth.module.ts';
+import { CONFIG, type Config } from './config.ts';
+import { CustomersModule } from './customers/customers.module.ts';
+import { HealthModule } from './health/health.module.ts';
+import { InvoicesModule } from './invoices/invoices.module.ts';
+import { OrdersModule } from './orders/orders.module.ts';
+import { ProductsModule } from './products/products.module.ts';
+import { SettingsModule } from './settings/settings.module.ts';
+import { SyncModule } from './sync/sync.module.ts';
+import { TerritoriesModule } from './territories/territories.module.ts';
+import { UsersModule } from './users/users.module.ts';
+import { VisitsModule } from './visits/visits.module.ts';
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    AuthModule,
+    CustomersModule,
+    HealthModule,
+    InvoicesModule,
+    OrdersModule,
+    ProductsModule,
+    SettingsModule,
+    SyncModule,
+    TerritoriesModule,
+    UsersModule,
+    VisitsModule,
+  ],
+})
+export class AppModule {
+  static with(config: Config, database: DataSource): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      imports: [
+        TypeOrmModule.forRootAsync({
+          useFactory: () => database.options,
+          dataSourceFactory: async () => database,
+        }),
+      ],
+      providers: [{ provide: CONFIG, useValue: config }],
+      exports: [CONFIG],
+    };
+  }
+}

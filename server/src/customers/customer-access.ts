@@ -1,0 +1,31 @@
+import { forbidden, isOffice, Refusal, type Customer } from '@shelfround/domain';
+import type { OpContext } from '../sync/record-type.ts';
+import type { Scope } from '../sync/scopes.ts';
+import { holdsTerritory } from '../territories/territory.sync.ts';
+import { CustomerEntity } from './customer.entity.ts';
+
+/** The territory of the record's customer, wherever that customer moves. */
+export const CUSTOMER_SCOPE: Scope = {
+  sql: `SELECT 'territory:' || c."territoryId" FROM customer c WHERE c.id = r."customerId"`,
+  follows: { table: 'customer', column: 'customerId' },
+};
+
+export async function requireTerritory(op: OpContext, { territoryId }: Customer): Promise<void> {
+  if (op.overridden || (await holdsTerritory(op, territoryId))) return;
+  throw new Refusal('outside_territory', 'This customer is not in your territories.', 403);
+}
+
+/** The customer that a piece of work is for, if the caller may still do work for it. */
+export async function requireCustomer(op: OpContext, customerId: string): Promise<Customer> {
+  const customer = await op.need(CustomerEntity, customerId);
+  await requireTerritory(op, customer);
+  if (customer.deleted && !op.stored && !op.overridden) {
+    throw new Refusal('customer_deleted', 'This customer has been deleted.', 409);
+  }
+  return customer;
+}
+
+/** Field users touch only their own work. */
+export function requireOwner({ caller }: OpContext, userId: string): void {
+  if (userId !== caller.id && !isOffice(caller)) throw forbidden('This belongs to another user.');
+}

@@ -1,0 +1,48 @@
+import { applyDecorators } from '@nestjs/common';
+import { Column, ForeignKey, PrimaryColumn, type ColumnOptions, type ObjectType } from 'typeorm';
+
+// Entities hold values as they are on the wire, so that each can implement its domain type.
+
+export function InstantColumn(options: ColumnOptions = {}): PropertyDecorator {
+  return Column({
+    type: 'timestamptz',
+    transformer: {
+      to: (value: unknown) => value,
+      from: (value: Date | null) => value?.toISOString() ?? null,
+    },
+    ...options,
+  });
+}
+
+export function MoneyColumn(options: ColumnOptions = {}): PropertyDecorator {
+  return Column({
+    type: 'numeric',
+    precision: 15,
+    scale: 4,
+    transformer: {
+      to: (value: unknown) => value,
+      from: (value: string | null) => (value === null ? null : Number(value)),
+    },
+    ...options,
+  });
+}
+
+export function CoordinateColumn(): PropertyDecorator {
+  return Column('double precision', { nullable: true });
+}
+
+/** Another record's id. The check is deferred, so that a push can write its tables in any order. */
+export function ReferenceColumn(
+  target: () => ObjectType<RecordEntity>,
+  options: ColumnOptions = {},
+): PropertyDecorator {
+  return applyDecorators(
+    Column({ type: 'uuid', ...options }),
+    ForeignKey(target, { deferrable: 'INITIALLY DEFERRED' }),
+  );
+}
+
+export abstract class RecordEntity {
+  @PrimaryColumn('uuid') id!: string;
+  @InstantColumn() updatedAt!: string;
+}

@@ -1,0 +1,42 @@
+import { extname, join } from 'node:path';
+import { DataSource } from 'typeorm';
+
+const MIGRATION_LOCK = "hashtext('shelfround migrations')";
+
+export function createDataSource(url: string): DataSource {
+  // The server runs from .ts sources in development and from .js once built.
+  const extension = extname(import.meta.filename);
+  return new DataSource({
+    type: 'postgres',
+    url,
+    entities: [join(import.meta.dirname, `../**/*.entity${extension}`)],
+    migrations: [join(import.meta.dirname, `migrations/*${extension}`)],
+    installExtensions: false,
+    poolSize: 20,
+    connectTimeoutMS: 30_000,
+  });
+}
+
+/** Why a connection failed. A refused one to "localhost" has a code but no message. */
+export function connectionFault(error: unknown): string {
+  const { message, code } = error as NodeJS.ErrnoException;
+  return message || String(code);
+}
+
+/** Connects and migrates. The lock lets several server processes start at once. */
+export async function openDatabase(url: string): Promise<DataSource> {
+  const database = await createDataSource(url)
+    .initialize()
+    .catch((error: unknown) => {
+      throw new Error(`Cannot reach PostgreSQL at DATABASE_URL: ${connectionFault(error)}`);
+    });
+  const holder = database.createQueryRunner();
+  await holder.query(`SELECT pg_advisory_lock(${MIGRATION_LOCK})`);
+  try {
+    await database.runMigrations();
+  } finally {
+    await holder.query(`SELECT pg_advisory_unlock(${MIGRATION_LOCK})`);
+    await holder.release();
+  }
+  return database;
+}

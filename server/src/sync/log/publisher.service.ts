@@ -1,0 +1,108 @@
+import { Injectable } from '@nestjs/common';
+import { Interval } from '@nestjs/schedule';
+import { Mutex } from 'async-mutex';
+import { DataSource, type EntityManager } from 'typeorm';
+import { RecordTypes, type KnownType } from '../record-types.ts';
+
+const NOTES_PER_ROUND = 500;
+
+type Notes = { tableName: string; ids: string[]; movedIds: string[] | null };
+
+/**
+ * Turns committed notes into the change log. Stamping after commit is what lets a cursor miss
+ * nothing: a stamp taken at write time can commit after a reader has passed it.
+ */
+@Injectable()
+export class PublisherService {
+  /** Callers queue here, not on the clock's lock, where each would hold a connection. */
+  private readonly turn = new Mutex();
+
+  constructor(
+    private readonly database: DataSource,
+    private readonly types: RecordTypes,
+  ) {}
+
+  /** Publishes about `limit` notes at most. True if all that was committed before the call is in the log. */
+  async publish(limit: number): Promise<boolean> {
+    for (let taken = 0; taken <= limit; taken += NOTES_PER_ROUND) {
+      if ((await this.turn.runExclusive(() => this.round())) < NOTES_PER_ROUND) return true;
+    }
+    return false;
+  }
+
+  @Interval(1000)
+  async keepUp(): Promise<void> {
+    if (!this.turn.isLocked()) await this.publish(Infinity);
+  }
+
+  /** The table is all dead rows between rounds, faster than autovacuum comes by. */
+  @Interval(30_000)
+  async vacuum(): Promise<void> {
+    await this.database.query('VACUUM (SKIP_LOCKED, TRUNCATE false) change_note');
+  }
+
+  private async round(): Promise<number> {
+    const waiting = await this.database.query<unknown[]>(
+      'SELECT id FROM change_note ORDER BY id LIMIT 1',
+    );
+    if (waiting.length === 0) return 0;
+
+    return this.database.transaction(async (manager) => {
+      await manager.query(
+        'UPDATE sync_clock SET stamp = greatest(stamp, extract(epoch FROM clock_timestamp()) * 1e6)',
+      );
+      const groups = await manager.query<Notes[]>(
+        `WITH taken AS (
+           DELETE FROM change_note
+           WHERE id = ANY(ARRAY(SELECT id FROM change_note ORDER BY id LIMIT $1)) RETURNING *)
+         SELECT "tableName", array_agg("recordId") AS ids,
+           array_agg("recordId") FILTER (WHERE moved) AS "movedIds"
+         FROM taken GROUP BY "tableName" ORDER BY min(id)`,
+        [NOTES_PER_ROUND],
+      );
+      for (const { tableName, ids, movedIds } of groups) {
+        await this.stamp(manager, this.types.get('table', tableName), ids);
+        if (movedIds) await this.stampFollowers(manager, tableName, movedIds);
+      }
+      return groups.reduce((count, { ids }) => count + ids.length, 0);
+    });
+  }
+
+  private async stampFollowers(
+    manager: EntityManager,
+    table: string,
+    movedIds: string[],
+  ): Promise<void> {
+    for (const type of this.types.all) {
+      for (const { follows } of type.scopes) {
+        if (follows?.table !== table) continue;
+        const [{ ids }] = await manager.query<[{ ids: string[] | null }]>(
+          `SELECT array_agg(id) AS ids FROM "${type.table}" WHERE "${follows.column}" = ANY($1)`,
+          [movedIds],
+        );
+        if (ids) await this.stamp(manager, type, ids);
+      }
+    }
+  }
+
+  /** Stamps each record into the scopes that it has now, and evicts it from those that it had. */
+  private async stamp(manager: EntityManager, type: KnownType, ids: string[]): Promise<void> {
+    await manager.query(
+      `WITH present AS (
+         SELECT DISTINCT r.id::text AS id, scope
+         FROM "${type.table}" r, unnest(${type.scopesSql}) AS scope
+         WHERE r.id = ANY($2) AND scope IS NOT NULL
+       ), departed AS (
+         SELECT "recordId", scope FROM change_log WHERE "recordId" = ANY($3) AND entity = $1 AND NOT evicted
+         EXCEPT TABLE present
+       ), stamped AS (
+         INSERT INTO change_log (entity, "recordId", scope, evicted, stamp)
+         SELECT $1, entry.*, (SELECT stamp FROM sync_clock) + row_number() OVER (ORDER BY id)
+         FROM (SELECT *, false FROM present UNION ALL SELECT *, true FROM departed) entry
+         ON CONFLICT ("recordId", entity, scope) DO UPDATE SET evicted = excluded.evicted, stamp = excluded.stamp
+         RETURNING 1)
+       UPDATE sync_clock SET stamp = stamp + (SELECT count(*) FROM stamped)`,
+      [type.name, ids, ids],
+    );
+  }
+}

@@ -1,0 +1,112 @@
+import { Injectable } from '@nestjs/common';
+import { HISTORY_DAYS, type PullPage, type PullRequest } from '@shelfround/domain';
+import { DataSource } from 'typeorm';
+import type { Caller } from '../auth/caller.ts';
+import { cursorToStamp, stampToCursor } from './log/cursor.ts';
+import { PublisherService } from './log/publisher.service.ts';
+import { RecordTypes } from './record-types.ts';
+import { heldScopes, ownScope, viewOf } from './scopes.ts';
+import { isPulledBy } from './visibility.ts';
+
+const DEFAULT_LIMIT = 2000;
+const MAX_LIMIT = 10_000;
+
+type Entries = { entity: string; count: number; ids: string[] | null; evictedIds: string[] | null };
+type LogPage = { head: string; epoch: string; last: string | null; groups: Entries[] | null };
+type Loaded = { entity: string; json: string | null; removed: string[] };
+
+/** Whether a row of the log is for the caller, whose audience is in $1, $2 and $3. */
+function isForCaller(alias: string): string {
+  return `($1::text[] IS NULL OR ${alias}.scope = ANY($1)) AND (${alias}.entity <> ALL($2) OR ${alias}.scope = $3)`;
+}
+
+@Injectable()
+export class PullService {
+  constructor(
+    private readonly database: DataSource,
+    private readonly publisher: PublisherService,
+    private readonly types: RecordTypes,
+  ) {}
+
+  /** A page as JSON text. The records' JSON comes from PostgreSQL and is never parsed here. */
+  async pull(caller: Caller, request: PullRequest): Promise<string> {
+    const limit = Math.min(Math.floor(request.limit ?? DEFAULT_LIMIT), MAX_LIMIT);
+    const withheld = this.types.all
+      .filter((type) => !isPulledBy(type, caller))
+      .map(({ name }) => name);
+    const audience = [heldScopes(caller), withheld, ownScope(caller)];
+
+    const caughtUp = await this.publisher.publish(limit);
+    const { head, epoch, last, groups } = await this.readLog(audience, request.since, limit);
+    const isFull = groups?.reduce((sum, { count }) => sum + count, 0) === limit;
+    const loaded = await Promise.all((groups ?? []).map((entries) => this.load(entries)));
+
+    const rest: Omit<PullPage, 'changes'> = {
+      removed: Object.fromEntries(
+        loaded
+          .filter(({ removed }) => request.since && removed.length)
+          .map(({ entity, removed }) => [entity, removed]),
+      ),
+      // Past the caller's last row the cursor jumps to the head, so idle pulls scan nothing.
+      cursor: stampToCursor(BigInt(isFull && last ? last : head)),
+      more: isFull || !caughtUp,
+      view: viewOf(caller),
+      epoch,
+      pages:
+        isFull && !request.since ? Math.ceil((await this.countLog(audience)) / limit) : undefined,
+      serverTime: new Date().toISOString(),
+    };
+    const changes = loaded
+      .filter(({ json }) => json)
+      .map(({ entity, json }) => `"${entity}":[${json}]`);
+    return `{"changes":{${changes.join()}},${JSON.stringify(rest).slice(1)}`;
+  }
+
+  /** One statement, so that the head and the rows are of the same moment. */
+  private async readLog(
+    audience: unknown[],
+    since: string | undefined,
+    limit: number,
+  ): Promise<LogPage> {
+    const [page] = await this.database.query<[LogPage]>(
+      `WITH page AS (
+         SELECT entity, "recordId", stamp, evicted FROM change_log l
+         WHERE stamp > $4 AND ${isForCaller('l')} ORDER BY stamp LIMIT $5
+       ), judged AS (
+         SELECT entity, "recordId", evicted AND (
+           SELECT bool_and(other.evicted) FROM change_log other
+           WHERE other."recordId" = page."recordId" AND other.entity = page.entity AND ${isForCaller('other')}) AS gone
+         FROM page)
+       SELECT stamp AS head, epoch, (SELECT max(stamp) FROM page) AS last, (
+         SELECT json_agg(entries) FROM (
+           SELECT entity, count(*), json_agg("recordId") FILTER (WHERE NOT gone) AS ids,
+             json_agg("recordId") FILTER (WHERE gone) AS "evictedIds"
+           FROM judged GROUP BY entity) entries) AS groups
+       FROM sync_clock`,
+      [...audience, since ? cursorToStamp(since) : 0, limit],
+    );
+    return page;
+  }
+
+  private async countLog(audience: unknown[]): Promise<number> {
+    const [{ count }] = await this.database.query<[{ count: number }]>(
+      `SELECT count(*)::int FROM change_log l WHERE ${isForCaller('l')}`,
+      audience,
+    );
+    return count;
+  }
+
+  private async load({ entity, ids, evictedIds }: Entries): Promise<Loaded> {
+    const { table, columnsSql, closedWhen = 'false' } = this.types.get('name', entity);
+    const isOld = `(${closedWhen}) AND r."updatedAt" < now() - interval '${HISTORY_DAYS} days'`;
+    const [{ json, oldIds }] = await this.database.query<
+      [{ json: string | null; oldIds: string[] | null }]
+    >(
+      `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
+         array_agg(r.id) FILTER (WHERE ${isOld}) AS "oldIds"
+       FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE r.id = ANY($1)`,
+      [ids],
+    );
+    return { entity, json, removed: [...new Set([...(evictedIds ?? []), ...(oldIds ?? [])])] };
+  }
+}

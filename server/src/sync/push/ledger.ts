@@ -1,0 +1,79 @@
+import { Refusal, type Fields } from '@shelfround/domain';
+import { Any, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import { loadCaller } from '../../auth/caller.ts';
+import { insertRows, loadRows, upsertRows } from '../../database/bulk.ts';
+import { AppliedOpEntity } from './applied-op.entity.ts';
+import type { Job, Verdict } from './op-runner.ts';
+import { RefusedOpEntity } from './refused-op.entity.ts';
+import { Waiting } from './waiting.ts';
+
+/** The verdicts that stand: ops already taken, and refusals that the office has settled. */
+export async function standingVerdicts(
+  manager: EntityManager,
+  opIds: string[],
+): Promise<Map<string, Verdict>> {
+  const verdicts = new Map<string, Verdict>();
+  // Locked first, so that an op which the office is applying right now is then found as taken.
+  for (const { id, status, outcome } of await loadRows(manager, RefusedOpEntity, opIds, {
+    lock: true,
+  })) {
+    if (status !== 'open')
+      verdicts.set(id, new Refusal('settled', outcome ?? 'The office has settled this.', 409));
+  }
+  for (const { id, touched } of await loadRows(manager, AppliedOpEntity, opIds)) {
+    verdicts.set(id, { touched, provided: [] });
+  }
+  return verdicts;
+}
+
+export async function recordVerdicts(
+  manager: EntityManager,
+  verdicts: Map<Job, Verdict>,
+): Promise<void> {
+  const updatedAt = new Date().toISOString();
+  const applied: Pick<AppliedOpEntity, 'id' | 'touched'>[] = [];
+  const refused: Partial<RefusedOpEntity>[] = [];
+  for (const [{ op, caller }, verdict] of verdicts) {
+    if (verdict instanceof Refusal) {
+      const { code, message } = verdict;
+      const waitsFor = verdict instanceof Waiting ? verdict.key : null;
+      refused.push({
+        ...op,
+        payload: JSON.stringify(op.payload),
+        userId: caller.id,
+        code,
+        message,
+        waitsFor,
+        updatedAt,
+      });
+    } else {
+      applied.push({ id: op.id, touched: verdict.touched });
+    }
+  }
+  await insertRows(manager, AppliedOpEntity, applied);
+  await upsertRows(manager, RefusedOpEntity, refused);
+  await manager.update(
+    RefusedOpEntity,
+    { id: Any(applied.map(({ id }) => id)) },
+    { status: 'applied', updatedAt },
+  );
+}
+
+/** Refused ops that are still open, locked and in their first order, each in its author's name. */
+export async function openRefusals(
+  manager: EntityManager,
+  where: FindOptionsWhere<RefusedOpEntity>,
+): Promise<Job[]> {
+  const rows = await manager.find(RefusedOpEntity, {
+    where: { ...where, status: 'open' },
+    order: { position: 'ASC' },
+    lock: { mode: 'for_no_key_update' },
+  });
+  const jobs: Job[] = [];
+  for (const { id, entity, op, payload, userId } of rows) {
+    const caller = await loadCaller(manager, userId);
+    if (caller)
+      jobs.push({ caller, op: { id, entity, op, payload: JSON.parse(payload) as Fields } });
+  }
+  return jobs;
+}

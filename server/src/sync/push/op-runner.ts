@@ -1,0 +1,166 @@
+import { Logger } from '@nestjs/common';
+import { groupBy, Refusal, type Op } from '@shelfround/domain';
+import { QueryFailedError, type EntityManager, type ObjectLiteral, type ObjectType } from 'typeorm';
+import type { Caller } from '../../auth/caller.ts';
+import { asRefusal } from '../../database/errors.ts';
+import type { OpContext, SyncedRecord } from '../record-type.ts';
+import type { KnownType, RecordTypes } from '../record-types.ts';
+import type { RecordRef } from './applied-op.entity.ts';
+import { cappedTime, decide, kindOf, targetOf } from './decide.ts';
+import { RowBuffer } from './row-buffer.ts';
+import { missingRecord } from './waiting.ts';
+
+/** An op with the user in whose name it is judged. */
+export type Job = { op: Op; caller: Caller; overridden?: boolean };
+export type Taken = { touched: RecordRef[]; provided: string[] };
+export type Verdict = Taken | Refusal;
+
+type Target = { type: KnownType; id: string };
+
+const CHECK_CONSTRAINTS = 'SET CONSTRAINTS ALL IMMEDIATE; SET CONSTRAINTS ALL DEFERRED';
+const OWN_NOTES = 'FROM change_note WHERE "transactionId" = txid_current()';
+
+const logger = new Logger('Push');
+
+/** A fault in a handler would recur on every retry, so it refuses the op, which is then kept. */
+function refusalFor(error: unknown): Refusal | undefined {
+  if (!(error instanceof TypeError || error instanceof RangeError)) return asRefusal(error);
+  logger.error(error);
+  return new Refusal('unprocessable', 'The server could not make sense of this.');
+}
+
+/**
+ * Applies ops in order, inside a transaction. Their rows are written in bulk; only an op that
+ * asks for the database, or every op if `oneByOne`, gets a savepoint.
+ */
+export class OpRunner {
+  private readonly rows: RowBuffer;
+  /** While an op has a savepoint: the last change note written before it. */
+  private noteMark: string | undefined;
+
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly types: RecordTypes,
+    private readonly oneByOne: boolean,
+  ) {
+    this.rows = new RowBuffer(manager);
+  }
+
+  async run(jobs: readonly Job[]): Promise<Map<Job, Verdict>> {
+    const targets = new Map(jobs.map((job) => [job, this.locate(job.op)]));
+    const found = [...targets.values()].filter(
+      (target): target is Target => !(target instanceof Refusal),
+    );
+    const byType = [...groupBy(found, ({ type }) => type)];
+    await this.rows.prepare(
+      jobs.map(({ op }) => op),
+      new Map(byType.map(([type, group]) => [type, group.map(({ id }) => id)])),
+    );
+
+    const verdicts = new Map<Job, Verdict>();
+    for (const [job, target] of targets) {
+      verdicts.set(job, target instanceof Refusal ? target : await this.judge(job, target));
+    }
+    await this.rows.flush();
+    return verdicts;
+  }
+
+  private locate(op: Op): Target | Refusal {
+    const type = this.types.find('name', op.entity);
+    if (!type) return new Refusal('unknown_entity', `There is no entity "${op.entity}".`, 400);
+    try {
+      return { type, id: targetOf(type, op) };
+    } catch (error) {
+      if (error instanceof Refusal) return error;
+      throw error;
+    }
+  }
+
+  private async judge(job: Job, { type, id }: Target): Promise<Verdict> {
+    const stored = (await this.rows.find(type, id)) as SyncedRecord | undefined;
+    const provided = stored ? [] : [id];
+    try {
+      if (this.oneByOne) await this.openSavepoint();
+      const row = await decide(
+        type,
+        this.contextOf(job, { type, id }, stored, provided),
+        job.op.op,
+      );
+      if (row !== stored) this.rows.set(type, id, row);
+      const others = (await this.closeSavepoint()).filter(
+        (ref) => ref[0] !== type.name || ref[1] !== id,
+      );
+      return { touched: [[type.name, id], ...others], provided };
+    } catch (error) {
+      const refusal = refusalFor(error);
+      // Outside a savepoint a database error has spoilt the transaction, and may be another op's.
+      const isSpoilt = this.noteMark === undefined && error instanceof QueryFailedError;
+      if (!refusal || isSpoilt) throw error;
+      if (this.noteMark !== undefined) {
+        await this.manager.query('ROLLBACK TO SAVEPOINT op; RELEASE SAVEPOINT op');
+        this.rows.forget(type, id);
+      }
+      return refusal;
+    } finally {
+      this.noteMark = undefined;
+    }
+  }
+
+  private contextOf(
+    { op, caller, overridden = false }: Job,
+    { type, id }: Target,
+    stored: SyncedRecord | undefined,
+    provided: string[],
+  ): OpContext<SyncedRecord> {
+    const find = <R extends ObjectLiteral>(
+      entity: ObjectType<R>,
+      wanted: string,
+    ): Promise<R | undefined> =>
+      this.rows.find(this.types.get('entity', entity), wanted) as Promise<R | undefined>;
+    return {
+      caller,
+      overridden,
+      stored,
+      kind: kindOf(type, op, stored),
+      payload: { ...op.payload, [type.keyField]: id, updatedAt: cappedTime(op.payload) },
+      find,
+      need: async (entity, wanted) => {
+        const row = await find(entity, wanted);
+        if (!row) throw missingRecord(this.types.get('entity', entity).table, wanted);
+        return row;
+      },
+      all: <R>(entity: ObjectType<R>) =>
+        this.rows.all(this.types.get('entity', entity)) as Promise<R[]>,
+      database: () => this.openSavepoint(),
+      provides: (key) => provided.push(key),
+    };
+  }
+
+  private async openSavepoint(): Promise<EntityManager> {
+    if (this.noteMark === undefined) {
+      await this.rows.flush();
+      const [{ mark }] = await this.manager.query<[{ mark: string }]>(
+        `SELECT coalesce(max(id), 0) AS mark ${OWN_NOTES}`,
+      );
+      await this.manager.query(`${CHECK_CONSTRAINTS}; SAVEPOINT op`);
+      this.noteMark = mark;
+    }
+    return this.manager;
+  }
+
+  /** Gives every record written under the savepoint: the triggers have noted them all. */
+  private async closeSavepoint(): Promise<RecordRef[]> {
+    if (this.noteMark === undefined) return [];
+    await this.rows.flush();
+    const notes = await this.manager.query<{ tableName: string; recordId: string }[]>(
+      `SELECT DISTINCT "tableName", "recordId" ${OWN_NOTES} AND id > $1`,
+      [this.noteMark],
+    );
+    await this.manager.query(`${CHECK_CONSTRAINTS}; RELEASE SAVEPOINT op`);
+    return notes.map(({ tableName, recordId }) => {
+      const type = this.types.get('table', tableName);
+      this.rows.forget(type, recordId);
+      return [type.name, recordId];
+    });
+  }
+}

@@ -1,0 +1,84 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Injectable } from '@nestjs/common';
+import { Refusal, type Op } from '@shelfround/domain';
+import { Semaphore } from 'async-mutex';
+import { Any, DataSource, type EntityManager } from 'typeorm';
+import type { Caller } from '../../auth/caller.ts';
+import { asRefusal, databaseError } from '../../database/errors.ts';
+import { RecordTypes } from '../record-types.ts';
+import { openRefusals, recordVerdicts, standingVerdicts } from './ledger.ts';
+import { OpRunner, type Job, type Verdict } from './op-runner.ts';
+
+const DEADLOCK = '40P01';
+const MAX_TRIES = 6;
+
+/** Verdicts by op id. */
+type Verdicts = Map<string, Verdict>;
+/** Says which ops a transaction is to judge, and enters the verdicts that need no judging. */
+type Agenda = (manager: EntityManager, verdicts: Verdicts) => Promise<Job[]>;
+
+/** Commits ops, their ledger rows and the refused ops that they wake, all in one transaction. */
+@Injectable()
+export class OpsService {
+  /** Leaves connections free for pulls when a whole depot pushes at once. */
+  private readonly slots = new Semaphore(6);
+
+  constructor(
+    private readonly database: DataSource,
+    private readonly types: RecordTypes,
+  ) {}
+
+  apply(caller: Caller, ops: readonly Op[]): Promise<Verdicts> {
+    return this.commit(async (manager, verdicts) => {
+      // The same batch on a second connection waits here, and then finds itself in the ledger.
+      await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [caller.id]);
+      const standing = await standingVerdicts(
+        manager,
+        ops.map(({ id }) => id),
+      );
+      standing.forEach((verdict, id) => verdicts.set(id, verdict));
+
+      const seen = new Set(standing.keys());
+      return ops.filter(({ id }) => !seen.has(id) && seen.add(id)).map((op) => ({ op, caller }));
+    });
+  }
+
+  private async commit(agenda: Agenda): Promise<Verdicts> {
+    let oneByOne = false;
+    for (let tries = 1; ; tries++) {
+      try {
+        return await this.slots.runExclusive(() =>
+          this.database.transaction((manager) => this.judge(manager, agenda, oneByOne)),
+        );
+      } catch (error) {
+        if (tries === MAX_TRIES) throw error;
+        // A bulk write failed on some op's data. Only a savepoint each can tell whose.
+        if (asRefusal(error)) oneByOne = true;
+        else if (databaseError(error)?.code === DEADLOCK) await sleep(Math.random() * 50 * tries);
+        else throw error;
+      }
+    }
+  }
+
+  private async judge(
+    manager: EntityManager,
+    agenda: Agenda,
+    oneByOne: boolean,
+  ): Promise<Verdicts> {
+    const verdicts: Verdicts = new Map();
+    let jobs = await agenda(manager, verdicts);
+    while (jobs.length > 0) {
+      const round = await new OpRunner(manager, this.types, oneByOne).run(jobs);
+      await recordVerdicts(manager, round);
+      round.forEach((verdict, { op }) => verdicts.set(op.id, verdict));
+
+      const provided = [...round.values()].flatMap((verdict) =>
+        verdict instanceof Refusal ? [] : verdict.provided,
+      );
+      const overridden = jobs.some((job) => job.overridden);
+      const woken = await openRefusals(manager, { waitsFor: Any(provided), withdrawn: false });
+      jobs = woken.map((job) => ({ ...job, overridden }));
+    }
+    return verdicts;
+  }
+}

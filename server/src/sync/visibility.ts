@@ -1,0 +1,25 @@
+import type { Fields } from '@shelfround/domain';
+import type { EntityManager } from 'typeorm';
+import type { Caller } from '../auth/caller.ts';
+import type { KnownType } from './record-types.ts';
+import { heldScopes, ownScope } from './scopes.ts';
+
+export function isPulledBy(type: KnownType, caller: Caller): boolean {
+  return caller.role === 'admin' || (type.pulledBy?.includes(caller.role) ?? true);
+}
+
+/** Those of the records that the caller may see at this moment, as they are on the wire. */
+export async function loadVisible(
+  manager: EntityManager,
+  caller: Caller,
+  type: KnownType,
+  ids: readonly string[],
+): Promise<Fields[]> {
+  const [{ records }] = await manager.query<[{ records: Fields[] | null }]>(
+    `SELECT json_agg(found) AS records FROM (
+       SELECT ${type.columnsSql} FROM "${type.table}" r
+       WHERE r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)) found`,
+    [ids, isPulledBy(type, caller) ? heldScopes(caller) : [ownScope(caller)]],
+  );
+  return records ?? [];
+}

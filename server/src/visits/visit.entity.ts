@@ -1,0 +1,26 @@
+import type { Visit, VisitStatus } from '@shelfround/domain';
+import { Column, Entity, Index } from 'typeorm';
+import { CustomerEntity } from '../customers/customer.entity.ts';
+import {
+  CoordinateColumn,
+  InstantColumn,
+  RecordEntity,
+  ReferenceColumn,
+} from '../database/columns.ts';
+import { UserEntity } from '../users/user.entity.ts';
+
+@Entity('visit')
+@Index(['userId', 'plannedAt'])
+export class VisitEntity extends RecordEntity implements Visit {
+  @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
+  @ReferenceColumn(() => UserEntity) userId!: string;
+  @InstantColumn() plannedAt!: string;
+  @Column('integer') order!: number;
+  @Column('text') status!: VisitStatus;
+  @Column('boolean') unplanned!: boolean;
+  @InstantColumn({ nullable: true }) checkInAt!: string | null;
+  @InstantColumn({ nullable: true }) checkOutAt!: string | null;
+  @CoordinateColumn() checkInLat!: number | null;
+  @CoordinateColumn() checkInLng!: number | null;
+  @Column('text', { nullable: true }) skipReason!: string | null;
+}

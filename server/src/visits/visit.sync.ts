@@ -1,0 +1,42 @@
+import {
+  isOffice,
+  isVisitOpen,
+  OFFICE,
+  Refusal,
+  SELLERS,
+  VISIT_STATUSES,
+  visitSchema,
+  type Visit,
+} from '@shelfround/domain';
+import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
+import type { RecordType } from '../sync/record-type.ts';
+import { userScope } from '../sync/scopes.ts';
+import { VisitEntity } from './visit.entity.ts';
+
+export const visitSync: RecordType<Visit> = {
+  name: 'visit',
+  entity: VisitEntity,
+  schema: visitSchema,
+  scopes: [CUSTOMER_SCOPE, userScope()],
+  pulledBy: ['rep', ...OFFICE],
+  closedWhen: `r.status IN ('completed', 'skipped')`,
+  writes: {
+    roles: { create: SELLERS, update: SELLERS, delete: SELLERS },
+    statuses: VISIT_STATUSES,
+    serverFields: ({ caller, stored }) => ({
+      ...(!isOffice(caller) && { userId: caller.id }),
+      ...(stored && { customerId: stored.customerId }),
+    }),
+    async authorize(visit, op) {
+      requireOwner(op, visit.userId);
+      // Whoever is inside a store can always finish there, even if it has moved meanwhile.
+      const isFinishing = op.stored?.userId === op.caller.id && isVisitOpen(op.stored);
+      if (!isFinishing) await requireCustomer(op, visit.customerId);
+    },
+    apply(visit, { kind }) {
+      if (kind === 'delete' && visit.status !== 'planned') {
+        throw new Refusal('visit_started', 'A visit that has started cannot be removed.', 409);
+      }
+    },
+  },
+};
