@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id, maybe, money, placeFields, recordFields, requiredText, text } from './fields.ts';
 
+export const MAX_CONTACTS = 20;
+
 const contactSchema = z.object({
   name: text(200).default(''),
   phone: text(50).default(''),
@@ -19,7 +21,7 @@ export const customerSchema = z.object({
   creditLimit: maybe(money),
   paymentTermsDays: z.int().min(0).max(365).default(0),
   assortmentId: maybe(id),
-  contacts: z.array(contactSchema).max(20).default([]),
+  contacts: z.array(contactSchema).max(MAX_CONTACTS).default([]),
   deleted: z.boolean().default(false),
 });
 export type Customer = z.infer<typeof customerSchema>;

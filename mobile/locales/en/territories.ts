@@ -1,0 +1,16 @@
+export const territories = {
+  title: 'Territories',
+  add: 'Add territory',
+  new: 'New territory',
+  edit: 'Edit territory',
+  search: 'Search territories',
+  emptyTitle: 'No territories yet',
+  emptyMessage: 'A territory decides which customers each user sees.',
+  name: 'Name',
+  code: 'Code',
+  parent: 'Part of',
+  partOf: 'Part of {{name}}',
+  customers_one: '{{count}} customer',
+  customers_other: '{{count, number}} customers',
+  deleteMessage: 'Only a territory with no customers and no users can be deleted.',
+} as const;

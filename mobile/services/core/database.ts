@@ -1,0 +1,96 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqlConnection, Sqlite, SqlValue } from '../device/sqlite';
+import migrations from './migrations/statements.json';
+
+type Query = SqlConnection['query'];
+
+/** Drizzle, and the bare connection for bulk statements. */
+export type Db = SqliteRemoteDatabase & { raw: Query };
+
+/** Is told which tables a commit wrote. */
+export type ChangeListener = (tables: ReadonlySet<string>) => void;
+
+const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
+const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
+
+function drizzleOver(query: Query): Db {
+  const db = drizzle(async (sql, params: SqlValue[], method) => {
+    const rows = await query(sql, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+  return Object.assign(db, { raw: query });
+}
+
+/**
+ * One user's SQLite file. Reads and whole transactions pass through one queue: on a shared
+ * connection, a statement made during another's transaction would roll back with it.
+ */
+export class LocalDatabase {
+  private readonly queue = new Mutex();
+  private readonly listeners = new Set<ChangeListener>();
+
+  private constructor(private readonly connection: SqlConnection) {}
+
+  static async open(sqlite: Sqlite, fileName: string): Promise<LocalDatabase> {
+    const connection = await sqlite.open(fileName);
+    await connection.query('PRAGMA journal_mode = WAL', []);
+    // A submitted order must outlive a flat battery.
+    await connection.query('PRAGMA synchronous = FULL', []);
+    const database = new LocalDatabase(connection);
+    await database.migrate();
+    return database;
+  }
+
+  /** For reads outside a transaction. The tables read are added to `seen`. */
+  reader(seen?: Set<string>): Db {
+    return drizzleOver((sql, params) => {
+      if (seen) for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
+      return this.queue.runExclusive(() => this.connection.query(sql, params));
+    });
+  }
+
+  /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */
+  async transaction<T>(work: (db: Db) => Promise<T>, onCommit?: ChangeListener): Promise<T> {
+    const written = new Set<string>();
+    const db = drizzleOver((sql, params) => {
+      const table = WRITTEN_TABLE.exec(sql)?.[1];
+      if (table) written.add(table);
+      return this.connection.query(sql, params);
+    });
+    const result = await this.queue.runExclusive(async () => {
+      await db.raw('BEGIN IMMEDIATE', []);
+      try {
+        const value = await work(db);
+        await db.raw('COMMIT', []);
+        return value;
+      } catch (error) {
+        // After some faults, such as a full disk, SQLite has rolled back by itself.
+        await db.raw('ROLLBACK', []).catch(() => undefined);
+        throw error;
+      }
+    });
+    this.listeners.forEach((listener) => listener(written));
+    onCommit?.(written);
+    return result;
+  }
+
+  /** Listens to every commit. Gives a way to stop. */
+  onChange(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.queue.runExclusive(() => this.connection.close());
+  }
+
+  private migrate(): Promise<void> {
+    return this.transaction(async ({ raw }) => {
+      const version = Number((await raw('PRAGMA user_version', []))[0]?.[0]);
+      if (version >= migrations.length) return;
+      for (const statement of migrations.slice(version).flat()) await raw(statement, []);
+      await raw(`PRAGMA user_version = ${migrations.length}`, []);
+    });
+  }
+}

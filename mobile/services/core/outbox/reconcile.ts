@@ -1,0 +1,122 @@
+import { groupBy, type Fields, type RecordSet } from '@shelfround/domain';
+import { and, eq } from 'drizzle-orm';
+import { SYNCED_TABLES } from '../../tables';
+import { localChanges, outbox, serverCopies } from '../../tables/sync';
+import type { Db } from '../database';
+import { isIn } from '../queries';
+import { deleteRows, keyOf, writeRows, type SyncedTable } from '../syncedTable';
+
+// A row with unsent ops is always the server's copy with the queued changes on top. So a pull
+// never undoes unsent work, and a refused edit gives way to what the server really holds.
+
+/** The server's version of each row, by id. Null where it has none for this user. */
+type Copies = Map<string, Fields | null>;
+
+function patched(record: Fields | null, { patch }: { patch: Fields | null }): Fields | null {
+  return patch && { ...record, ...patch };
+}
+
+async function storedCopies(db: Db, type: SyncedTable, ids: string[]): Promise<Copies> {
+  const rows = await db
+    .select()
+    .from(serverCopies)
+    .where(and(eq(serverCopies.entity, type.name), isIn(serverCopies.recordId, ids)));
+  return new Map(rows.map(({ recordId, record }) => [recordId, record]));
+}
+
+/** Keeps the copies that are still needed, and turns each of `rows` into what the phone shows. */
+async function overlayUnsent(
+  db: Db,
+  type: SyncedTable,
+  ids: string[],
+  rows: Copies,
+): Promise<void> {
+  const changes = await db
+    .select({ recordId: localChanges.recordId, patch: localChanges.patch, status: outbox.status })
+    .from(localChanges)
+    .innerJoin(outbox, eq(outbox.id, localChanges.opId))
+    .where(and(eq(localChanges.entity, type.name), isIn(localChanges.recordId, ids)))
+    .orderBy(outbox.position);
+  await db
+    .delete(serverCopies)
+    .where(and(eq(serverCopies.entity, type.name), isIn(serverCopies.recordId, ids)));
+
+  for (const [recordId, unsent] of groupBy(changes, (change) => change.recordId)) {
+    const record = rows.get(recordId) ?? null;
+    await db.insert(serverCopies).values({ entity: type.name, recordId, record });
+    // With no copy to build on, the row stays as its author left it.
+    if (record)
+      rows.set(
+        recordId,
+        unsent.filter(({ status }) => status === 'queued').reduce(patched, record),
+      );
+    else rows.delete(recordId);
+  }
+}
+
+/**
+ * Stores what the server sent or removed, and drops the local changes of ops that are done with.
+ * `touchedBy` are ops whose status has just changed, or that have left the outbox.
+ */
+export async function reconcile(
+  db: Db,
+  {
+    records = {},
+    removed = {},
+    touchedBy = [],
+  }: { records?: RecordSet; removed?: Record<string, string[]>; touchedBy?: string[] },
+): Promise<void> {
+  const touched =
+    touchedBy.length === 0
+      ? []
+      : await db
+          .select({ change: localChanges, status: outbox.status, ownId: outbox.recordId })
+          .from(localChanges)
+          .leftJoin(outbox, eq(outbox.id, localChanges.opId))
+          .where(isIn(localChanges.opId, touchedBy))
+          .orderBy(outbox.position);
+  const done = touched.filter(({ status }) => status === 'accepted' || status === null);
+  if (done.length > 0)
+    await db.delete(localChanges).where(
+      isIn(
+        localChanges.opId,
+        done.map(({ change }) => change.opId),
+      ),
+    );
+  const touchedByEntity = groupBy(touched, ({ change }) => change.entity);
+  const withCopies = new Set(
+    (await db.selectDistinct({ entity: serverCopies.entity }).from(serverCopies)).map(
+      ({ entity }) => entity,
+    ),
+  );
+
+  for (const type of SYNCED_TABLES) {
+    const sent: Copies = new Map(removed[type.name]?.map((id) => [id, null]));
+    records[type.name]?.forEach((record) => sent.set(keyOf(type, record), record));
+    const changes = touchedByEntity.get(type.name) ?? [];
+
+    let rows = sent;
+    if (withCopies.has(type.name) && sent.size + changes.length > 0) {
+      const copies = await storedCopies(db, type, [
+        ...sent.keys(),
+        ...changes.map(({ change }) => change.recordId),
+      ]);
+      // The server sends back an accepted op's record unless it is gone, or no longer this user's to see.
+      for (const { change, status, ownId } of changes) {
+        if (status === 'accepted' && ownId === change.recordId) copies.set(ownId, null);
+      }
+      rows = new Map([...copies, ...sent]);
+      await overlayUnsent(db, type, [...copies.keys()], rows);
+    }
+    await deleteRows(
+      db,
+      type,
+      [...rows.keys()].filter((id) => !rows.get(id)),
+    );
+    await writeRows(
+      db,
+      type,
+      [...rows.values()].filter((row) => row !== null),
+    );
+  }
+}

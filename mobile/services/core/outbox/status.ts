@@ -1,0 +1,93 @@
+import { and, count, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { localChanges, outbox, refusedOpType, type OutboxOp } from '../../tables/sync';
+import type { Db } from '../database';
+import type { Store } from '../store';
+import { reconcile } from './reconcile';
+
+export type UnsentState = 'queued' | 'failed' | null;
+
+const IS_UNSENT = inArray(outbox.status, ['queued', 'failed']);
+
+/** For a query: whether the row with this id has work that the server has not taken. A failure shows first. */
+export function unsentState(id: Column): SQL<UnsentState> {
+  // Nested, because drizzle drops table names from the top level of a one-table select.
+  const changes = sql`from ${localChanges} join ${outbox} on ${outbox.id} = ${localChanges.opId} where ${localChanges.recordId} = ${id}`;
+  return sql`(select min(status) ${changes})`;
+}
+
+export async function countUnsent({ db }: Store): Promise<{ queued: number; failed: number }> {
+  const rows = await db
+    .select({ status: outbox.status, ops: count() })
+    .from(outbox)
+    .where(IS_UNSENT)
+    .groupBy(outbox.status);
+  return {
+    queued: 0,
+    failed: 0,
+    ...Object.fromEntries(rows.map(({ status, ops }) => [status, ops])),
+  };
+}
+
+/** Failed ops first, then queued ones, each in the order made. */
+export function listUnsent({ db }: Store, { limit }: { limit: number }): Promise<OutboxOp[]> {
+  return db
+    .select()
+    .from(outbox)
+    .where(IS_UNSENT)
+    .orderBy(outbox.status, outbox.position)
+    .limit(limit);
+}
+
+export function listFailuresOf({ db }: Store, recordId: string): Promise<OutboxOp[]> {
+  return db
+    .select()
+    .from(outbox)
+    .where(and(eq(outbox.recordId, recordId), eq(outbox.status, 'failed')))
+    .orderBy(outbox.position);
+}
+
+/** Puts ops back in the queue, in their first order and under the same ids. */
+export async function requeue(db: Db, which: SQL | undefined): Promise<void> {
+  const ops = await db.select({ id: outbox.id }).from(outbox).where(which);
+  if (ops.length === 0) return;
+  await db.update(outbox).set({ status: 'queued' }).where(which);
+  await reconcile(db, { touchedBy: ops.map(({ id }) => id) });
+}
+
+export function retryOp(store: Store, id: string): Promise<void> {
+  return store.transaction(({ db }) =>
+    requeue(db, and(eq(outbox.id, id), eq(outbox.status, 'failed'))),
+  );
+}
+
+/** Tells the server not to apply, by itself, the copy that it kept of a refused op. */
+export async function withdraw(
+  tx: Store,
+  { id, label }: OutboxOp,
+  position?: number,
+): Promise<void> {
+  const createdAt = tx.clock.now();
+  await tx.db.insert(outbox).values({
+    position,
+    id: tx.newId(),
+    entity: refusedOpType.name,
+    op: 'update',
+    recordId: id,
+    payload: { id, withdrawn: true, updatedAt: createdAt },
+    label,
+    status: 'queued',
+    createdAt,
+  });
+}
+
+export function discardOp(store: Store, id: string): Promise<void> {
+  return store.transaction(async (tx) => {
+    const [op] = await tx.db
+      .delete(outbox)
+      .where(and(eq(outbox.id, id), eq(outbox.status, 'failed')))
+      .returning();
+    await reconcile(tx.db, { touchedBy: [id] });
+    // In the discarded op's place, so that it goes ahead of any later op that could wake that one.
+    if (op && op.entity !== refusedOpType.name) await withdraw(tx, op, op.position);
+  });
+}

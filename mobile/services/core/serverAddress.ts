@@ -1,0 +1,29 @@
+import { Refusal } from '@shelfround/domain';
+
+const MAX_FILE_BYTES = 10_000;
+const ADDRESS =
+  /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[\da-f:]+\])(:\d{1,5})?((?:\/[\w.~%-]+)*)\/*$/i;
+
+/** An address as people type it, in one spelling. With no scheme it is HTTPS. Null if it is not an address. */
+export function normaliseAddress(typed: string): string | null {
+  const [, scheme = 'https', host, port = '', path = ''] = ADDRESS.exec(typed.trim()) ?? [];
+  return host ? `${scheme}://${host}${port}`.toLowerCase() + path : null;
+}
+
+/** A settings file holds one address: as `{"serverUrl": "…"}`, as `key=…`, or alone. */
+export async function readSettingsFile(file: Blob): Promise<string> {
+  const text = file.size > MAX_FILE_BYTES ? '' : (await file.text()).replaceAll('\\/', '/');
+  const found = new Set(text.match(/https?:\/\/[^\s"'“”<>,;]+/gi)?.map(normaliseAddress));
+  const [address] = found;
+  if (found.size > 1)
+    throw new Refusal(
+      'several_addresses',
+      'This file holds more than one address. Type the right one.',
+    );
+  if (!address)
+    throw new Refusal(
+      'no_address',
+      'This is not a settings file: it holds no address starting with https://.',
+    );
+  return address;
+}

@@ -1,0 +1,40 @@
+import type { Clock } from './clock';
+import type { ChangeListener, Db, LocalDatabase } from './database';
+import { stateValue } from './localState';
+
+/** What every entity service takes first: one user's data on this phone. */
+export type Store = {
+  db: Db;
+  userId: string;
+  /** Starts this installation's document numbers. */
+  prefix: string;
+  clock: Clock;
+  newId(): string;
+  /** All or nothing. Use only `tx` inside. On a `tx` it joins the open transaction, so services compose. */
+  transaction<T>(work: (tx: Store) => Promise<T>): Promise<T>;
+};
+
+export function createStore(
+  database: LocalDatabase,
+  identity: Omit<Store, 'db' | 'transaction'>,
+  onCommit?: ChangeListener,
+): Store {
+  return {
+    ...identity,
+    db: database.reader(),
+    transaction: (work) =>
+      database.transaction((db) => {
+        const tx: Store = { ...identity, db, transaction: (inner) => inner(tx) };
+        return work(tx);
+      }, onCommit),
+  };
+}
+
+/** The next number in a series, such as `K7M2Q-O12`. Take it in the transaction that writes the document. */
+export async function nextNumber(tx: Store, series: string): Promise<string> {
+  const start = `${tx.prefix}-${series}`;
+  const counter = stateValue(`number ${start}`, 0);
+  const count = (await counter.get(tx.db)) + 1;
+  await counter.set(tx.db, count);
+  return `${start}${count}`;
+}

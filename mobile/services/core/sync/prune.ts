@@ -1,0 +1,37 @@
+import { HISTORY_DAYS } from '@shelfround/domain';
+import dayjs from 'dayjs';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { SYNCED_TABLES } from '../../tables';
+import { outbox } from '../../tables/sync';
+import { stateValue } from '../localState';
+import type { Store } from '../store';
+import { hasNoUnsentWork } from './restart';
+
+const ACCEPTED_OP_DAYS = 30;
+
+const prunedAt = stateValue('prunedAt', '');
+
+/** Once a day, drops the history that a phone does not need. */
+export async function pruneHistory(store: Store): Promise<void> {
+  const daysAgo = (days: number): string =>
+    dayjs(store.clock.now()).subtract(days, 'day').toISOString();
+  if ((await prunedAt.get(store.db)) > daysAgo(1)) return;
+
+  await store.transaction(async ({ db }) => {
+    await db
+      .delete(outbox)
+      .where(and(eq(outbox.status, 'accepted'), lt(outbox.acceptedAt, daysAgo(ACCEPTED_OP_DAYS))));
+    for (const type of SYNCED_TABLES.filter(({ closedWhen }) => closedWhen)) {
+      await db
+        .delete(type.table)
+        .where(
+          and(
+            type.closedWhen,
+            sql`updatedAt < ${daysAgo(HISTORY_DAYS)}`,
+            hasNoUnsentWork(db, type),
+          ),
+        );
+    }
+    await prunedAt.set(db, daysAgo(0));
+  });
+}

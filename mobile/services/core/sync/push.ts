@@ -1,0 +1,92 @@
+import {
+  MAX_OPS_PER_PUSH,
+  Refusal,
+  type OpResult,
+  type PushReply,
+  type RecordSet,
+} from '@shelfround/domain';
+import { eq, sql } from 'drizzle-orm';
+import { outbox } from '../../tables/sync';
+import type { Api } from '../api';
+import { isVerdict, Unreachable } from '../http';
+import { reconcile } from '../outbox/reconcile';
+import { isIn } from '../queries';
+import type { Store } from '../store';
+import { pullPosition } from './position';
+import { startNewEpoch } from './restart';
+
+/** Small enough to get through on a weak signal before the request times out. */
+const MAX_BATCH_CHARACTERS = 400_000;
+
+type Batch = { ids: string[]; json: string };
+
+async function nextBatch({ db }: Store): Promise<Batch> {
+  const queued = await db
+    .select({
+      id: outbox.id,
+      json: sql<string>`json_object('id', id, 'entity', entity, 'op', op, 'payload', json(payload))`,
+    })
+    .from(outbox)
+    .where(eq(outbox.status, 'queued'))
+    .orderBy(outbox.position)
+    .limit(MAX_OPS_PER_PUSH);
+  let size = 0;
+  const ops = queued.filter(
+    ({ json }, index) => (size += json.length) <= MAX_BATCH_CHARACTERS || index === 0,
+  );
+  return { ids: ops.map(({ id }) => id), json: ops.map(({ json }) => json).join() };
+}
+
+async function saveResults(tx: Store, results: OpResult[]): Promise<void> {
+  const accepted = results.filter(({ status }) => status === 200);
+  await tx.db
+    .update(outbox)
+    .set({ status: 'accepted', acceptedAt: tx.clock.now() })
+    .where(
+      isIn(
+        outbox.id,
+        accepted.map(({ id }) => id),
+      ),
+    );
+  for (const { id, code, message } of results.filter(({ status }) => status !== 200)) {
+    await tx.db.update(outbox).set({ status: 'failed', code, message }).where(eq(outbox.id, id));
+  }
+
+  const records: RecordSet = {};
+  for (const [entity, sent] of accepted.flatMap((result) => Object.entries(result.records ?? {}))) {
+    (records[entity] ??= []).push(...sent);
+  }
+  await reconcile(tx.db, { records, touchedBy: results.map(({ id }) => id) });
+}
+
+async function pushBatch(store: Store, api: Api, { ids, json }: Batch): Promise<void> {
+  // Counted before sending, so that it holds even if the app is killed mid-request.
+  const { epoch } = await store.transaction(async ({ db }) => {
+    await db
+      .update(outbox)
+      .set({ attempts: sql`attempts + 1` })
+      .where(isIn(outbox.id, ids));
+    return pullPosition.get(db);
+  });
+  const { results } = await api.post<Partial<PushReply>>(
+    '/sync/ops',
+    `{"epoch":${JSON.stringify(epoch ?? '')},"ops":[${json}]}`,
+  );
+  if (!Array.isArray(results)) throw new Unreachable('foreign');
+
+  const verdicts = results.filter(({ status }) => status === 200 || isVerdict(status));
+  await store.transaction((tx) => saveResults(tx, verdicts));
+  if (verdicts.length < ids.length) throw new Unreachable('busy');
+}
+
+/** Sends the queue in order. It returns only when every op sent has its verdict. */
+export async function pushQueue(store: Store, api: Api): Promise<void> {
+  for (let batch = await nextBatch(store); batch.ids.length > 0; batch = await nextBatch(store)) {
+    try {
+      await pushBatch(store, api, batch);
+    } catch (error) {
+      if (!(error instanceof Refusal && error.code === 'epoch_changed')) throw error;
+      await store.transaction(({ db }) => startNewEpoch(db));
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import { chunks, foldText, type Fields } from '@shelfround/domain';
+import { getTableColumns, getTableName, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { z } from 'zod';
+import type { SqlValue } from '../device/sqlite';
+import type { Db } from './database';
+import { isIn } from './queries';
+
+const ROWS_PER_INSERT = 250;
+
+/** All that sync knows about one kind of record. */
+export type SyncedTable<T extends Fields = Fields, Input = unknown> = {
+  name: string;
+  schema: z.ZodType<T, Input>;
+  table: SQLiteTable;
+  key: SQLiteColumn;
+  /** What fills the table's `search` column. Lists sort by it too, so the name comes first. */
+  searchText?(record: T): (string | null)[];
+  /** A record for which this holds is dropped after `HISTORY_DAYS` unchanged. */
+  closedWhen?: SQL;
+};
+
+type Same<A, B> = [A, keyof A] extends [B, keyof B] ? ([B] extends [A] ? unknown : never) : never;
+
+/** Fails to compile unless the table's columns, `search` aside, are exactly the schema's fields. */
+export function syncedTable<T extends Fields, Input, Table extends SQLiteTable>(
+  definition: Omit<SyncedTable<T, Input>, 'table' | 'key'> & {
+    table: Table & Same<Omit<Table['$inferSelect'], 'search'>, NoInfer<T>>;
+  },
+): SyncedTable<T, Input> {
+  const table: SQLiteTable = definition.table;
+  const key = Object.values(getTableColumns(table)).find(({ primary }) => primary) as SQLiteColumn;
+  return { ...definition, key };
+}
+
+export function keyOf(type: SyncedTable, record: Fields): string {
+  return record[type.key.name] as string;
+}
+
+export async function readRows<T extends Fields>(
+  db: Db,
+  type: SyncedTable<T>,
+  ids: readonly string[],
+): Promise<T[]> {
+  const { search: _, ...fields } = getTableColumns(type.table);
+  return (await db.select(fields).from(type.table).where(isIn(type.key, ids))) as T[];
+}
+
+/** Bypasses drizzle's builder, which takes longer than SQLite does on thousands of rows. */
+export async function writeRows(
+  db: Db,
+  type: SyncedTable,
+  records: readonly Fields[],
+): Promise<void> {
+  const columns = Object.values(getTableColumns(type.table));
+  const insert = `insert or replace into "${getTableName(type.table)}" (${columns.map(({ name }) => `"${name}"`).join()}) values `;
+  const placeholders = `(${columns.map(() => '?').join()})`;
+
+  for (const chunk of chunks(records, ROWS_PER_INSERT)) {
+    const params: SqlValue[] = [];
+    for (const record of chunk) {
+      for (const column of columns) {
+        const value =
+          column.name === 'search'
+            ? foldText(type.searchText?.(record).join(' ') ?? '')
+            : (record[column.name] ?? column.default);
+        params.push(
+          value === undefined || value === null
+            ? null
+            : (column.mapToDriverValue(value) as SqlValue),
+        );
+      }
+    }
+    await db.raw(insert + chunk.map(() => placeholders).join(), params);
+  }
+}
+
+export async function deleteRows(db: Db, type: SyncedTable, ids: readonly string[]): Promise<void> {
+  if (ids.length > 0) await db.delete(type.table).where(isIn(type.key, ids));
+}

@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+import type { DayPickerProps } from './DayPicker';
+import type { FilePicker } from './filePicker';
+import type { Locator } from './location';
+import type { Network } from './network';
+import type { KeyValueStore } from './preferences';
+import type { Sqlite } from './sqlite';
+
+/** Every capability that needs real hardware. The entry point hands one to `<App>`. */
+export type Device = {
+  DayPicker: ComponentType<DayPickerProps>;
+  fetch: typeof fetch;
+  locator: Locator;
+  network: Network;
+  newId(): string;
+  pickFile: FilePicker;
+  preferences: KeyValueStore;
+  secrets: KeyValueStore;
+  sqlite: Sqlite;
+};

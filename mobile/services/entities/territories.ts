@@ -1,0 +1,81 @@
+import { checkTerritoryParent, Refusal, withDescendants, type Territory } from '@shelfround/domain';
+import { and, eq } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import {
+  createRecord,
+  deleteRecord,
+  findRecord,
+  getRecord,
+  updateRecord,
+} from '../core/outbox/records';
+import { matches, type ListRequest } from '../core/queries';
+import type { Store } from '../core/store';
+import { customers } from '../tables/customers';
+import { territories, territoryType } from '../tables/territories';
+
+export type TerritoryValues = Pick<Territory, 'name' | 'code' | 'parentId'>;
+export type TerritorySummary = Pick<Territory, 'id' | 'name' | 'code'> & {
+  parentName: string | null;
+  customerCount: number;
+};
+
+function listBranches({ db }: Store): Promise<Pick<Territory, 'id' | 'parentId'>[]> {
+  return db.select({ id: territories.id, parentId: territories.parentId }).from(territories);
+}
+
+export async function territoryWithChildren(store: Store, id: string): Promise<string[]> {
+  return withDescendants(await listBranches(store), [id]);
+}
+
+export function listTerritories(
+  { db }: Store,
+  { search, limit }: ListRequest,
+): Promise<TerritorySummary[]> {
+  const parent = alias(territories, 'parent');
+  return db
+    .select({
+      id: territories.id,
+      name: territories.name,
+      code: territories.code,
+      parentName: parent.name,
+      customerCount: db.$count(
+        customers,
+        and(eq(customers.territoryId, territories.id), eq(customers.deleted, false)),
+      ),
+    })
+    .from(territories)
+    .leftJoin(parent, eq(parent.id, territories.parentId))
+    .where(matches(territories.search, search))
+    .orderBy(territories.search)
+    .limit(limit);
+}
+
+export function findTerritory(store: Store, id: string): Promise<Territory | undefined> {
+  return findRecord(store, territoryType, id);
+}
+
+export function createTerritory(store: Store, values: TerritoryValues): Promise<Territory> {
+  return createRecord(store, territoryType, values, { label: values.name });
+}
+
+export async function updateTerritory(
+  store: Store,
+  id: string,
+  changes: Partial<TerritoryValues>,
+): Promise<Territory> {
+  const territory = { ...(await getRecord(store, territoryType, id)), ...changes };
+  checkTerritoryParent(await listBranches(store), territory);
+  return updateRecord(store, territoryType, id, changes, { label: territory.name });
+}
+
+export async function deleteTerritory(store: Store, { id, name }: Territory): Promise<void> {
+  const inside =
+    (await store.db.$count(customers, eq(customers.territoryId, id))) +
+    (await store.db.$count(territories, eq(territories.parentId, id)));
+  if (inside > 0)
+    throw new Refusal(
+      'territory_in_use',
+      'A territory that has customers, even deleted ones, or other territories in it cannot be deleted.',
+    );
+  await deleteRecord(store, territoryType, id, { label: name });
+}

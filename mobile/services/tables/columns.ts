@@ -1,0 +1,8 @@
+import { integer, real, text } from 'drizzle-orm/sqlite-core';
+
+// No table has foreign keys: a child may arrive before its parent.
+
+export const recordColumns = { id: text().primaryKey(), updatedAt: text().notNull() };
+export const placeColumns = { lat: real(), lng: real() };
+export const searchColumn = { search: text().notNull() };
+export const deletedColumn = { deleted: integer({ mode: 'boolean' }).notNull() };

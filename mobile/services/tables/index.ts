@@ -1,0 +1,22 @@
+import type { SyncedTable } from '../core/syncedTable';
+import { customerType } from './customers';
+import { invoiceType } from './invoices';
+import { orderType } from './orders';
+import { productType } from './products';
+import { settingType } from './settings';
+import { refusedOpType } from './sync';
+import { territoryType } from './territories';
+import { userType } from './users';
+import { visitType } from './visits';
+
+export const SYNCED_TABLES: readonly SyncedTable[] = [
+  customerType,
+  invoiceType,
+  orderType,
+  productType,
+  refusedOpType,
+  settingType,
+  territoryType,
+  userType,
+  visitType,
+];

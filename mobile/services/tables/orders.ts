@@ -1,0 +1,42 @@
+import { orderSchema, type OrderLine, type OrderStatus } from '@shelfround/domain';
+import { inArray } from 'drizzle-orm';
+import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { syncedTable } from '../core/syncedTable';
+import { placeColumns, recordColumns } from './columns';
+
+export const orders = sqliteTable(
+  'order',
+  {
+    ...recordColumns,
+    ...placeColumns,
+    number: text(),
+    customerId: text().notNull(),
+    visitId: text(),
+    userId: text().notNull(),
+    orderedAt: text().notNull(),
+    lines: text({ mode: 'json' }).$type<OrderLine[]>().notNull(),
+    total: real().notNull(),
+    note: text().notNull(),
+    status: text().$type<OrderStatus>().notNull(),
+  },
+  (table) => [
+    index('order_time').on(table.orderedAt),
+    index('order_customer').on(table.customerId),
+  ],
+);
+
+export const orderType = syncedTable({
+  name: 'order',
+  schema: orderSchema,
+  table: orders,
+  closedWhen: inArray(orders.status, ['delivered', 'partially_delivered', 'cancelled']),
+});
+
+/** One for each customer. Drafts never sync, and no pull touches this table. */
+export const orderDrafts = sqliteTable('order_draft', {
+  customerId: text().primaryKey(),
+  customerName: text().notNull(),
+  lines: text({ mode: 'json' }).$type<OrderLine[]>().notNull(),
+  note: text().notNull(),
+});
+export type OrderDraft = typeof orderDrafts.$inferSelect;

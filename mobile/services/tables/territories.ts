@@ -1,0 +1,20 @@
+import { territorySchema, type Polygon } from '@shelfround/domain';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { syncedTable } from '../core/syncedTable';
+import { recordColumns, searchColumn } from './columns';
+
+export const territories = sqliteTable('territory', {
+  ...recordColumns,
+  ...searchColumn,
+  name: text().notNull(),
+  code: text(),
+  parentId: text(),
+  polygon: text({ mode: 'json' }).$type<Polygon>(),
+});
+
+export const territoryType = syncedTable({
+  name: 'territory',
+  schema: territorySchema,
+  table: territories,
+  searchText: ({ name, code }) => [name, code],
+});

@@ -1,0 +1,16 @@
+import dayjs from 'dayjs';
+
+// A day is `YYYY-MM-DD` in the phone's own time zone. Days are never added as 24 hours.
+
+export function dayOf(moment: Date | string): string {
+  return dayjs(moment).format('YYYY-MM-DD');
+}
+
+export function addDays(day: string, count: number): string {
+  return dayOf(dayjs(day).add(count, 'day').toDate());
+}
+
+/** The first and last instants of a local day. */
+export function dayBounds(day: string): [string, string] {
+  return [dayjs(day).startOf('day').toISOString(), dayjs(day).endOf('day').toISOString()];
+}
