@@ -1,0 +1,8 @@
+import { getCurrentPositionAsync, type LocationOptions } from 'expo-location';
+import { locator as phoneLocator, toFix, type Locator } from '@/services/device/location';
+
+export const locator: Locator = {
+  ...phoneLocator,
+  // Unless told otherwise, a browser answers with the first position that it ever took.
+  current: async () => toFix(await getCurrentPositionAsync({ maximumAge: 0 } as LocationOptions)),
+};

@@ -1,0 +1,68 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SignInScreen } from '@/app/auth/SignInScreen';
+import { QueryState } from '@/components/data/QueryState';
+import { NoticesProvider } from '@/components/dialogs/NoticesProvider';
+import { DeviceContext } from '@/context/device';
+import { SessionContext } from '@/context/session';
+import { useAccount } from '@/hooks/core/useAccount';
+import { SignedIn } from '@/navigation/SignedIn';
+import type { Device } from '@/services/device';
+import { themedStyles } from '@/styles/theme';
+import '@/locales';
+
+void SplashScreen.preventAutoHideAsync();
+
+type Props = { device: Device; /** Offered at the first sign-in. */ serverUrl?: string };
+
+export function App({ device, serverUrl = '' }: Props): ReactNode {
+  return (
+    <GestureHandlerRootView style={useStyles().root}>
+      <SafeAreaProvider>
+        <DeviceContext value={device}>
+          <NoticesProvider>
+            <StatusBar style="auto" />
+            <Entrance serverUrl={serverUrl} />
+          </NoticesProvider>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Entrance({ serverUrl }: { serverUrl: string }): ReactNode {
+  const { state, signIn, resume } = useAccount();
+  const [hasIcons, iconError] = useFonts(MaterialIcons.font);
+  const isReady = state.phase !== 'starting' && (hasIcons || iconError !== null);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (state.phase === 'broken')
+    return <QueryState query={{ isPending: false, error: state.error, refetch: resume }} />;
+  if (state.phase === 'signedOut') {
+    return (
+      <SignInScreen
+        serverUrl={state.last?.serverUrl ?? serverUrl}
+        login={state.last?.login ?? ''}
+        wasEnded={state.wasEnded}
+        onSignIn={signIn}
+      />
+    );
+  }
+  return (
+    <SessionContext value={state.session}>
+      <SignedIn />
+    </SessionContext>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

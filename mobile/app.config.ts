@@ -1,0 +1,45 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_COLOR = '#0a7ea4';
+const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'com.shelfround.app';
+
+const config: ExpoConfig = {
+  name: 'Shelfround',
+  slug: 'shelfround',
+  scheme: 'shelfround',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: IDENTIFIER,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+  },
+  plugins: [
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Shelfround shows nearby customers and records where you check in and take orders.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

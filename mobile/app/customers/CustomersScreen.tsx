@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { CUSTOMER_CREATORS } from '@shelfround/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CustomerCard } from '@/components/customers/CustomerCard';
+import { ListScreen } from '@/components/data/ListScreen';
+import type { Named } from '@/components/dialogs/pickerSources';
+import { TerritoryFilter } from '@/components/territories/TerritoryFilter';
+import { useProfile } from '@/context/session';
+import { useList } from '@/hooks/core/useList';
+import { listCustomers } from '@/services/entities/customers';
+
+export function CustomersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useProfile();
+  const [territory, setTerritory] = useState<Named | null>(null);
+  const list = useList(listCustomers, { territoryId: territory?.id });
+  const add = { label: t('customers.add'), onPress: () => navigation.navigate('CustomerForm') };
+  return (
+    <ListScreen
+      title={t('customers.title')}
+      list={list}
+      searchLabel={t('customers.search')}
+      filters={<TerritoryFilter value={territory} onChange={setTerritory} />}
+      empty={{
+        icon: 'storefront',
+        title: t('customers.emptyTitle'),
+        message: t('customers.emptyMessage'),
+      }}
+      add={CUSTOMER_CREATORS.includes(user.role) ? add : undefined}
+      renderItem={(customer) => <CustomerCard customer={customer} />}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { List } from '@/hooks/core/useList';
+import { column, space } from '@/styles/theme';
+import { AddButton } from '../buttons/AddButton';
+import type { Action } from '../buttons/Touchable';
+import { SearchBox } from '../form/SearchBox';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { QueryState } from './QueryState';
+
+export type RecordListProps<T> = {
+  list: List<T>;
+  renderItem(item: T): ReactElement;
+  /** The search box's label. Without one there is no box. */
+  searchLabel?: string;
+  /** Pinned under the search box. */
+  filters?: ReactNode;
+  /** Scrolls with the rows, above them. */
+  header?: ReactElement;
+  empty: EmptyStateProps;
+  add?: Action;
+};
+
+/** The list shell: search, endless scroll, the add button, and the loading, error and empty states. */
+export function RecordList<T extends { id: string }>({
+  list,
+  renderItem,
+  searchLabel,
+  filters,
+  header,
+  empty,
+  add,
+}: RecordListProps<T>): ReactNode {
+  const { t } = useTranslation();
+  const rows = useRef<FlashListRef<T>>(null);
+  const { query, search } = list;
+  const isEmpty = query.data?.length === 0 && !header;
+
+  function onSearch(typed: string): void {
+    list.setSearch(typed);
+    rows.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function body(): ReactNode {
+    if (!query.data) return <QueryState query={query} />;
+    if (isEmpty && search)
+      return (
+        <EmptyState
+          icon="search-off"
+          title={t('common.noMatches', { search })}
+          message={t('common.noMatchesHint')}
+          action={add}
+        />
+      );
+    if (isEmpty) return <EmptyState action={add} {...empty} />;
+    return (
+      <FlashList
+        ref={rows}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+        ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+        onEndReached={list.loadMore}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={add ? styles.clearOfAdd : undefined}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.list}>
+      <View style={styles.tools}>
+        {searchLabel ? <SearchBox label={searchLabel} value={search} onChange={onSearch} /> : null}
+        {filters}
+      </View>
+      {body()}
+      {add && !isEmpty && <AddButton {...add} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { ...column, flex: 1 },
+  tools: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  row: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  clearOfAdd: { paddingBottom: 80 },
+});

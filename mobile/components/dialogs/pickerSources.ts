@@ -1,0 +1,55 @@
+import type { Product, Role, User } from '@shelfround/domain';
+import type { ListRead } from '@/hooks/core/useList';
+import type { Store } from '@/services/core/store';
+import { findCustomer, listCustomers, type CustomerSummary } from '@/services/entities/customers';
+import { findProduct, listProducts } from '@/services/entities/products';
+import {
+  findTerritory,
+  listTerritories,
+  type TerritorySummary,
+} from '@/services/entities/territories';
+import { findUser, listUsers } from '@/services/entities/users';
+import { t } from '@/locales';
+import type { IconName } from '../ui/Icon';
+
+export type Named = { id: string; name: string };
+
+/** One kind of record, as the picker lists and names it. */
+export type PickerSource<T extends Named> = {
+  icon: IconName;
+  list: ListRead<T>;
+  filter?: object;
+  find(store: Store, id: string): Promise<Named | undefined>;
+  subtitle?(item: T): string | null;
+};
+
+export const CUSTOMERS: PickerSource<CustomerSummary> = {
+  icon: 'storefront',
+  list: listCustomers,
+  find: findCustomer,
+  subtitle: ({ address }) => address,
+};
+
+export const PRODUCTS: PickerSource<Product> = {
+  icon: 'inventory-2',
+  list: listProducts,
+  find: findProduct,
+  subtitle: ({ sku }) => sku,
+};
+
+export const TERRITORIES: PickerSource<TerritorySummary> = {
+  icon: 'public',
+  list: listTerritories,
+  find: findTerritory,
+  subtitle: ({ parentName }) => parentName,
+};
+
+export function usersWith(roles?: readonly Role[]): PickerSource<User> {
+  return {
+    icon: 'person',
+    list: listUsers,
+    filter: { roles },
+    find: findUser,
+    subtitle: ({ role }) => t(`roles.${role}`),
+  };
+}

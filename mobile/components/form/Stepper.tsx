@@ -1,0 +1,85 @@
+import { MAX_QUANTITY } from '@shelfround/domain';
+import { useRecyclingState } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { fontSize, radius, space, themedStyles, TOUCH_SIZE, usePalette } from '@/styles/theme';
+import { IconButton } from '../buttons/IconButton';
+import { Row } from '../layout/Stack';
+import { Text } from '../ui/Text';
+
+const INPUT_WIDTH = 50;
+
+type Props = {
+  /** What is being counted, for screen readers. */ name: string;
+  value: number;
+  max?: number;
+  onChange(value: number): void;
+};
+
+/** A whole quantity from 0, stepped or typed. */
+export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [refused, setRefused] = useRecyclingState<string | null>(null, [name]);
+
+  function change(next: number): void {
+    setRefused(null);
+    onChange(next);
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <Row gap="xs">
+        <IconButton
+          icon="remove"
+          kind="secondary"
+          label={t('common.less', { name })}
+          disabled={value <= 0}
+          onPress={() => change(value - 1)}
+        />
+        <TextInput
+          aria-label={t('common.quantityOf', { name })}
+          value={refused ?? (value ? String(value) : '')}
+          onChangeText={(text) =>
+            /^\d*$/.test(text) && Number(text) <= max ? change(Number(text)) : setRefused(text)
+          }
+          placeholder="0"
+          placeholderTextColor={usePalette().muted}
+          keyboardType="number-pad"
+          selectTextOnFocus
+          style={[styles.input, refused !== null && styles.invalid]}
+        />
+        <IconButton
+          icon="add"
+          kind={value ? 'primary' : 'secondary'}
+          label={t('common.more', { name })}
+          disabled={value >= max}
+          onPress={() => change(value + 1)}
+        />
+      </Row>
+      {refused !== null && (
+        <Text role="alert" variant="caption" color="danger" align="center">
+          {t('common.quantityRange', { max })}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stepper: { width: INPUT_WIDTH + 2 * (TOUCH_SIZE + space.xs) },
+  input: {
+    width: INPUT_WIDTH,
+    height: TOUCH_SIZE,
+    padding: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.sm,
+    fontSize: fontSize.md,
+    fontWeight: '600',
+    textAlign: 'center',
+    color: colors.text,
+  },
+  invalid: { borderColor: colors.danger, color: colors.danger },
+}));

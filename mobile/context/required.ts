@@ -1,0 +1,12 @@
+import { createContext, use, type Context } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<T>(name: string): [Context<T | null>, () => T] {
+  const context = createContext<T | null>(null);
+  function useRequired(): T {
+    const value = use(context);
+    if (!value) throw new Error(`No ${name} has been provided`);
+    return value;
+  }
+  return [context, useRequired];
+}

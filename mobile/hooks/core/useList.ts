@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { ListRequest } from '@/services/core/queries';
+import type { Store } from '@/services/core/store';
+import { useSteadyQuery } from './useLocalQuery';
+
+const FIRST_ROWS = 40;
+
+export type ListRead<T, Filter = object> = (
+  store: Store,
+  request: ListRequest & Filter,
+) => Promise<T[]>;
+
+export type List<T> = {
+  query: UseQueryResult<T[]>;
+  search: string;
+  setSearch(search: string): void;
+  loadMore(): void;
+};
+
+/** Search as you type and endless scroll, over an entity service's list function. */
+export function useList<T, Filter extends object>(
+  read: ListRead<T, Filter>,
+  filter?: Omit<Filter, keyof ListRequest>,
+): List<T> {
+  const [request, setRequest] = useState<ListRequest>({ search: '', limit: FIRST_ROWS });
+  const query = useSteadyQuery(read, { ...(filter as Filter), ...request });
+  return {
+    query,
+    search: request.search,
+    setSearch: (search) => setRequest({ search, limit: FIRST_ROWS }),
+    loadMore() {
+      if ((query.data?.length ?? 0) >= request.limit)
+        setRequest({ ...request, limit: request.limit * 2 });
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { creditExcess, linesTotal, withLine, type Product } from '@shelfround/domain';
+import { useCallback, useRef, useState } from 'react';
+import { useNotices } from '@/context/notices';
+import { useProfile, useSession } from '@/context/session';
+import { getCustomerProfile } from '@/services/entities/customers';
+import { getDraft, saveDraft } from '@/services/entities/orderDrafts';
+import type { OrderDraft } from '@/services/tables/orders';
+import { useLocalQuery } from '../core/useLocalQuery';
+
+export type DraftEditor = OrderDraft & {
+  total: number;
+  overCredit: number;
+  setQuantity(product: Product, qty: number): void;
+  change(fields: Partial<OrderDraft>): void;
+};
+
+/** Each change is drawn at once and saved behind it, so the draft survives a restart. */
+export function useOrderDraft(saved: OrderDraft): DraftEditor {
+  const { store } = useSession();
+  const { company } = useProfile();
+  const { notifyError } = useNotices();
+  const customer = useLocalQuery(getCustomerProfile, saved.customerId).data;
+  const [draft, setDraft] = useState(saved);
+  const latest = useRef(saved);
+
+  const change = useCallback(
+    (fields: Partial<OrderDraft>) => {
+      const show = (next: OrderDraft): void => setDraft((latest.current = next));
+      show({ ...latest.current, ...fields });
+      saveDraft(store, latest.current).catch(async (error: unknown) => {
+        // Submit sends what is saved, so the screen must not show anything else.
+        notifyError(error);
+        show(await getDraft(store, latest.current.customerId));
+      });
+    },
+    [store, notifyError],
+  );
+  const setQuantity = useCallback(
+    ({ id, price }: Product, qty: number) =>
+      change({ lines: withLine(latest.current.lines, { productId: id, price, qty }) }),
+    [change],
+  );
+
+  const total = linesTotal(draft.lines, company.digits);
+  const overCredit =
+    customer && total > 0 ? creditExcess(customer.creditLimit, customer.balance, total) : 0;
+  return { ...draft, total, overCredit, setQuantity, change };
+}

@@ -1,0 +1,66 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useMemo, type ReactNode } from 'react';
+import { FirstSyncScreen } from '@/app/auth/FirstSyncScreen';
+import { QueryState } from '@/components/data/QueryState';
+import { ProfileContext, useSession, type Profile } from '@/context/session';
+import { useForeground } from '@/hooks/core/useForeground';
+import { useLiveQueryClient, useLocalQuery } from '@/hooks/core/useLocalQuery';
+import type { Store } from '@/services/core/store';
+import { getLastSync } from '@/services/core/sync/position';
+import { getCompany } from '@/services/entities/settings';
+import { findUser } from '@/services/entities/users';
+import { findVisitInProgress } from '@/services/entities/visits';
+import { moneyFormatter } from '@/utils/format';
+import { Navigation } from './Navigation';
+
+type Start = Pick<Profile, 'company'> & {
+  user?: Profile['user'];
+  hasSynced: boolean;
+  openVisitId?: string;
+};
+
+async function readStart(store: Store): Promise<Start> {
+  return {
+    user: await findUser(store, store.userId),
+    company: await getCompany(store),
+    hasSynced: Boolean(await getLastSync(store)),
+    openVisitId: (await findVisitInProgress(store))?.id,
+  };
+}
+
+export function SignedIn(): ReactNode {
+  const { database, sync } = useSession();
+  useForeground(() => sync.wake());
+  return (
+    <QueryClientProvider client={useLiveQueryClient(database)}>
+      <WithProfile />
+    </QueryClientProvider>
+  );
+}
+
+function WithProfile(): ReactNode {
+  const { account } = useSession();
+  const query = useLocalQuery(readStart);
+  const { user, company, hasSynced, openVisitId } = query.data ?? {};
+  const profile = useMemo<Profile | undefined>(
+    () =>
+      company && {
+        company,
+        formatMoney: moneyFormatter(company),
+        user: user ?? {
+          id: account.userId,
+          name: account.name,
+          role: account.role,
+          territoryIds: [],
+        },
+      },
+    [account, user, company],
+  );
+
+  if (!profile) return <QueryState query={query} />;
+  return (
+    <ProfileContext value={profile}>
+      {hasSynced ? <Navigation openVisitId={openVisitId} /> : <FirstSyncScreen />}
+    </ProfileContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { OFFICE, ROLES, SELLERS, type Role } from '@shelfround/domain';
+import type { ParseKeys } from 'i18next';
+import type { IconName } from '@/components/ui/Icon';
+import type { menu } from '@/locales/en';
+
+type Routes = ReactNavigation.RootParamList;
+
+type MenuEntry = {
+  section: keyof typeof menu.sections;
+  /** A screen that needs no parameters. */
+  screen: { [Name in keyof Routes]: undefined extends Routes[Name] ? Name : never }[keyof Routes];
+  label: Extract<ParseKeys, `${string}.title`>;
+  icon: IconName;
+  roles: readonly Role[];
+  /** The roles that also get it as a shortcut on Today. */
+  onTodayFor?: readonly Role[];
+};
+
+export const MENU: readonly MenuEntry[] = [
+  {
+    section: 'sales',
+    screen: 'Orders',
+    label: 'orders.title',
+    icon: 'receipt-long',
+    roles: ROLES,
+    onTodayFor: SELLERS,
+  },
+  {
+    section: 'sales',
+    screen: 'Products',
+    label: 'products.title',
+    icon: 'inventory-2',
+    roles: ROLES,
+    onTodayFor: ['rep', 'warehouse'],
+  },
+  {
+    section: 'company',
+    screen: 'Territories',
+    label: 'territories.title',
+    icon: 'public',
+    roles: OFFICE,
+    onTodayFor: ['supervisor'],
+  },
+];

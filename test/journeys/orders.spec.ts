@@ -1,0 +1,86 @@
+import { expect, test } from '../support/journey.ts';
+
+const NAMES = ['Apple juice', 'Bran flakes', 'Cola', 'Dark chocolate', 'Espresso beans'];
+
+async function repInStore({ server, openPhone }, customerFields = {}) {
+  const territory = await server.admin.create('territory', { name: 'North' });
+  const customer = await server.admin.create('customer', {
+    name: 'Corner Market',
+    territoryId: territory.id,
+    ...customerFields,
+  });
+  for (const name of NAMES) await server.admin.create('product', { name, price: 5 });
+  await server.admin.create('invoice', { customerId: customer.id, amount: 100, paid: 40 });
+
+  const phone = await openPhone(await server.addUser('rep', [territory], 'Rita Rep'));
+  await phone.tap('Customers', /Corner Market/, 'New order');
+  return phone;
+}
+
+test('an order submitted in airplane mode is queued, then submitted when signal returns', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await repInStore({ server, openPhone });
+
+  await phone.setAirplaneMode(true);
+  await phone.tap('More Cola', 'More Cola', 'Submit');
+  await phone.sees('Queued', '10.00', '2 × 5.00');
+  await phone.picture('order-queued');
+  expect(await server.admin.records('order')).toEqual([]);
+
+  await phone.setAirplaneMode(false);
+  await phone.sees('Submitted');
+  expect(await server.admin.records('order')).toMatchObject([{ total: 10, status: 'submitted' }]);
+});
+
+test('a five-line order takes six taps', async ({ server, openPhone }) => {
+  const phone = await repInStore({ server, openPhone });
+
+  phone.taps = 0;
+  await phone.tap(...NAMES.map((name) => `More ${name}`), 'Submit');
+  await phone.sees('Submitted', '5 lines', '25.00');
+  expect(phone.taps).toBe(6);
+});
+
+test('a draft and a queued order both survive a restart with no server', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await repInStore({ server, openPhone });
+  await phone.cutServer();
+
+  await phone.fill({ 'Quantity of Cola': '12' });
+  await phone.back();
+  await phone.sees('Draft');
+  await phone.restart();
+  await phone.tap('Menu', 'Orders', /Corner Market.*Draft/);
+  await phone.sees('60.00');
+  await phone.control('Submit').dblclick();
+  await phone.sees('Queued');
+
+  await phone.restart();
+  await phone.tap('Menu', 'Orders');
+  await phone.sees('Queued');
+  await phone.picture('orders');
+  await phone.restoreServer();
+  await expect(phone.text('Submitted')).toBeVisible({ timeout: 60_000 });
+  expect(await server.admin.records('order')).toMatchObject([{ total: 60 }]);
+});
+
+test('passing the credit limit warns, and a quantity that is not whole is refused', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await repInStore({ server, openPhone }, { creditLimit: 70 });
+
+  await phone.fill({ 'Quantity of Cola': '2' });
+  await phone.sees('10.00');
+  await phone.doesNotSee(/over the credit limit/);
+  await phone.tap('More Cola');
+  await phone.sees('This order puts the customer 5.00 over the credit limit.');
+
+  await phone.fill({ 'Quantity of Apple juice': '1,5' });
+  await phone.sees('Whole number up to 9,999', '15.00');
+  await phone.picture('order');
+});
