@@ -126,7 +126,7 @@ export function updateRecord<T extends Fields>(
   store: Store,
   type: SyncedTable<T>,
   id: string,
-  changes: Partial<T>,
+  changes: NoInfer<Partial<T>>,
   details: OpDetails,
 ): Promise<T> {
   return store.transaction(async (tx) => {
