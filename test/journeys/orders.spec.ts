@@ -56,7 +56,7 @@ test('a draft and a queued order both survive a restart with no server', async (
   await phone.restart();
   await phone.tap('Menu', 'Orders', /Corner Market.*Draft/);
   await phone.sees('60.00');
-  await phone.control('Submit').dblclick();
+  await phone.doubleTap('Submit');
   await phone.sees('Queued');
 
   await phone.restart();

@@ -20,7 +20,7 @@ export function Toggle({ label, hint, value, onChange }: Props): ReactNode {
         <Switch
           aria-label={label}
           value={value}
-          onValueChange={press}
+          onValueChange={() => press()}
           trackColor={track}
           thumbColor={colors.onPrimary}
         />
