@@ -6,6 +6,7 @@ import { sqlite } from '@/services/device/sqlite';
 import { DayPicker } from './standIns/DayPicker';
 import { pickFile } from './standIns/filePicker';
 import { locator } from './standIns/location';
+import { MapView } from './standIns/map/MapView';
 import { secrets } from './standIns/secrets';
 
 /** The real adapters where they work in a browser, and stand-ins for the rest. */
@@ -13,6 +14,7 @@ export const device: Device = {
   DayPicker,
   fetch,
   locator,
+  MapView,
   network,
   newId: randomUUID,
   pickFile,

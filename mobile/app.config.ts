@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const BRAND_COLOR = '#0a7ea4';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'com.shelfround.app';
+const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
 
 const config: ExpoConfig = {
   name: 'Shelfround',
@@ -21,7 +22,9 @@ const config: ExpoConfig = {
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
   },
+  extra: { hasMapsKey: Boolean(MAPS_KEY) },
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     [

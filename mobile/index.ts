@@ -6,6 +6,7 @@ import type { Device } from './services/device';
 import { DayPicker } from './services/device/DayPicker';
 import { pickFile } from './services/device/filePicker';
 import { locator } from './services/device/location';
+import { MapView } from './services/device/MapView';
 import { network } from './services/device/network';
 import { preferences } from './services/device/preferences';
 import { secrets } from './services/device/secrets';
@@ -15,6 +16,7 @@ const device: Device = {
   DayPicker,
   fetch,
   locator,
+  MapView,
   network,
   newId: randomUUID,
   pickFile,

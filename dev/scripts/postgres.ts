@@ -2,10 +2,12 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const DEFAULT_URL = `postgres://${encodeURIComponent(userInfo().username)}@127.0.0.1:5432/shelfround_dev`;
+const URL_FORM = 'postgres://USER:PASSWORD@HOST:5432/shelfround_dev';
 
 /** The dev database's address, or that of another database on the same PostgreSQL. */
 export function databaseUrl(name?: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? DEFAULT_URL);
+  const url = URL.parse(process.env.DATABASE_URL || DEFAULT_URL);
+  if (!url) throw new Error(`DATABASE_URL must look like ${URL_FORM}`);
   if (name) url.pathname = name;
   return url.href;
 }
@@ -16,7 +18,7 @@ async function administer(work: (client: pg.Client) => Promise<unknown>): Promis
   await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
     throw new Error(
       `Cannot use PostgreSQL at ${url.host} as "${url.username}" (${message || code}). ` +
-        'Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/shelfround_dev',
+        `Start it, or set DATABASE_URL=${URL_FORM}`,
     );
   });
   try {

@@ -6,6 +6,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomersScreen } from '@/app/customers/CustomersScreen';
+import { MapScreen } from '@/app/map/MapScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { TodayScreen } from '@/app/today/TodayScreen';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
+    tabBarLabel: title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => <Icon name={icon} color={focused ? 'accent' : 'muted'} />,
   };
@@ -38,6 +40,7 @@ export function Tabs(_: StaticScreenProps<{ screen: TabName } | undefined>): Rea
       }}
     >
       <Tab.Screen name="Today" component={TodayScreen} options={tab(t('today.title'), 'today')} />
+      <Tab.Screen name="Map" component={MapScreen} options={tab(t('map.title'), 'map')} />
       <Tab.Screen
         name="Customers"
         component={CustomersScreen}

@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './common';
 export * from './customers';
+export * from './map';
 export * from './orders';
 export * from './products';
 export * from './settings';

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { DayPickerProps } from './DayPicker';
 import type { FilePicker } from './filePicker';
 import type { Locator } from './location';
+import type { MapComponent } from './MapView';
 import type { Network } from './network';
 import type { KeyValueStore } from './preferences';
 import type { Sqlite } from './sqlite';
@@ -11,6 +12,8 @@ export type Device = {
   DayPicker: ComponentType<DayPickerProps>;
   fetch: typeof fetch;
   locator: Locator;
+  /** Null where the phone cannot show a map. */
+  MapView: MapComponent | null;
   network: Network;
   newId(): string;
   pickFile: FilePicker;

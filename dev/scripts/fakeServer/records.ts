@@ -1,0 +1,64 @@
+import type { Fields, Op, OpResult, PullPage, PullRequest } from '@shelfround/domain';
+
+type Entry = { entity: string; key: string; record: Fields | null; stamp: number };
+
+function keyOf(fields: Fields): string {
+  return String(fields.id ?? fields.key);
+}
+
+/** Everyone sees and may write every record, and the last op to arrive wins. */
+export class FakeRecords {
+  /** New at each start, so that phones send their work again to the emptied server. */
+  readonly epoch: string = crypto.randomUUID();
+  private readonly entries = new Map<string, Entry>();
+  private readonly appliedOps = new Set<string>();
+  private lastStamp = 0;
+
+  save(entity: string, key: string, record: Fields | null): void {
+    this.lastStamp = Math.max(this.lastStamp + 1, Date.now());
+    this.entries.set(`${entity} ${key}`, { entity, key, record, stamp: this.lastStamp });
+  }
+
+  push({ id, entity, op, payload }: Op, isRefusing: boolean): OpResult {
+    const key = keyOf(payload);
+    let record = this.entries.get(`${entity} ${key}`)?.record ?? null;
+    if (!this.appliedOps.has(id)) {
+      if (isRefusing)
+        return {
+          id,
+          status: 422,
+          code: 'refused',
+          message: 'The fake server is set to refuse changes.',
+        };
+      if (op === 'update' && !record && entity !== 'setting')
+        return { id, status: 404, code: 'not_found', message: 'There is no such record.' };
+      record = op === 'delete' ? null : { ...record, ...payload };
+      if (entity === 'order' && record?.status === 'queued') record.status = 'submitted';
+      this.save(entity, key, record);
+      this.appliedOps.add(id);
+    }
+    return { id, status: 200, records: record ? { [entity]: [record] } : {} };
+  }
+
+  pull({ since, limit = 2000 }: PullRequest): PullPage {
+    const after = since ? Date.parse(since) : 0;
+    const due = [...this.entries.values()]
+      .filter(({ stamp }) => stamp > after)
+      .sort((a, b) => a.stamp - b.stamp);
+    const sent = due.slice(0, limit);
+    const page: PullPage = {
+      changes: {},
+      removed: {},
+      cursor: new Date(sent.at(-1)?.stamp ?? after).toISOString(),
+      more: due.length > sent.length,
+      view: 'everything',
+      epoch: this.epoch,
+      serverTime: new Date().toISOString(),
+    };
+    for (const { entity, key, record } of sent) {
+      if (record) (page.changes[entity] ??= []).push(record);
+      else (page.removed[entity] ??= []).push(key);
+    }
+    return page;
+  }
+}
