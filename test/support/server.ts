@@ -140,6 +140,13 @@ export async function startServer() {
       return processes.at(-1);
     },
 
+    /** Kills the server, and starts it again at the same address once `whileDown` is done. */
+    async restart(whileDown?) {
+      await processes[0].stop();
+      await whileDown?.();
+      processes[0] = await spawnServer({ ...env, PORT: new URL(url).port });
+    },
+
     async stop() {
       await Promise.all([pool.end(), ...processes.map((child) => child.stop())]);
       await dropDatabase(env.DATABASE_URL);
