@@ -1,5 +1,6 @@
 export * from './models/customer.ts';
 export * from './models/fields.ts';
+export * from './models/import.ts';
 export * from './models/invoice.ts';
 export * from './models/order.ts';
 export * from './models/product.ts';

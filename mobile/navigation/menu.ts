@@ -41,4 +41,12 @@ export const MENU: readonly MenuEntry[] = [
     roles: OFFICE,
     onTodayFor: ['supervisor'],
   },
+  {
+    section: 'company',
+    screen: 'Import',
+    label: 'imports.title',
+    icon: 'upload-file',
+    roles: ['admin'],
+    onTodayFor: ['admin'],
+  },
 ];

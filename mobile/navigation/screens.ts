@@ -1,6 +1,7 @@
 // Every screen of the stack, exported under its route's name. Its props type its parameters.
 export { CustomerFormScreen as CustomerForm } from '@/app/customers/CustomerFormScreen';
 export { CustomerScreen as Customer } from '@/app/customers/CustomerScreen';
+export { ImportScreen as Import } from '@/app/imports/ImportScreen';
 export { MenuScreen as Menu } from '@/app/menu/MenuScreen';
 export { OrderDetailScreen as OrderDetail } from '@/app/orders/OrderDetailScreen';
 export { OrderScreen as Order } from '@/app/orders/OrderScreen';

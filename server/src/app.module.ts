@@ -6,6 +6,7 @@ import { AuthModule } from './auth/auth.module.ts';
 import { CONFIG, type Config } from './config.ts';
 import { CustomersModule } from './customers/customers.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { ImportsModule } from './imports/imports.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
 import { OrdersModule } from './orders/orders.module.ts';
 import { ProductsModule } from './products/products.module.ts';
@@ -21,6 +22,7 @@ import { VisitsModule } from './visits/visits.module.ts';
     AuthModule,
     CustomersModule,
     HealthModule,
+    ImportsModule,
     InvoicesModule,
     OrdersModule,
     ProductsModule,

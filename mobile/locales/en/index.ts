@@ -1,6 +1,7 @@
 export * from './auth';
 export * from './common';
 export * from './customers';
+export * from './imports';
 export * from './map';
 export * from './orders';
 export * from './products';

@@ -1,7 +1,6 @@
 import { extname, join } from 'node:path';
 import { DataSource } from 'typeorm';
-
-const MIGRATION_LOCK = "hashtext('shelfround migrations')";
+import { withAdvisoryLock } from './advisory-lock.ts';
 
 export function createDataSource(url: string): DataSource {
   // The server runs from .ts sources in development and from .js once built.
@@ -30,13 +29,6 @@ export async function openDatabase(url: string): Promise<DataSource> {
     .catch((error: unknown) => {
       throw new Error(`Cannot reach PostgreSQL at DATABASE_URL: ${connectionFault(error)}`);
     });
-  const holder = database.createQueryRunner();
-  await holder.query(`SELECT pg_advisory_lock(${MIGRATION_LOCK})`);
-  try {
-    await database.runMigrations();
-  } finally {
-    await holder.query(`SELECT pg_advisory_unlock(${MIGRATION_LOCK})`);
-    await holder.release();
-  }
+  await withAdvisoryLock(database, 'shelfround migrations', () => database.runMigrations());
   return database;
 }

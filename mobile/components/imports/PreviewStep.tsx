@@ -1,0 +1,58 @@
+import { DECIMAL_MARKS, type ImportResult } from '@shelfround/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { withOptions, type Importer, type OpenFile } from '@/hooks/imports/useImport';
+import { Field } from '../form/Field';
+import { Screen } from '../layout/Screen';
+import { Banner } from '../ui/Banner';
+import { Chips } from '../ui/Chips';
+import { FileCard } from './FileCard';
+import { RowErrors } from './RowErrors';
+import { SampleRows } from './SampleRows';
+import { StepButtons } from './StepButtons';
+import { Tally } from './Tally';
+
+type Props = { importer: Importer; job: OpenFile; result: ImportResult };
+
+export function PreviewStep({ importer, job, result }: Props): ReactNode {
+  const { t } = useTranslation();
+  const count = result.created + result.updated;
+  const asksDecimalMark =
+    job.options.decimalMark !== undefined ||
+    result.errors.some(({ option }) => option === 'decimalMark');
+  return (
+    <Screen
+      title={t('imports.preview')}
+      footer={
+        <StepButtons
+          importer={importer}
+          onBack={() => importer.match(job)}
+          next={{
+            label: t('imports.apply', { count }),
+            disabled: count === 0,
+            onPress: () => importer.apply(job),
+          }}
+        />
+      }
+    >
+      <FileCard job={job} />
+      <Tally result={result} />
+      <Banner tone="info" message={t(count ? 'imports.notSavedYet' : 'imports.changesNothing')} />
+      {asksDecimalMark && (
+        <Field label={t('imports.decimalMark')}>
+          <Chips
+            wrap
+            choices={DECIMAL_MARKS.map((value) => ({
+              value,
+              label: t(value === '.' ? 'imports.decimalPoint' : 'imports.decimalComma'),
+            }))}
+            value={job.options.decimalMark}
+            onChange={(decimalMark) => importer.preview(withOptions(job, { decimalMark }))}
+          />
+        </Field>
+      )}
+      <RowErrors job={job} errors={result.errors} />
+      <SampleRows job={job} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ImportField, ImportKind } from '@shelfround/domain';
+import type { IconName } from '../ui/Icon';
+
+type KindLook = {
+  icon: IconName;
+  /** The fields that a new record cannot do without, unless a default gives them. */
+  needed: ImportField[];
+  defaults: ('territoryId' | 'unit')[];
+  /** What a sample row's card shows under its name. */
+  lines: { icon: IconName; fields: ImportField[] }[];
+};
+
+export const KIND_LOOKS: Record<ImportKind, KindLook> = {
+  customers: {
+    icon: 'storefront',
+    needed: ['name'],
+    defaults: ['territoryId'],
+    lines: [
+      { icon: 'tag', fields: ['code'] },
+      { icon: 'place', fields: ['address', 'city', 'postcode'] },
+    ],
+  },
+  products: {
+    icon: 'inventory-2',
+    needed: ['sku', 'name', 'price'],
+    defaults: ['unit'],
+    lines: [
+      { icon: 'tag', fields: ['sku', 'category'] },
+      { icon: 'sell', fields: ['price', 'unit'] },
+    ],
+  },
+};

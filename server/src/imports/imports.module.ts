@@ -1,0 +1,7 @@
+import { Module } from '@nestjs/common';
+import { ImportsController } from './imports.controller.ts';
+import { ImportsService } from './imports.service.ts';
+import { UpsertService } from './upsert/upsert.service.ts';
+
+@Module({ controllers: [ImportsController], providers: [ImportsService, UpsertService] })
+export class ImportsModule {}

@@ -1,0 +1,6 @@
+import type { ImportKind } from '@shelfround/domain';
+import { customers } from './customers.ts';
+import type { Kind } from './kind.ts';
+import { products } from './products.ts';
+
+export const KINDS: Record<ImportKind, Kind> = { customers, products };

@@ -1,0 +1,64 @@
+import { Refusal, type Fields } from '@shelfround/domain';
+import type { EntityManager, ObjectType } from 'typeorm';
+import type { z } from 'zod';
+import type { RecordEntity } from '../../database/columns.ts';
+import { quote, RowFault } from '../faults.ts';
+
+/** Null is an empty cell. */
+export type Value = string | number | null;
+
+/** A field that the source does not have is absent. */
+export type Values = Record<string, Value | undefined>;
+
+export type Entry = { row: number; values: Values };
+
+/** Loads a way to find a record's id by what people call it. The finder throws a `RowFault`. */
+export type Reference = (
+  manager: EntityManager,
+  field: string,
+) => Promise<(text: string) => string>;
+
+export type FieldRule = {
+  type: 'text' | 'code' | 'barcode' | 'number' | 'coordinate';
+  /** Headings besides the field's own name, best first, in lower case without spaces or signs. */
+  headings: RegExp[];
+  /** A heading to match only if the field has no default. */
+  lastResort?: RegExp;
+  /** The record's field that `compose` builds from this one. */
+  partOf?: string;
+  /** An empty cell leaves the stored value, where it would otherwise clear it. */
+  keepsWhenEmpty?: boolean;
+  refersTo?: Reference;
+};
+
+/** One kind of record that can be imported. */
+export type Kind<T extends RecordEntity = RecordEntity, Field extends string = string> = {
+  entity: ObjectType<T>;
+  schema: z.ZodType<T>;
+  /** The unique field that rows are matched by. */
+  key: Field;
+  /** A file needs a column for one of these. */
+  identifiedBy: Field[];
+  fields: Record<Field, FieldRule>;
+  /** Loads a way to give a key to the rows that have none. */
+  keyFinder?(manager: EntityManager, entries: Entry[]): Promise<(values: Values) => string>;
+  /** The record's fields that are built from several values. */
+  compose?(values: Values, stored: T | undefined): Fields;
+};
+
+export function fieldOf({ fields }: Kind, field: string): FieldRule {
+  const rule = Object.hasOwn(fields, field) && fields[field];
+  if (rule) return rule;
+  const known = Object.keys(fields).join(', ');
+  throw new Refusal('invalid', `There is no field ${quote(field)}. Use ${known}.`, 400);
+}
+
+/** A fault in a default belongs to the request, not to a row. */
+export function checkingDefaults<T>(read: () => T): T {
+  try {
+    return read();
+  } catch (error) {
+    if (!(error instanceof RowFault)) throw error;
+    throw new Refusal('invalid', `The default for ${error.field}: ${error.message}`, 400);
+  }
+}

@@ -1,0 +1,87 @@
+import { text as readAll } from 'node:stream/consumers';
+import { ReadableStream, TextDecoderStream } from 'node:stream/web';
+import { IMPORT_LIMITS, Refusal } from '@shelfround/domain';
+import Papa from 'papaparse';
+import { overLimit, quote, unreadable } from '../faults.ts';
+import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } from './table.ts';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const CHUNK_CHARACTERS = 256 * 1024;
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+async function decode(bytes: Buffer, encoding: string): Promise<string> {
+  try {
+    // As a stream, because in one piece Node 20 reads Windows-1252 as Latin-1 and loses € and ’.
+    const decoder = new TextDecoderStream(encoding, { fatal: true });
+    return await readAll(ReadableStream.from([bytes]).pipeThrough(decoder));
+  } catch {
+    throw new Refusal(
+      'wrong_encoding',
+      `The file is not text in the encoding ${quote(encoding.toUpperCase())}. Choose its encoding, or save it as CSV UTF-8.`,
+    );
+  }
+}
+
+/** The separator that reveals our headings. Papa's own guess is misled by titles and decimal commas. */
+function findSeparator(text: string, countHeadings: CountHeadings): string {
+  const parseStart = (delimiter?: string): Papa.ParseResult<string[]> =>
+    Papa.parse(text.slice(0, CHUNK_CHARACTERS), {
+      delimiter,
+      preview: HEADING_SEARCH_ROWS,
+      skipEmptyLines: 'greedy',
+    });
+  const counts = SEPARATORS.map((one) => Math.max(...parseStart(one).data.map(countHeadings)));
+  return SEPARATORS[counts.indexOf(Math.max(2, ...counts))] ?? parseStart().meta.delimiter;
+}
+
+function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
+  const rows: SheetRow[] = [];
+  let [row, cellCount] = [0, 0];
+
+  function take({ data, errors }: Papa.ParseResult<string[]>): Refusal | undefined {
+    // Past a stray quote mark nobody can tell where rows end, so the whole file is refused.
+    const broken = data.length ? errors.find((error) => error.row! < data.length)?.row : 0;
+    if (broken !== undefined) {
+      return unreadable(
+        `Row ${row + broken + 1} does not end properly. Look for a quote mark (") that is not closed, or one inside a cell that is not doubled.`,
+      );
+    }
+    for (const cells of data) {
+      row++;
+      cellCount += cells.length;
+      if (cells.some((cell) => cell.trim())) rows.push({ row, cells });
+    }
+    if (rows.length > IMPORT_LIMITS.rows + HEADING_SEARCH_ROWS)
+      return overLimit(IMPORT_LIMITS.rows, 'rows');
+    return cellCount > IMPORT_LIMITS.cells ? overLimit(IMPORT_LIMITS.cells, 'cells') : undefined;
+  }
+
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(text, {
+      delimiter,
+      newline: '\n',
+      chunkSize: CHUNK_CHARACTERS,
+      chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+        parser.pause();
+        const refusal = take(results);
+        if (refusal) reject(refusal);
+        else setImmediate(() => parser.resume());
+      },
+      complete: () => resolve(rows),
+    } as Papa.ParseConfig<string[]>);
+  });
+}
+
+export async function readCsv(
+  bytes: Buffer,
+  encoding: string,
+  countHeadings: CountHeadings,
+): Promise<Sheet> {
+  if (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE)
+    throw unreadable('This is a workbook or an archive. Save the sheet as CSV.');
+
+  // Excel does not show a leading "sep=;" line, so it must not count as a row.
+  const text = (await decode(bytes, encoding)).replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const separator = findSeparator(text, countHeadings);
+  return { rows: text ? await parseRows(text, separator) : [], pointIsDecimal: separator === ',' };
+}

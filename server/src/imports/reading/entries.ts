@@ -1,0 +1,54 @@
+import { Refusal, type DecimalMark, type ImportOptions } from '@shelfround/domain';
+import type { RefusedRow } from '../faults.ts';
+import { checkingDefaults, fieldOf, type Entry, type Kind, type Values } from '../kinds/kind.ts';
+import { inTurns, sift } from '../sift.ts';
+import { readCell, type Spelling } from './cells.ts';
+import type { Columns } from './columns.ts';
+import { provenMark } from './numbers.ts';
+import { alignmentCheck, type Table } from './table.ts';
+
+/** Coordinates are no evidence: they are pasted from maps with a point in every country. */
+async function findSpelling({ rows, pointIsDecimal }: Table, columns: Columns): Promise<Spelling> {
+  const marks = new Set<DecimalMark | undefined>();
+  for (const { index, rule } of columns.values()) {
+    if (rule.type === 'number')
+      await inTurns(rows, ({ cells }) => marks.add(provenMark(cells[index] ?? '')));
+  }
+  marks.delete(undefined);
+  if (marks.size === 0) return { pointIsDecimal };
+  return marks.size === 1 ? { decimalMark: [...marks][0] } : {};
+}
+
+/** Turns rows of cells into typed values under our field names. */
+export async function readEntries(
+  table: Table,
+  columns: Columns,
+  { decimalMark }: ImportOptions,
+  refused: RefusedRow[],
+): Promise<Entry[]> {
+  const spelling = decimalMark ? { decimalMark } : await findSpelling(table, columns);
+  const checkAlignment = alignmentCheck(table);
+  return sift(table.rows, refused, ({ row, cells }) => {
+    checkAlignment(cells);
+    const values: Values = {};
+    for (const [field, { index, rule }] of columns) {
+      const cell = cells[index];
+      if (cell !== undefined) values[field] = readCell(cell, field, rule, spelling);
+    }
+    return { row, values };
+  });
+}
+
+export function readDefaults(kind: Kind, { defaults }: ImportOptions): Values {
+  const values: Values = {};
+  for (const [field, given] of Object.entries(defaults)) {
+    const rule = fieldOf(kind, field);
+    if (field === kind.key || rule.partOf === 'address')
+      throw new Refusal('invalid', `${field} cannot have a default.`, 400);
+    const value = checkingDefaults(() =>
+      readCell(String(given ?? ''), field, rule, { pointIsDecimal: true }),
+    );
+    if (value !== null) values[field] = value;
+  }
+  return values;
+}

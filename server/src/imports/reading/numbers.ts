@@ -1,0 +1,25 @@
+import type { DecimalMark } from '@shelfround/domain';
+
+// Groups of two are India's: 1,00,000.
+const SPELLINGS: Record<DecimalMark, RegExp> = {
+  '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([,\s'’]\d{2,3})*[,\s'’]\d{3})(\.\d*)?(e[-+]?\d{1,2})?$/i,
+  ',': /^[-+]?(?=,?\d)(\d*|[1-9]\d{0,2}([.\s'’]\d{3})+)(,\d*)?(e[-+]?\d{1,2})?$/i,
+};
+
+/** The number that the text spells with this decimal mark, if it spells one. */
+export function spelledNumber(text: string, mark: DecimalMark): number | undefined {
+  const bare = text
+    .replace(/\s?\p{Sc}\s?/u, '')
+    .replace('−', '-')
+    .trim();
+  if (!SPELLINGS[mark].test(bare)) return undefined;
+  return Number(bare.replace(/[.,\s'’]/g, (sign) => (sign === mark ? '.' : '')));
+}
+
+/** The decimal mark that the text proves: 12,50 proves the comma, while 1,250 proves nothing. */
+export function provenMark(text: string): DecimalMark | undefined {
+  const fitsPoint = spelledNumber(text, '.') !== undefined;
+  const fitsComma = spelledNumber(text, ',') !== undefined;
+  if (fitsPoint === fitsComma) return undefined;
+  return fitsPoint ? '.' : ',';
+}

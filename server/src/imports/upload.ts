@@ -1,0 +1,63 @@
+import { applyDecorators } from '@nestjs/common';
+import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import {
+  DECIMAL_MARKS,
+  IMPORT_LIMITS,
+  importOptionsSchema,
+  MAX_IMPORT_BYTES,
+  parseOrRefuse,
+  Refusal,
+  type Fields,
+  type ImportOptions,
+} from '@shelfround/domain';
+import type { FastifyRequest } from 'fastify';
+import { overLimit } from './faults.ts';
+
+export type Upload = { bytes: Buffer; options: ImportOptions };
+
+export function ApiUpload(): MethodDecorator {
+  return applyDecorators(
+    ApiConsumes('multipart/form-data'),
+    ApiBody({
+      schema: {
+        type: 'object',
+        required: ['file'],
+        properties: {
+          mapping: { type: 'string', description: 'JSON: our field to its column heading' },
+          defaults: { type: 'string', description: 'JSON: our field to its value in new records' },
+          dryRun: { type: 'boolean' },
+          encoding: { type: 'string', default: 'utf-8' },
+          decimalMark: { type: 'string', enum: [...DECIMAL_MARKS] },
+          file: { type: 'string', format: 'binary' },
+        },
+      },
+    }),
+  );
+}
+
+function readOption(name: string, value: unknown): unknown {
+  if (typeof value !== 'string' || !['mapping', 'defaults'].includes(name)) return value;
+  try {
+    return JSON.parse(value);
+  } catch {
+    throw new Refusal('invalid', `${name} is not valid JSON.`, 400);
+  }
+}
+
+export async function readUpload(request: FastifyRequest): Promise<Upload> {
+  const given: Fields = {};
+  let bytes: Buffer | undefined;
+  for await (const part of request.parts({
+    limits: { files: 1, fields: 20, fileSize: MAX_IMPORT_BYTES },
+  })) {
+    if (part.type === 'file') {
+      bytes = await part.toBuffer().catch((error: unknown) => {
+        throw part.file.truncated ? overLimit(IMPORT_LIMITS.megabytes, 'MB') : error;
+      });
+    } else if (part.value !== '') {
+      given[part.fieldname] = readOption(part.fieldname, part.value);
+    }
+  }
+  if (!bytes) throw new Refusal('invalid', 'Attach the file as the part named "file".', 400);
+  return { bytes, options: parseOrRefuse(importOptionsSchema, given) };
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import type { Fields } from '@shelfround/domain';
+import type { z } from 'zod';
+import type { RecordEntity } from '../../database/columns.ts';
+import { RowFault } from '../faults.ts';
+import type { Kind, Value, Values } from '../kinds/kind.ts';
+
+export const EMPTY_CELL = 'This cell is empty, and needs a value.';
+
+export function withDefaults(values: Values, defaults: Values): Values {
+  const filled = { ...values };
+  for (const field in defaults) filled[field] ??= defaults[field];
+  return filled;
+}
+
+function describe(issue: z.core.$ZodIssue, given: Value | undefined): string {
+  if (issue.code === 'too_big') {
+    return issue.origin === 'string'
+      ? `Use at most ${issue.maximum} characters.`
+      : `${given} is too high. The most is ${issue.maximum.toLocaleString('en')}.`;
+  }
+  if (issue.code === 'too_small' && issue.origin === 'number')
+    return `${given} is too low. The least is ${issue.minimum}.`;
+  if (issue.code !== 'invalid_type') return `${issue.message}.`;
+  if (given === undefined) return 'A new record needs this. Match a column or choose a default.';
+  if (given === null) return EMPTY_CELL;
+  return issue.expected === 'int' ? `${given} is not a whole number.` : `${issue.message}.`;
+}
+
+/** The record as a row leaves it, checked by its schema. A stored record keeps its `updatedAt`. */
+export function merge(
+  kind: Kind,
+  given: Values,
+  stored: RecordEntity | undefined,
+  defaults: Values,
+  now: string,
+): RecordEntity {
+  const values = stored ? {} : withDefaults(given, defaults);
+  if (stored) {
+    for (const field in given) {
+      // Clearing what a default filled would make a second run differ from the first.
+      const keeps = field in defaults || kind.fields[field]?.keepsWhenEmpty;
+      if (field !== kind.key && (given[field] !== null || !keeps)) values[field] = given[field];
+    }
+  }
+
+  const record: Fields = stored ? { ...stored } : { id: randomUUID(), updatedAt: now };
+  // Left undefined, a field gets its schema's empty value, or is refused if it has none.
+  for (const field in values) record[field] = values[field] ?? undefined;
+  const result = kind.schema.safeParse(Object.assign(record, kind.compose?.(values, stored)));
+  if (result.success) return result.data;
+
+  const issue = result.error.issues[0]!;
+  const field = String(issue.path[0]);
+  throw new RowFault(field, describe(issue, values[field]));
+}
