@@ -61,7 +61,11 @@ describe.each([
     const { cursor } = await user.pull();
 
     expect(await user.push(create)).toMatchObject([
-      { id: create.id, status: 200, records: { territory: [{ name: 'North', code: 'N' }] } },
+      {
+        id: create.id,
+        status: 200,
+        records: { territory: [{ name: 'North', code: 'N', parentId: null }] },
+      },
     ]);
     expect((await user.pull(cursor)).changes).toEqual({});
   });

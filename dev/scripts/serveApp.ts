@@ -15,6 +15,9 @@ async function untilAnswering(url: string): Promise<void> {
 export function serveApp(startBackend: (port: number) => Promise<Backend>): Promise<void> {
   // A signal alone would skip the exit handlers, which end the children.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+  // npm passes a signal only to the shell that it runs this in.
+  const { ppid } = process;
+  setInterval(() => process.ppid !== ppid && process.exit(), 250);
 
   return runCommand(async () => {
     const { serverPort, appPort } = await readPorts();

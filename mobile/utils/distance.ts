@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { t } from '@/locales';
 import { formatNumber } from './format';
 
 /** To the nearest ten metres, which is all that a phone's fix is good for. */

@@ -1,9 +1,18 @@
 import type { Fields, Op, OpResult, PullPage, PullRequest } from '@shelfround/domain';
+import * as domain from '@shelfround/domain';
+import type { z } from 'zod';
 
 type Entry = { entity: string; key: string; record: Fields | null; stamp: number };
 
 function keyOf(fields: Fields): string {
   return String(fields.id ?? fields.key);
+}
+
+/** What the entity's schema puts in the fields that a create may leave out. */
+function defaultsOf(entity: string): Fields {
+  const schema = (domain as Fields)[`${entity}Schema`] as z.ZodObject | undefined;
+  const fields = Object.entries<z.ZodType>(schema?.shape ?? {});
+  return Object.fromEntries(fields.map(([name, field]) => [name, field.safeParse(undefined).data]));
 }
 
 /** Everyone sees and may write every record, and the last op to arrive wins. */
@@ -32,7 +41,7 @@ export class FakeRecords {
         };
       if (op === 'update' && !record && entity !== 'setting')
         return { id, status: 404, code: 'not_found', message: 'There is no such record.' };
-      record = op === 'delete' ? null : { ...record, ...payload };
+      record = op === 'delete' ? null : { ...(record ?? defaultsOf(entity)), ...payload };
       if (entity === 'order' && record?.status === 'queued') record.status = 'submitted';
       this.save(entity, key, record);
       this.appliedOps.add(id);

@@ -14,6 +14,7 @@ import type { MapComponent, MapMarkerProps, MapViewProps } from '@/services/devi
 import { Backdrop } from './Backdrop';
 import {
   boundsOf,
+  centred,
   fitted,
   toPixel,
   toPoint,
@@ -43,7 +44,14 @@ function Surface({
 }: MapViewProps & { size: Size }): ReactNode {
   const [camera, setCamera] = useState(() => fitted(initialBounds, size));
   const drag = useRef({ from: { x: 0, y: 0 }, camera, hasMoved: false });
-  useImperativeHandle(ref, () => ({ show: (bounds) => setCamera(fitted(bounds, size)) }), [size]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      show: (bounds) => setCamera(fitted(bounds, size)),
+      centreOn: (point) => setCamera((current) => centred(current, point, size)),
+    }),
+    [size],
+  );
 
   const settle = useEffectEvent(onSettle);
   useEffect(() => {

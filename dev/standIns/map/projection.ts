@@ -37,6 +37,11 @@ export function fitted({ south, west, north, east }: Bounds, { width, height }: 
   };
 }
 
+export function centred(camera: Camera, point: Point, { width, height }: Size): Camera {
+  const { x, y } = toPixel(camera, point);
+  return { ...camera, left: camera.left + x - width / 2, top: camera.top + y - height / 2 };
+}
+
 /** What is under the pixel stays under it. */
 export function zoomed(camera: Camera, factor: number, { x, y }: Pixel): Camera {
   const scale = Math.min(Math.max(camera.scale * factor, LEAST_SCALE), GREATEST_SCALE);

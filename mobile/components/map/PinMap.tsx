@@ -1,4 +1,4 @@
-import { boundsAround } from '@shelfround/domain';
+import { boundsAround, centreOf } from '@shelfround/domain';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -56,13 +56,21 @@ function OpenedMap({
   const index = useMemo(() => new PinIndex(pins), [pins]);
   const { Marker } = MapView;
 
+  const select = useCallback(
+    (chosen: Pin[]) => {
+      onSelect(chosen.map(({ id }) => id));
+      // Keeps them clear of the footer.
+      camera.current?.centreOn(centreOf(boundsAround(chosen)));
+    },
+    [onSelect],
+  );
   const openCluster = useCallback(
     (clusterId: number) => {
       const members = index.pinsOf(clusterId);
       if (index.canSpread(clusterId)) camera.current?.show(boundsAround(members, CLOSEST_SPAN));
-      else onSelect(members.map(({ id }) => id));
+      else select(members);
     },
-    [index, onSelect],
+    [index, select],
   );
 
   return (
@@ -82,7 +90,7 @@ function OpenedMap({
                 Marker={Marker}
                 pin={spot.pin}
                 isSelected={selectedIds.includes(spot.pin.id)}
-                onSelect={onSelect}
+                onSelect={select}
               />
             ) : (
               <ClusterMarker

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 type OnMap = Pick<MapComponent, 'Marker'>;
-type PinProps = OnMap & { pin: Pin; isSelected: boolean; onSelect(ids: string[]): void };
+type PinProps = OnMap & { pin: Pin; isSelected: boolean; onSelect(pins: Pin[]): void };
 type ClusterProps = OnMap &
   Point & { clusterId: number; count: number; onOpen(clusterId: number): void };
 
@@ -30,7 +30,7 @@ export const PinMarker = memo(function PinMarker({
       lng={pin.lng}
       label={pin.name}
       zIndex={isSelected ? 2 : 1}
-      onPress={() => onSelect([pin.id])}
+      onPress={() => onSelect([pin])}
     >
       <View collapsable={false} style={styles.target}>
         <View style={[styles.disc, isSelected && styles.selected]}>

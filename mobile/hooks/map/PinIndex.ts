@@ -32,7 +32,7 @@ export class PinIndex<T extends Point> {
   /** For a view `width` points wide. It reaches past the edges, so a short drag meets no blank. */
   spotsIn({ south, west, north, east }: Bounds, width: number): Spot<T>[] {
     const zoom = Math.round(Math.log2((360 * width) / (TILE_SIZE * (east - west))));
-    const [x, y] = [(east - west) / 4, (north - south) / 8];
+    const [x, y] = [(east - west) / 8, (north - south) / 8];
     return this.clusters
       .getClusters([west - x, south - y, east + x, north + y], Math.min(zoom, CLOSEST_ZOOM))
       .map(({ properties, geometry }) => {

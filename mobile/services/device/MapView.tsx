@@ -4,7 +4,7 @@ import { useImperativeHandle, useRef, type ComponentType, type ReactNode, type R
 import { Platform, StyleSheet } from 'react-native';
 import NativeMap, { Marker as NativeMarker, type LatLng, type Region } from 'react-native-maps';
 
-export type MapCamera = { show(bounds: Bounds): void };
+export type MapCamera = { show(bounds: Bounds): void; centreOn(point: Point): void };
 
 export type MapViewProps = {
   ref?: Ref<MapCamera>;
@@ -56,7 +56,10 @@ function Tiles({ ref, initialBounds, onSettle, onPress, children }: MapViewProps
   const map = useRef<NativeMap>(null);
   useImperativeHandle(
     ref,
-    () => ({ show: (bounds) => map.current?.animateToRegion(toRegion(bounds)) }),
+    () => ({
+      show: (bounds) => map.current?.animateToRegion(toRegion(bounds)),
+      centreOn: (point) => map.current?.animateCamera({ center: toLatLng(point) }),
+    }),
     [],
   );
   return (
