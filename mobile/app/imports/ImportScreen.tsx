@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ChooseStep } from '@/components/imports/ChooseStep';
 import { DoneStep } from '@/components/imports/DoneStep';
@@ -8,6 +9,12 @@ import { useImport } from '@/hooks/imports/useImport';
 export function ImportScreen(): ReactNode {
   const importer = useImport();
   const { step } = importer;
+  // The header's arrow goes back one step, so that the matches are not lost.
+  usePreventRemove(!importer.isBusy && (step.name === 'match' || step.name === 'preview'), () => {
+    if (step.name === 'preview') importer.match(step.job);
+    else importer.restart();
+  });
+
   switch (step.name) {
     case 'choose':
       return <ChooseStep importer={importer} unread={step.unread} />;

@@ -53,8 +53,8 @@ export const customers: Kind<Customer, ImportField<'customers'>> = {
   },
   keyFinder: customerCodeFinder,
   compose: (values, stored) => ({
-    ...composePin(values, stored),
     address: composeAddress(values, stored),
     contacts: composeContacts(values, stored),
+    ...composePin(values, stored),
   }),
 };

@@ -4,14 +4,29 @@ import type { FieldRule, Value } from '../kinds/kind.ts';
 import { spelledNumber } from './numbers.ts';
 
 /** What is known of how a column is written. */
-export type Spelling = { decimalMark?: DecimalMark; pointIsDecimal?: boolean };
+export type Spelling = {
+  decimalMark?: DecimalMark;
+  pointIsDecimal?: boolean;
+  /** Every cell ends in ".0", so that is no part of a code. */
+  hasZeroFractions?: boolean;
+};
 
 type Reader = (text: string, field: string, spelling: Spelling) => Value;
 
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;
 
-function readCode(text: string, field: string): string {
-  if (!/^\d([.,]\d+e\+?|e\+)\d+$/i.test(text)) return text;
+/** What tools that take codes for numbers make of 2106. */
+export const ZERO_FRACTION = /^(\d+)[.,]0{1,2}$/;
+const THOUSANDS = /^[1-9]\d{0,2}([,\u00a0\u202f]\d{3})+$/;
+
+function readText(text: string): string {
+  return text.replace(/[\u00a0\u202f]/g, ' ').normalize();
+}
+
+function readCode(text: string, field: string, { hasZeroFractions }: Spelling): string {
+  if (THOUSANDS.test(text)) return text.replace(/\D/g, '');
+  if (hasZeroFractions && ZERO_FRACTION.test(text)) return text.replace(ZERO_FRACTION, '$1');
+  if (!/^\d([.,]\d+e\+?|e\+)\d+$/i.test(text)) return readText(text);
   throw new RowFault(
     field,
     `A spreadsheet shortened this to ${quote(text)} and lost its digits. Format the column as text and enter it again.`,
@@ -19,12 +34,13 @@ function readCode(text: string, field: string): string {
 }
 
 function readNumber(text: string, field: string, spelling: Spelling): number {
-  const [byPoint, byComma] = [spelledNumber(text, '.'), spelledNumber(text, ',')];
-  const value = spelling.decimalMark === ',' ? (byComma ?? byPoint) : (byPoint ?? byComma);
-  if (value === undefined) throw new RowFault(field, `${quote(text)} is not a number.`);
+  const expected = spelling.decimalMark && spelledNumber(text, spelling.decimalMark);
+  if (expected !== undefined) return expected;
 
-  const isSettled = spelling.decimalMark ?? (spelling.pointIsDecimal && text.includes('.'));
-  if (isSettled || value === (byComma ?? value)) return value;
+  const [byPoint, byComma] = [spelledNumber(text, '.'), spelledNumber(text, ',')];
+  const value = byPoint ?? byComma;
+  if (value === undefined) throw new RowFault(field, `${quote(text)} is not a number.`);
+  if (value === (byComma ?? value) || (spelling.pointIsDecimal && text.includes('.'))) return value;
   throw new RowFault(
     field,
     `${quote(text)} could be ${byPoint} or ${byComma}. Choose the file's decimal mark.`,
@@ -32,21 +48,24 @@ function readNumber(text: string, field: string, spelling: Spelling): number {
   );
 }
 
-const READERS: Record<FieldRule['type'], Reader> = {
-  text: (text) => text,
-  code: readCode,
-  // Tools that took the column for numbers add ".0".
-  barcode: (text, field) => readCode(text, field).replace(/^(\d+)[.,]0{1,2}$/, '$1'),
-  number: readNumber,
+function readCoordinate(text: string, field: string): number | null {
+  if (/^(n\/?a|nan)$/i.test(text)) return null;
   // No coordinate reaches a thousand, so its only mark is the decimal one.
-  coordinate: (text, field) =>
-    readNumber(text, field, { decimalMark: text.includes(',') ? ',' : '.' }),
+  return readNumber(text, field, { decimalMark: text.includes(',') ? ',' : '.' });
+}
+
+const READERS: Record<FieldRule['type'], Reader> = {
+  text: readText,
+  code: readCode,
+  barcode: (text, field) => readCode(text, field, { hasZeroFractions: true }),
+  number: readNumber,
+  coordinate: readCoordinate,
 };
 
 /** Databases write an empty cell as NULL, and exports keep leading zeros with ="007". */
 export function cellText(cell: string): string {
   const text = cell.trim().replace(/^="(.*)"$/, '$1');
-  return text === 'NULL' || text === '\\N' ? '' : text.normalize();
+  return text === 'NULL' || text === '\\N' ? '' : text;
 }
 
 export function readCell(cell: string, field: string, rule: FieldRule, spelling: Spelling): Value {

@@ -2,7 +2,7 @@ import { Refusal, type DecimalMark, type ImportOptions } from '@shelfround/domai
 import type { RefusedRow } from '../faults.ts';
 import { checkingDefaults, fieldOf, type Entry, type Kind, type Values } from '../kinds/kind.ts';
 import { inTurns, sift } from '../sift.ts';
-import { readCell, type Spelling } from './cells.ts';
+import { readCell, ZERO_FRACTION, type Spelling } from './cells.ts';
 import type { Columns } from './columns.ts';
 import { provenMark } from './numbers.ts';
 import { alignmentCheck, type Table } from './table.ts';
@@ -26,12 +26,18 @@ export async function readEntries(
   { decimalMark }: ImportOptions,
   refused: RefusedRow[],
 ): Promise<Entry[]> {
-  const spelling = decimalMark ? { decimalMark } : await findSpelling(table, columns);
+  const numbers = decimalMark ? { decimalMark } : await findSpelling(table, columns);
+  const sources = [...columns].map(([field, { index, rule }]) => {
+    const hasZeroFractions = table.rows.every(
+      ({ cells }) => !cells[index] || ZERO_FRACTION.test(cells[index].trim()),
+    );
+    return { field, index, rule, spelling: { ...numbers, hasZeroFractions } };
+  });
   const checkAlignment = alignmentCheck(table);
   return sift(table.rows, refused, ({ row, cells }) => {
     checkAlignment(cells);
     const values: Values = {};
-    for (const [field, { index, rule }] of columns) {
+    for (const { field, index, rule, spelling } of sources) {
       const cell = cells[index];
       if (cell !== undefined) values[field] = readCell(cell, field, rule, spelling);
     }

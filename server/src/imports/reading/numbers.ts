@@ -8,7 +8,11 @@ const SPELLINGS: Record<DecimalMark, RegExp> = {
 
 /** The number that the text spells with this decimal mark, if it spells one. */
 export function spelledNumber(text: string, mark: DecimalMark): number | undefined {
+  // Most cells are plain, and need none of the work below.
+  if (mark === '.' && /^-?\d+(\.\d+)?$/.test(text)) return Number(text);
+
   const bare = text
+    .normalize('NFKC')
     .replace(/\s?\p{Sc}\s?/u, '')
     .replace('−', '-')
     .trim();

@@ -9,6 +9,11 @@ export type Identified = Entry & { id: string | undefined };
 
 type Stored = { id: string; key: string };
 
+/** 2.106 may be a code of its own, or 2106 as a spreadsheet shows it. */
+function withoutNumberMarks(key: string): string | undefined {
+  return /^(\d{1,3}(\.\d{3})+|\d+[.,]00?)$/.test(key) ? key.replace(/[.,]00?$|\./g, '') : undefined;
+}
+
 /** Keys match in any letter case, an exact match first. */
 async function idFinder(
   manager: EntityManager,
@@ -46,14 +51,20 @@ export async function identify(
     return { row: entry.row, values: entry.values, key };
   });
 
-  const findId = await idFinder(
-    manager,
-    kind,
-    keyed.map(({ key }) => key),
-  );
+  const findId = await idFinder(manager, kind, [
+    ...keyed.map(({ key }) => key),
+    ...keyed.flatMap(({ key }) => withoutNumberMarks(key) ?? []),
+  ]);
   const firstRows = new Map<string, number>();
   return sift(keyed, refused, ({ row, values, key }) => {
     const id = findId(key);
+    const lookalike = !id && withoutNumberMarks(key);
+    if (lookalike && findId(lookalike))
+      throw new RowFault(
+        kind.key,
+        `${quote(key)} looks like the existing ${lookalike} formatted as a number. Format the column as text.`,
+      );
+
     const identity = id ?? key.toLowerCase();
     const hasKey = Boolean(values[kind.key]);
     if (firstRows.has(identity)) {

@@ -8,7 +8,8 @@ import type { Kind, Value, Values } from '../kinds/kind.ts';
 export const EMPTY_CELL = 'This cell is empty, and needs a value.';
 
 export function withDefaults(values: Values, defaults: Values): Values {
-  const filled = { ...values };
+  // Adding fields to a spread copy is several times slower.
+  const filled = Object.assign({}, values);
   for (const field in defaults) filled[field] ??= defaults[field];
   return filled;
 }
@@ -44,7 +45,9 @@ export function merge(
     }
   }
 
-  const record: Fields = stored ? { ...stored } : { id: randomUUID(), updatedAt: now };
+  const record: Fields = stored
+    ? Object.assign<Fields, object>({}, stored)
+    : { id: randomUUID(), updatedAt: now };
   // Left undefined, a field gets its schema's empty value, or is refused if it has none.
   for (const field in values) record[field] = values[field] ?? undefined;
   const result = kind.schema.safeParse(Object.assign(record, kind.compose?.(values, stored)));
