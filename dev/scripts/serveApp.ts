@@ -26,6 +26,8 @@ export function serveApp(startBackend: (port: number) => Promise<Backend>): Prom
     const expo = spawnExpo('dev', ['start', '--web', '--localhost', '--port', String(appPort)], {
       BROWSER: 'none',
       EXPO_PUBLIC_SERVER_URL: url,
+      // Otherwise Expo downloads a desktop debugger, which a browser has no use for.
+      EXPO_UNSTABLE_HEADLESS: '1',
     });
     void untilAnswering(appUrl).then(() =>
       console.log(`
