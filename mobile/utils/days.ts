@@ -12,5 +12,6 @@ export function addDays(day: string, count: number): string {
 
 /** The first and last instants of a local day. */
 export function dayBounds(day: string): [string, string] {
-  return [dayjs(day).startOf('day').toISOString(), dayjs(day).endOf('day').toISOString()];
+  // Not 23:59:59, which comes twice where the clocks go back at midnight.
+  return [dayjs(day).toISOString(), dayjs(addDays(day, 1)).subtract(1, 'ms').toISOString()];
 }

@@ -12,8 +12,10 @@ export function normaliseAddress(typed: string): string | null {
 
 /** A settings file holds one address: as `{"serverUrl": "…"}`, as `key=…`, or alone. */
 export async function readSettingsFile(file: Blob): Promise<string> {
-  const text = file.size > MAX_FILE_BYTES ? '' : (await file.text()).replaceAll('\\/', '/');
-  const found = new Set(text.match(/https?:\/\/[^\s"'“”<>,;]+/gi)?.map(normaliseAddress));
+  if (file.size > MAX_FILE_BYTES)
+    throw new Refusal('settings_too_large', 'This is too large to be a settings file.');
+  const text = (await file.text()).replaceAll('\\/', '/');
+  const found = new Set(text.match(/https?:\/\/[^\s"'“”‘’<>,;]+/gi)?.map(normaliseAddress));
   const [address] = found;
   if (found.size > 1)
     throw new Refusal(
