@@ -4,6 +4,7 @@ import askPassword from '@inquirer/password';
 import { newUserSchema, parseOrRefuse } from '@shelfround/domain';
 import { readDatabaseUrl } from '../config.ts';
 import { openDatabase } from '../database/data-source.ts';
+import { asRefusal } from '../database/errors.ts';
 import { UsersService } from '../users/users.service.ts';
 import { runCommand } from './run-command.ts';
 
@@ -26,7 +27,9 @@ await runCommand(async () => {
     role: 'admin',
     password: await readPassword(),
   });
-  await new UsersService(database).create(admin);
+  await new UsersService(database).create(admin).catch((error: unknown) => {
+    throw asRefusal(error) ?? error;
+  });
   await database.destroy();
   console.log(`Created the admin "${admin.login}".`);
 });

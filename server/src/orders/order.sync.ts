@@ -11,6 +11,7 @@ import {
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import { ProductEntity } from '../products/product.entity.ts';
 import { companyOf } from '../settings/company.ts';
+import { cappedTime } from '../sync/push/decide.ts';
 import type { RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
 import { OrderEntity } from './order.entity.ts';
@@ -28,7 +29,7 @@ export const orderSync: RecordType<Order> = {
     statuses: ORDER_STATUSES,
     serverFields({ caller, payload, stored }) {
       if (!stored) {
-        const orderedAt = payload.orderedAt ?? payload.updatedAt;
+        const orderedAt = payload.orderedAt ? cappedTime(payload, 'orderedAt') : payload.updatedAt;
         return { userId: caller.id, status: 'submitted', total: 0, orderedAt };
       }
       // Only a delivery marks an order delivered.

@@ -23,9 +23,17 @@ export const visitSync: RecordType<Visit> = {
   writes: {
     roles: { create: SELLERS, update: SELLERS, delete: SELLERS },
     statuses: VISIT_STATUSES,
-    serverFields: ({ caller, stored }) => ({
+    serverFields: ({ caller, payload, stored }) => ({
       ...(!isOffice(caller) && { userId: caller.id }),
       ...(stored && { customerId: stored.customerId }),
+      // A check-in at a visit called off meanwhile is kept, for the check-out that completes it.
+      ...(stored?.status === 'skipped' &&
+        !stored.checkInAt &&
+        payload.status === 'in_progress' && {
+          status: stored.status,
+          skipReason: stored.skipReason,
+          updatedAt: stored.updatedAt,
+        }),
     }),
     async authorize(visit, op) {
       requireOwner(op, visit.userId);

@@ -16,7 +16,7 @@ import { missingRecord } from './waiting.ts';
 
 const withId = z.object({ id });
 const withKey = z.object({ key: requiredText(100) });
-const withTime = z.object({ updatedAt: instant.optional() });
+const times = z.record(z.string(), instant.optional());
 
 /** The id of the record that an op writes. */
 export function targetOf(type: KnownType, { payload }: Op): string {
@@ -33,11 +33,14 @@ export function kindOf(type: KnownType, { op }: Op, stored: SyncedRecord | undef
   return type.keyField !== 'id' || type.writes?.idOf ? 'create' : op;
 }
 
-/** A phone whose clock runs ahead must not outrank the edits that really come later. */
-export function cappedTime(payload: Fields): string {
+/**
+ * A time that was sent, or now if it is later or absent: a clock that runs ahead must not outrank
+ * the edits that really come later.
+ */
+export function cappedTime(payload: Fields, field = 'updatedAt'): string {
   const now = new Date().toISOString();
-  const { updatedAt = now } = parseOrRefuse(withTime, payload);
-  return updatedAt < now ? updatedAt : now;
+  const time = parseOrRefuse(times, { [field]: payload[field] })[field] ?? now;
+  return time < now ? time : now;
 }
 
 function sentFields({ editable }: WriteRules, { kind, payload }: OpContext): Fields {
@@ -72,9 +75,9 @@ export async function decide(
   const isRepeat = stored && sentAs === 'create' && rules?.createdOnce;
   if (!rules?.roles[isRepeat ? 'create' : kind]?.includes(caller.role)) throw forbidden();
 
-  if (!stored && kind === 'update')
+  if (!stored && kind === 'update' && !rules.ignoresMissing)
     throw missingRecord(type.table, payload[type.keyField] as string);
-  if (!stored && kind === 'delete') return undefined;
+  if (!stored && kind !== 'create') return undefined;
   if (stored) await rules.authorize?.(stored, op);
   if (isRepeat) return stored;
 

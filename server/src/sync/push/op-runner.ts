@@ -1,14 +1,23 @@
 import { Logger } from '@nestjs/common';
 import { groupBy, Refusal, type Op } from '@shelfround/domain';
-import { QueryFailedError, type EntityManager, type ObjectLiteral, type ObjectType } from 'typeorm';
+import {
+  ILike,
+  IsNull,
+  Not,
+  QueryFailedError,
+  type EntityManager,
+  type ObjectLiteral,
+  type ObjectType,
+} from 'typeorm';
 import type { Caller } from '../../auth/caller.ts';
 import { asRefusal } from '../../database/errors.ts';
 import type { OpContext, SyncedRecord } from '../record-type.ts';
 import type { KnownType, RecordTypes } from '../record-types.ts';
 import type { RecordRef } from './applied-op.entity.ts';
 import { cappedTime, decide, kindOf, targetOf } from './decide.ts';
+import { RefusedOpEntity } from './refused-op.entity.ts';
 import { RowBuffer } from './row-buffer.ts';
-import { missingRecord } from './waiting.ts';
+import { missingRecord, Waiting } from './waiting.ts';
 
 /** An op with the user in whose name it is judged. */
 export type Job = { op: Op; caller: Caller; overridden?: boolean };
@@ -37,6 +46,8 @@ export class OpRunner {
   private readonly rows: RowBuffer;
   /** While an op has a savepoint: the last change note written before it. */
   private noteMark: string | undefined;
+  /** The records whose create was left waiting in this run. */
+  private readonly awaitedIds = new Set<string>();
 
   constructor(
     private readonly manager: EntityManager,
@@ -80,6 +91,9 @@ export class OpRunner {
     const stored = (await this.rows.find(type, id)) as SyncedRecord | undefined;
     const provided = stored ? [] : [id];
     try {
+      // Taken now, the delete would be undone when the create is woken.
+      if (!stored && job.op.op === 'delete' && (await this.isAwaited(job, id)))
+        throw missingRecord(type.table, id);
       if (this.oneByOne) await this.openSavepoint();
       const row = await decide(
         type,
@@ -100,10 +114,24 @@ export class OpRunner {
         await this.manager.query('ROLLBACK TO SAVEPOINT op; RELEASE SAVEPOINT op');
         this.rows.forget(type, id);
       }
+      if (refusal instanceof Waiting && job.op.op === 'create') this.awaitedIds.add(id);
       return refusal;
     } finally {
       this.noteMark = undefined;
     }
+  }
+
+  private async isAwaited({ caller, op }: Job, id: string): Promise<boolean> {
+    if (this.awaitedIds.has(id)) return true;
+    return this.manager.existsBy(RefusedOpEntity, {
+      userId: caller.id,
+      entity: op.entity,
+      op: 'create',
+      payload: ILike(`%${id}%`),
+      status: 'open',
+      withdrawn: false,
+      waitsFor: Not(IsNull()),
+    });
   }
 
   private contextOf(

@@ -8,14 +8,18 @@ import { asRefusal, databaseError } from '../../database/errors.ts';
 import { RecordTypes } from '../record-types.ts';
 import { openRefusals, recordVerdicts, standingVerdicts } from './ledger.ts';
 import { OpRunner, type Job, type Verdict } from './op-runner.ts';
+import { Waiting } from './waiting.ts';
 
 const DEADLOCK = '40P01';
-const MAX_TRIES = 6;
+const MAX_TRIES = 7;
 
 /** Verdicts by op id. */
 type Verdicts = Map<string, Verdict>;
 /** Says which ops a transaction is to judge, and enters the verdicts that need no judging. */
 type Agenda = (manager: EntityManager, verdicts: Verdicts) => Promise<Job[]>;
+
+/** The slower ways to judge, each taken up once a quick try has shown the need for it. */
+type Care = { oneByOne: boolean; alone: boolean };
 
 /** Commits ops, their ledger rows and the refused ops that they wake, all in one transaction. */
 @Injectable()
@@ -44,16 +48,17 @@ export class OpsService {
   }
 
   private async commit(agenda: Agenda): Promise<Verdicts> {
-    let oneByOne = false;
+    const care: Care = { oneByOne: false, alone: false };
     for (let tries = 1; ; tries++) {
       try {
         return await this.slots.runExclusive(() =>
-          this.database.transaction((manager) => this.judge(manager, agenda, oneByOne)),
+          this.database.transaction((manager) => this.judge(manager, agenda, care)),
         );
       } catch (error) {
         if (tries === MAX_TRIES) throw error;
+        if (error instanceof Waiting) care.alone = true;
         // A bulk write failed on some op's data. Only a savepoint each can tell whose.
-        if (asRefusal(error)) oneByOne = true;
+        else if (asRefusal(error)) care.oneByOne = true;
         else if (databaseError(error)?.code === DEADLOCK) await sleep(Math.random() * 50 * tries);
         else throw error;
       }
@@ -63,12 +68,17 @@ export class OpsService {
   private async judge(
     manager: EntityManager,
     agenda: Agenda,
-    oneByOne: boolean,
+    { oneByOne, alone }: Care,
   ): Promise<Verdicts> {
+    const lock = alone ? 'pg_advisory_xact_lock' : 'pg_advisory_xact_lock_shared';
+    await manager.query(`SELECT ${lock}(hashtext('shelfround pushes'))`);
     const verdicts: Verdicts = new Map();
     let jobs = await agenda(manager, verdicts);
     while (jobs.length > 0) {
       const round = await new OpRunner(manager, this.types, oneByOne).run(jobs);
+      // Another push may be committing what an op lacks, and could not yet see that op to wake it.
+      const waiting = [...round.values()].find((verdict) => verdict instanceof Waiting);
+      if (waiting && !alone) throw waiting;
       await recordVerdicts(manager, round);
       round.forEach((verdict, { op }) => verdicts.set(op.id, verdict));
 

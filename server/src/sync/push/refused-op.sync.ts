@@ -12,6 +12,8 @@ export const refusedOpSync: RecordType<RefusedOp> = {
   writes: {
     roles: { update: ROLES },
     editable: ['withdrawn'],
+    // After a restore, phones replay withdrawals of refusals that the backup never held.
+    ignoresMissing: true,
     // A withdrawal must never lose to the refusal's own, later, time.
     serverFields: () => ({ updatedAt: new Date().toISOString() }),
     authorize(refused, { caller }) {
