@@ -7,6 +7,7 @@ import { Clock, savedClockOffset } from './clock';
 import { LocalDatabase } from './database';
 import { Http } from './http';
 import { createStore, type Store } from './store';
+import { lastSyncedAt } from './sync/position';
 import { SyncEngine } from './sync/SyncEngine';
 
 /** One signed-in user's data and connection. */
@@ -27,7 +28,8 @@ export async function openSession(
   const { userId, prefix, serverUrl } = account;
   // User ids are random, so no two servers share one, and unsent work outlives a change of address.
   const database = await LocalDatabase.open(device.sqlite, `${userId}.db`);
-  const clock = new Clock(await savedClockOffset.get(database.reader()));
+  const db = database.reader();
+  const clock = new Clock(await savedClockOffset.get(db), (await lastSyncedAt.get(db)) ?? '');
   const identity = { userId, prefix, clock, newId: device.newId };
 
   const http = new Http(device.fetch, serverUrl);

@@ -89,12 +89,15 @@ export function checkIn(store: Store, id: string, place: Point | null): Promise<
         'visit_in_progress',
         'Another visit is in progress. Check out of it first.',
       );
-    return changeVisit(tx, id, {
+    const visit: Visit = {
+      ...(await getRecord(tx, visitType, id)),
       status: 'in_progress',
       checkInAt: tx.clock.now(),
       checkInLat: place?.lat ?? null,
       checkInLng: place?.lng ?? null,
-    });
+    };
+    // Sent whole, so that a visit really made stands even if the office has removed it from the plan.
+    return createRecord(tx, visitType, visit, { label: await workLabel(tx, visit.customerId) });
   });
 }
 

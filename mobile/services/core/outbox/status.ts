@@ -6,7 +6,7 @@ import { reconcile } from './reconcile';
 
 export type UnsentState = 'queued' | 'failed' | null;
 
-const IS_UNSENT = inArray(outbox.status, ['queued', 'failed']);
+export const IS_UNSENT = inArray(outbox.status, ['queued', 'failed']);
 
 /** For a query: whether the row with this id has work that the server has not taken. A failure shows first. */
 export function unsentState(id: Column): SQL<UnsentState> {
@@ -61,14 +61,11 @@ export function retryOp(store: Store, id: string): Promise<void> {
 }
 
 /** Tells the server not to apply, by itself, the copy that it kept of a refused op. */
-export async function withdraw(
-  tx: Store,
-  { id, label }: OutboxOp,
-  position?: number,
-): Promise<void> {
+export async function withdraw(tx: Store, { id, label }: OutboxOp): Promise<void> {
   const createdAt = tx.clock.now();
   await tx.db.insert(outbox).values({
-    position,
+    // Ahead of the whole queue, since any op in it could wake the refused one.
+    position: sql`(select coalesce(min(position), 0) - 1 from ${outbox})`,
     id: tx.newId(),
     entity: refusedOpType.name,
     op: 'update',
@@ -87,7 +84,6 @@ export function discardOp(store: Store, id: string): Promise<void> {
       .where(and(eq(outbox.id, id), eq(outbox.status, 'failed')))
       .returning();
     await reconcile(tx.db, { touchedBy: [id] });
-    // In the discarded op's place, so that it goes ahead of any later op that could wake that one.
-    if (op && op.entity !== refusedOpType.name) await withdraw(tx, op, op.position);
+    if (op && op.entity !== refusedOpType.name) await withdraw(tx, op);
   });
 }

@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 import { outbox } from '../../tables/sync';
 import type { Api } from '../api';
 import type { Store } from '../store';
 import { pruneHistory } from './prune';
 import { pullPage } from './pull';
-import { pushQueue } from './push';
+import { isDue, pushQueue } from './push';
 
 const RETRY_DELAYS_MS = [5_000, 30_000];
 const LONGEST_DELAY_MS = 300_000;
@@ -100,7 +99,7 @@ export class SyncEngine {
       const page = await pullPage(this.store, this.api);
       if (page.pages) [pagesDone, pagesInAll] = [0, page.pages];
       if (pagesInAll) this.state.setState({ progress: Math.min(1, ++pagesDone / pagesInAll) });
-      more = page.more || (await this.store.db.$count(outbox, eq(outbox.status, 'queued'))) > 0;
+      more = page.more || (await this.store.db.$count(outbox, isDue(this.store.db))) > 0;
     }
     await pruneHistory(this.store);
   }

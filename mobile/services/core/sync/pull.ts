@@ -1,13 +1,12 @@
 import type { PullPage } from '@shelfround/domain';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
-import { outbox, refusedOps, unconfirmed } from '../../tables/sync';
+import { unconfirmed } from '../../tables/sync';
 import type { Api } from '../api';
 import { savedClockOffset } from '../clock';
 import type { Db } from '../database';
 import { Unreachable } from '../http';
 import { reconcile } from '../outbox/reconcile';
-import { requeue } from '../outbox/status';
 import { isIn } from '../queries';
 import type { Store } from '../store';
 import { keyOf } from '../syncedTable';
@@ -29,23 +28,10 @@ async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
   if (!more) await dropUnconfirmed(db);
 }
 
-/** A failed op that the server has since applied or settled is sent again, to hear the outcome. */
-function requeueDecided(db: Db): Promise<void> {
-  const decided = db
-    .select({ id: refusedOps.id })
-    .from(refusedOps)
-    .where(ne(refusedOps.status, 'open'));
-  return requeue(
-    db,
-    and(eq(outbox.status, 'failed'), ne(outbox.code, 'settled'), inArray(outbox.id, decided)),
-  );
-}
-
 async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
   const { changes, removed, cursor, view, epoch, more } = page;
   await reconcile(db, { records: changes, removed });
   await confirm(db, page);
-  if (changes.refusedOp) await requeueDecided(db);
   await pullPosition.set(db, { cursor, view, epoch });
   await savedClockOffset.set(db, clock.offsetMs);
   if (!more) await lastSyncedAt.set(db, clock.now());

@@ -5,11 +5,13 @@ import {
   type PushReply,
   type RecordSet,
 } from '@shelfround/domain';
-import { eq, sql } from 'drizzle-orm';
-import { outbox } from '../../tables/sync';
+import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { outbox, refusedOps } from '../../tables/sync';
 import type { Api } from '../api';
+import type { Db } from '../database';
 import { isVerdict, Unreachable } from '../http';
 import { reconcile } from '../outbox/reconcile';
+import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
 import type { Store } from '../store';
 import { pullPosition } from './position';
@@ -20,16 +22,34 @@ const MAX_BATCH_CHARACTERS = 400_000;
 
 type Batch = { ids: string[]; json: string };
 
+/**
+ * Queued ops, and failed ones that the server has since applied or settled, to hear the outcome.
+ * Those stay failed meanwhile: queued, their effect would count on top of the server's.
+ */
+export function isDue(db: Db): SQL | undefined {
+  const decided = db
+    .select({ id: refusedOps.id })
+    .from(refusedOps)
+    .where(ne(refusedOps.status, 'open'));
+  return and(IS_UNSENT, or(eq(outbox.status, 'queued'), inArray(outbox.id, decided)));
+}
+
 async function nextBatch({ db }: Store): Promise<Batch> {
+  const { position } = outbox;
+  const next = db
+    .select({ position })
+    .from(outbox)
+    .where(isDue(db))
+    .orderBy(position)
+    .limit(MAX_OPS_PER_PUSH);
   const queued = await db
     .select({
       id: outbox.id,
       json: sql<string>`json_object('id', id, 'entity', entity, 'op', op, 'payload', json(payload))`,
     })
     .from(outbox)
-    .where(eq(outbox.status, 'queued'))
-    .orderBy(outbox.position)
-    .limit(MAX_OPS_PER_PUSH);
+    .where(inArray(position, next))
+    .orderBy(position);
   let size = 0;
   const ops = queued.filter(
     ({ json }, index) => (size += json.length) <= MAX_BATCH_CHARACTERS || index === 0,
@@ -50,6 +70,8 @@ async function saveResults(tx: Store, results: OpResult[]): Promise<void> {
     );
   for (const { id, code, message } of results.filter(({ status }) => status !== 200)) {
     await tx.db.update(outbox).set({ status: 'failed', code, message }).where(eq(outbox.id, id));
+    // This verdict is the later news, so the op is no longer due.
+    await tx.db.delete(refusedOps).where(eq(refusedOps.id, id));
   }
 
   const records: RecordSet = {};

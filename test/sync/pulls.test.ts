@@ -1,0 +1,182 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { pullPosition } from '@/services/core/sync/position';
+import { pruneHistory } from '@/services/core/sync/prune';
+import { updateCustomer } from '@/services/entities/customers';
+import { getDraft, listDrafts, saveDraft } from '@/services/entities/orderDrafts';
+import { checkOut, visitNow } from '@/services/entities/visits';
+import { outbox } from '@/services/tables/sync';
+import { dropRequest } from '../support/phone.ts';
+import { lineOf, minutesAgo } from '../support/records.ts';
+import { phoneOf, serverForSuite } from '../support/suite.ts';
+
+const server = await serverForSuite();
+const { admin } = server;
+const idsOf = (records) => records.map(({ id }) => id).sort();
+
+/** Adds copies of a customer in one statement. */
+function copyCustomer({ id }, count, connection = server.pool) {
+  return connection.query(
+    `INSERT INTO customer SELECT copy.* FROM customer c,
+       (SELECT gen_random_uuid() AS key FROM generate_series(1, $2)) fresh,
+       jsonb_populate_record(c, jsonb_build_object('id', key, 'code', key)) copy
+     WHERE c.id = $1`,
+    [id, count],
+  );
+}
+
+test('a write that starts first and commits last, with a pull between, still arrives', async () => {
+  const { rep, customer } = await server.addTeam();
+  const slow = await server.pool.connect();
+  onTestFinished(() => slow.release());
+  await slow.query('BEGIN');
+  await copyCustomer(customer, 1, slow);
+  await copyCustomer(customer, 1);
+  const phone = await phoneOf(rep);
+  expect(await phone.records('customer')).toHaveLength(2);
+
+  await slow.query('COMMIT');
+  await phone.sync();
+
+  expect(await phone.records('customer')).toHaveLength(3);
+});
+
+test('an edit made while an older copy is on its way shows throughout', async () => {
+  const { supervisor, customer } = await server.addTeam();
+  const phone = await phoneOf(supervisor);
+  await admin.update('customer', customer.id, { address: 'Theirs' });
+  phone.intercept('/sync', async (send) => {
+    const reply = await send();
+    await updateCustomer(phone.store, customer.id, { name: 'Mine' });
+    return reply;
+  });
+  const shown = [];
+  phone.session.database.onChange(() => shown.push(phone.record('customer', customer.id)));
+
+  await phone.sync();
+
+  expect(new Set((await Promise.all(shown)).map(({ name }) => name))).toEqual(new Set(['Mine']));
+  expect(await admin.record('customer', customer.id)).toMatchObject({
+    name: 'Mine',
+    address: 'Theirs',
+  });
+});
+
+test('a swap of territories takes one sync, and the unsent order is kept for the office', async () => {
+  const { rep, customer, product } = await server.addTeam();
+  const updatedAt = minutesAgo(30 * 1440);
+  const territory = await admin.create('territory', { updatedAt });
+  const store = await admin.create('customer', { territoryId: territory.id, updatedAt });
+  const invoice = await admin.create('invoice', { customerId: store.id, updatedAt });
+  await admin.create('invoice', { customerId: customer.id });
+  const phone = await phoneOf(rep);
+  const order = await phone.submitOrder(customer, [lineOf(product)]);
+
+  await admin.call('PATCH', `/users/${rep.id}`, { territoryIds: [territory.id] });
+  await phone.sync();
+
+  expect(await phone.records('customer')).toMatchObject([{ id: store.id }]);
+  expect(await phone.records('invoice')).toMatchObject([{ id: invoice.id }]);
+  expect(await phone.records('order')).toMatchObject([{ id: order.id }]);
+  expect(await phone.unsent()).toMatchObject([{ status: 'failed', code: 'outside_territory' }]);
+  expect(
+    await server.sql('SELECT payload::json FROM refused_op WHERE "userId" = $1', [rep.id]),
+  ).toEqual([{ payload: order }]);
+});
+
+test("a moved customer leaves with its children, except the user's own work", async () => {
+  const { rep, supervisor, territory, customer, product } = await server.addTeam();
+  const [customerId, lines] = [customer.id, [lineOf(product)]];
+  for (const user of [rep, supervisor]) {
+    await user.create('order', { customerId, lines });
+    await user.create('visit', { customerId, userId: user.id });
+  }
+  await admin.create('invoice', { customerId });
+  const phone = await phoneOf(rep);
+  await saveDraft(phone.store, { ...(await getDraft(phone.store, customerId)), lines });
+  async function heldAfterMoveTo({ id }) {
+    await admin.update('customer', customerId, { territoryId: id });
+    await phone.sync();
+    return Promise.all(
+      ['customer', 'invoice', 'order', 'visit'].map((entity) => phone.records(entity)),
+    );
+  }
+
+  const own = [{ userId: rep.id }];
+  expect(await heldAfterMoveTo(await admin.create('territory'))).toMatchObject([[], [], own, own]);
+  expect(await listDrafts(phone.store)).toMatchObject([{ lines }]);
+  expect((await heldAfterMoveTo(territory)).map(({ length }) => length)).toEqual([1, 1, 2, 2]);
+});
+
+test('a phone keeps accepted ops 30 days, closed documents 90, and open or unsent ones always', async () => {
+  const { rep, customer, product } = await server.addTeam();
+  const open = await admin.create('invoice', { customerId: customer.id });
+  await admin.create('invoice', { customerId: customer.id, paid: 100 });
+  await rep.create('visit', { customerId: customer.id, status: 'completed' });
+  const phone = await phoneOf(rep);
+  await phone.submitOrder(customer, [lineOf(product)]);
+  await phone.sync();
+  const unsent = await checkOut(phone.store, (await visitNow(phone.store, customer.id, null)).id);
+  const { length: queued } = await phone.unsent();
+  const today = Date.now();
+  onTestFinished(() => vi.useRealTimers());
+  async function heldOnDay(day) {
+    vi.setSystemTime(today + day * 86_400_000);
+    await pruneHistory(phone.store);
+    const documents = [...(await phone.records('invoice')), ...(await phone.records('visit'))];
+    return { ops: await phone.store.db.$count(outbox), documents: idsOf(documents) };
+  }
+
+  const { documents } = await heldOnDay(0);
+  expect(documents).toHaveLength(4);
+  expect(await heldOnDay(29)).toEqual({ ops: queued + 1, documents });
+  expect(await heldOnDay(31)).toEqual({ ops: queued, documents });
+  expect(await heldOnDay(89)).toEqual({ ops: queued, documents });
+  expect(await heldOnDay(91)).toEqual({ ops: queued, documents: idsOf([open, unsent]) });
+});
+
+test('6,000 rows from one transaction all arrive, across a lost page and a restart', async () => {
+  const { rep, customer } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  await copyCustomer(customer, 6000);
+  phone.intercept('/sync', (send) => send(), dropRequest);
+
+  await expect(phone.sync()).rejects.toThrow('noReply');
+  expect(await phone.records('customer')).toHaveLength(2001);
+  await phone.restart();
+  await phone.sync();
+
+  expect(await phone.records('customer')).toHaveLength(6001);
+});
+
+test('an order submitted while a page is being applied survives that page failing', async () => {
+  const { rep, customer, product } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  const position = await pullPosition.get(phone.store.db);
+  await copyCustomer(customer, 1500);
+  const { open } = phone.device.sqlite;
+  let [inserts, submitting] = [0, undefined];
+  phone.device.sqlite.open = async (name) => {
+    const connection = await open(name);
+    async function query(sql, params) {
+      if (sql.includes('into "customer"')) {
+        submitting ??= phone.submitOrder(customer, [lineOf(product)]);
+        await new Promise(setImmediate);
+        if (++inserts === 3) throw new Error('disk I/O error');
+      }
+      return connection.query(sql, params);
+    }
+    return { ...connection, query };
+  };
+  await phone.restart();
+
+  await expect(phone.sync()).rejects.toThrow('disk I/O error');
+  const { id } = await submitting;
+  expect(await phone.records('order')).toMatchObject([{ id }]);
+  expect(await phone.unsent()).toMatchObject([{ recordId: id, status: 'queued' }]);
+  expect(await phone.records('customer')).toHaveLength(1);
+  expect(await pullPosition.get(phone.store.db)).toEqual(position);
+
+  await phone.sync();
+  expect(await phone.records('customer')).toHaveLength(1501);
+  expect(await rep.records('order')).toMatchObject([{ id }]);
+});
