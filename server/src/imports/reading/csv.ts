@@ -40,7 +40,7 @@ function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
 
   function take({ data, errors }: Papa.ParseResult<string[]>): Refusal | undefined {
     // Past a stray quote mark nobody can tell where rows end, so the whole file is refused.
-    const broken = data.length ? errors.find((error) => error.row! < data.length)?.row : 0;
+    const broken = data.length ? errors.find(({ row: at = 0 }) => at < data.length)?.row : 0;
     if (broken !== undefined) {
       return unreadable(
         `Row ${row + broken + 1} does not end properly. Look for a quote mark (") that is not closed, or one inside a cell that is not doubled.`,

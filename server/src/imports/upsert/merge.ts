@@ -53,7 +53,7 @@ export function merge(
   const result = kind.schema.safeParse(Object.assign(record, kind.compose?.(values, stored)));
   if (result.success) return result.data;
 
-  const issue = result.error.issues[0]!;
+  const [issue] = result.error.issues as [z.core.$ZodIssue];
   const field = String(issue.path[0]);
   throw new RowFault(field, describe(issue, values[field]));
 }
