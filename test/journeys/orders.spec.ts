@@ -84,3 +84,46 @@ test('passing the credit limit warns, and a quantity that is not whole is refuse
   await phone.sees('Whole number up to 9,999', '15.00');
   await phone.picture('order');
 });
+
+test('the first digits of a refused quantity are not ordered', async ({ server, openPhone }) => {
+  const phone = await repInStore({ server, openPhone });
+  await phone.tap('More Cola');
+
+  const quantity = phone.page.getByLabel('Quantity of Apple juice');
+  await quantity.click({ delay: 100 });
+  await quantity.pressSequentially('12345', { delay: 50 });
+  await phone.sees('Whole number up to 9,999');
+  await phone.tap('Submit');
+
+  await phone.sees('Submitted');
+  expect(await server.admin.records('order')).toMatchObject([{ total: 5 }]);
+});
+
+test('a tap during Submit does not bring the order back as a draft', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await repInStore({ server, openPhone });
+  await phone.tap('More Cola');
+
+  const buttons = await Promise.all(
+    ['Submit', 'More Bran flakes'].map((name) =>
+      phone.page.getByRole('button', { name, exact: true }).elementHandle(),
+    ),
+  );
+  await phone.page.evaluate(
+    (both) =>
+      both.forEach((button) =>
+        button.dispatchEvent(
+          new MouseEvent('click', { bubbles: true, clientY: button.getBoundingClientRect().y }),
+        ),
+      ),
+    buttons,
+  );
+  await phone.sees('Submitted');
+  await phone.restart();
+  await phone.tap('Menu', 'Orders');
+
+  await phone.sees('Submitted');
+  await phone.doesNotSee('Draft');
+});

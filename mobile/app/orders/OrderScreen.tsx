@@ -8,11 +8,11 @@ import { DraftActions } from '@/components/orders/DraftActions';
 import { QuantityRow } from '@/components/products/QuantityRow';
 import { Chips } from '@/components/ui/Chips';
 import { useNotices } from '@/context/notices';
-import { useProfile, useSession } from '@/context/session';
+import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
-import { getDraft, submitDraft } from '@/services/entities/orderDrafts';
+import { getDraft } from '@/services/entities/orderDrafts';
 import { listProducts } from '@/services/entities/products';
 import type { OrderDraft } from '@/services/tables/orders';
 
@@ -29,7 +29,6 @@ export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>
 function OrderPad({ saved }: { saved: OrderDraft }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { store } = useSession();
   const { formatMoney } = useProfile();
   const { confirm } = useNotices();
   const draft = useOrderDraft(saved);
@@ -39,7 +38,7 @@ function OrderPad({ saved }: { saved: OrderDraft }): ReactNode {
   });
 
   async function submit(): Promise<void> {
-    const { id } = await submitDraft(store, draft.customerId);
+    const { id } = await draft.submit();
     navigation.dispatch(StackActions.replace('OrderDetail', { id, isNew: true }));
   }
 

@@ -1,6 +1,6 @@
 import { MAX_QUANTITY } from '@shelfround/domain';
 import { useRecyclingState } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { fontSize, radius, space, themedStyles, TOUCH_SIZE, usePalette } from '@/styles/theme';
@@ -22,10 +22,22 @@ export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): R
   const { t } = useTranslation();
   const styles = useStyles();
   const [refused, setRefused] = useRecyclingState<string | null>(null, [name]);
+  const beforeTyping = useRef(value);
 
   function change(next: number): void {
     setRefused(null);
     onChange(next);
+  }
+
+  function step(by: number): void {
+    change((beforeTyping.current = value + by));
+  }
+
+  function type(text: string): void {
+    if (/^\d*$/.test(text) && Number(text) <= max) return change(Number(text));
+    setRefused(text);
+    // The 1234 typed on the way to 12345 was never meant.
+    onChange(beforeTyping.current);
   }
 
   return (
@@ -36,14 +48,13 @@ export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): R
           kind="secondary"
           label={t('common.less', { name })}
           disabled={value <= 0}
-          onPress={() => change(value - 1)}
+          onPress={() => step(-1)}
         />
         <TextInput
           aria-label={t('common.quantityOf', { name })}
           value={refused ?? (value ? String(value) : '')}
-          onChangeText={(text) =>
-            /^\d*$/.test(text) && Number(text) <= max ? change(Number(text)) : setRefused(text)
-          }
+          onFocus={() => (beforeTyping.current = value)}
+          onChangeText={type}
           placeholder="0"
           placeholderTextColor={usePalette().muted}
           keyboardType="number-pad"
@@ -55,7 +66,7 @@ export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): R
           kind={value ? 'primary' : 'secondary'}
           label={t('common.more', { name })}
           disabled={value >= max}
-          onPress={() => change(value + 1)}
+          onPress={() => step(1)}
         />
       </Row>
       {refused !== null && (

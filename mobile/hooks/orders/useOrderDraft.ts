@@ -1,9 +1,9 @@
-import { creditExcess, linesTotal, withLine, type Product } from '@shelfround/domain';
+import { creditExcess, linesTotal, withLine, type Order, type Product } from '@shelfround/domain';
 import { useCallback, useRef, useState } from 'react';
 import { useNotices } from '@/context/notices';
 import { useProfile, useSession } from '@/context/session';
 import { getCustomerProfile } from '@/services/entities/customers';
-import { getDraft, saveDraft } from '@/services/entities/orderDrafts';
+import { getDraft, saveDraft, submitDraft } from '@/services/entities/orderDrafts';
 import type { OrderDraft } from '@/services/tables/orders';
 import { useLocalQuery } from '../core/useLocalQuery';
 
@@ -12,6 +12,7 @@ export type DraftEditor = OrderDraft & {
   overCredit: number;
   setQuantity(product: Product, qty: number): void;
   change(fields: Partial<OrderDraft>): void;
+  submit(): Promise<Order>;
 };
 
 /** Each change is drawn at once and saved behind it, so the draft survives a restart. */
@@ -22,9 +23,12 @@ export function useOrderDraft(saved: OrderDraft): DraftEditor {
   const customer = useLocalQuery(getCustomerProfile, saved.customerId).data;
   const [draft, setDraft] = useState(saved);
   const latest = useRef(saved);
+  const isSubmitted = useRef(false);
 
   const change = useCallback(
     (fields: Partial<OrderDraft>) => {
+      // Saved after Submit, a stray tap would bring the whole order back as a draft.
+      if (isSubmitted.current) return;
       const show = (next: OrderDraft): void => setDraft((latest.current = next));
       show({ ...latest.current, ...fields });
       saveDraft(store, latest.current).catch(async (error: unknown) => {
@@ -41,8 +45,16 @@ export function useOrderDraft(saved: OrderDraft): DraftEditor {
     [change],
   );
 
+  function submit(): Promise<Order> {
+    isSubmitted.current = true;
+    return submitDraft(store, saved.customerId).catch((error: unknown) => {
+      isSubmitted.current = false;
+      throw error;
+    });
+  }
+
   const total = linesTotal(draft.lines, company.digits);
   const overCredit =
     customer && total > 0 ? creditExcess(customer.creditLimit, customer.balance, total) : 0;
-  return { ...draft, total, overCredit, setQuantity, change };
+  return { ...draft, total, overCredit, setQuantity, change, submit };
 }

@@ -6,7 +6,7 @@ import { cursorToStamp, stampToCursor } from './log/cursor.ts';
 import { PublisherService } from './log/publisher.service.ts';
 import { RecordTypes } from './record-types.ts';
 import { heldScopes, ownScope, viewOf } from './scopes.ts';
-import { isPulledBy } from './visibility.ts';
+import { isPulledBy, isVisibleSql, visibleScopes } from './visibility.ts';
 
 const DEFAULT_LIMIT = 2000;
 const MAX_LIMIT = 10_000;
@@ -39,7 +39,7 @@ export class PullService {
     const caughtUp = await this.publisher.publish(limit);
     const { head, epoch, last, groups } = await this.readLog(audience, request.since, limit);
     const isFull = groups?.reduce((sum, { count }) => sum + count, 0) === limit;
-    const loaded = await Promise.all((groups ?? []).map((entries) => this.load(entries)));
+    const loaded = await Promise.all((groups ?? []).map((entries) => this.load(caller, entries)));
 
     const rest: Omit<PullPage, 'changes'> = {
       removed: Object.fromEntries(
@@ -96,16 +96,18 @@ export class PullService {
     return count;
   }
 
-  private async load({ entity, ids, evictedIds }: Entries): Promise<Loaded> {
-    const { table, columnsSql, closedWhen = 'false' } = this.types.get('name', entity);
+  /** A record that has left the caller's scopes since it was logged is held back: its eviction follows. */
+  private async load(caller: Caller, { entity, ids, evictedIds }: Entries): Promise<Loaded> {
+    const type = this.types.get('name', entity);
+    const { table, columnsSql, closedWhen = 'false' } = type;
     const isOld = `(${closedWhen}) AND r."updatedAt" < now() - interval '${HISTORY_DAYS} days'`;
     const [{ json, oldIds }] = await this.database.query<
       [{ json: string | null; oldIds: string[] | null }]
     >(
       `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
          array_agg(r.id) FILTER (WHERE ${isOld}) AS "oldIds"
-       FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE r.id = ANY($1)`,
-      [ids],
+       FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE ${isVisibleSql(type)}`,
+      [ids, visibleScopes(type, caller)],
     );
     return { entity, json, removed: [...new Set([...(evictedIds ?? []), ...(oldIds ?? [])])] };
   }

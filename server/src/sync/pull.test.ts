@@ -171,3 +171,17 @@ describe('pages', () => {
     expect(idsOf((await admin.pull(cursor)).changes.product)).toEqual([product.id]);
   });
 });
+
+test('a customer that has moved away is withheld even before the move is published', async () => {
+  const { rep, customer } = await server.addTeam();
+  const elsewhere = await server.admin.create('territory');
+  expect(await rep.records('customer')).toHaveLength(1);
+
+  // With its note taken away, the move stays unpublished, as it does behind a large import.
+  await server.sql(`DO $$ BEGIN
+    UPDATE customer SET "territoryId" = '${elsewhere.id}' WHERE id = '${customer.id}';
+    DELETE FROM change_note WHERE "transactionId" = txid_current();
+  END $$`);
+
+  expect(await rep.records('customer')).toEqual([]);
+});

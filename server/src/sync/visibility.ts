@@ -8,6 +8,16 @@ export function isPulledBy(type: KnownType, caller: Caller): boolean {
   return caller.role === 'admin' || (type.pulledBy?.includes(caller.role) ?? true);
 }
 
+/** The scopes through which the caller sees records of a type. Null is all of them. */
+export function visibleScopes(type: KnownType, caller: Caller): string[] | null {
+  return isPulledBy(type, caller) ? heldScopes(caller) : [ownScope(caller)];
+}
+
+/** SQL over `r`: it is one of the ids in $1, and is now in one of the scopes in $2. */
+export function isVisibleSql(type: KnownType): string {
+  return `r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)`;
+}
+
 /** Those of the records that the caller may see at this moment, as they are on the wire. */
 export async function loadVisible(
   manager: EntityManager,
@@ -18,8 +28,8 @@ export async function loadVisible(
   const [{ records }] = await manager.query<[{ records: Fields[] | null }]>(
     `SELECT json_agg(found) AS records FROM (
        SELECT ${type.columnsSql} FROM "${type.table}" r
-       WHERE r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)) found`,
-    [ids, isPulledBy(type, caller) ? heldScopes(caller) : [ownScope(caller)]],
+       WHERE ${isVisibleSql(type)}) found`,
+    [ids, visibleScopes(type, caller)],
   );
   return records ?? [];
 }
