@@ -13,6 +13,7 @@ export * from './models/visit.ts';
 export * from './rules/access.ts';
 export * from './rules/collections.ts';
 export * from './rules/geography.ts';
+export * from './rules/ids.ts';
 export * from './rules/money.ts';
 export * from './rules/numbers.ts';
 export * from './rules/orders.ts';
