@@ -11,6 +11,7 @@ export * from './models/territory.ts';
 export * from './models/user.ts';
 export * from './models/visit.ts';
 export * from './rules/access.ts';
+export * from './rules/barcodes.ts';
 export * from './rules/collections.ts';
 export * from './rules/geography.ts';
 export * from './rules/ids.ts';
