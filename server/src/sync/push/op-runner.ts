@@ -5,6 +5,7 @@ import {
   IsNull,
   Not,
   QueryFailedError,
+  TypeORMError,
   type EntityManager,
   type ObjectLiteral,
   type ObjectType,
@@ -33,7 +34,7 @@ const logger = new Logger('Push');
 
 /** A fault in a handler would recur on every retry, so it refuses the op, which is then kept. */
 function refusalFor(error: unknown): Refusal | undefined {
-  if (!(error instanceof TypeError || error instanceof RangeError)) return asRefusal(error);
+  if (error instanceof Refusal || error instanceof TypeORMError) return asRefusal(error);
   logger.error(error);
   return new Refusal('unprocessable', 'The server could not make sense of this.');
 }
