@@ -12,6 +12,7 @@ import { OrdersModule } from './orders/orders.module.ts';
 import { ProductsModule } from './products/products.module.ts';
 import { SettingsModule } from './settings/settings.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
+import { TasksModule } from './tasks/tasks.module.ts';
 import { TerritoriesModule } from './territories/territories.module.ts';
 import { UsersModule } from './users/users.module.ts';
 import { VisitsModule } from './visits/visits.module.ts';
@@ -28,6 +29,7 @@ import { VisitsModule } from './visits/visits.module.ts';
     ProductsModule,
     SettingsModule,
     SyncModule,
+    TasksModule,
     TerritoriesModule,
     UsersModule,
     VisitsModule,

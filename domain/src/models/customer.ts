@@ -21,6 +21,9 @@ export const customerSchema = z.object({
   creditLimit: maybe(money),
   paymentTermsDays: z.int().min(0).max(365).default(0),
   assortmentId: maybe(id),
+  /** 1 is Monday and 7 is Sunday. */
+  visitWeekdays: z.array(z.int().min(1).max(7)).max(7).default([]),
+  visitEveryWeeks: maybe(z.int().min(1).max(12)),
   contacts: z.array(contactSchema).max(MAX_CONTACTS).default([]),
   deleted: z.boolean().default(false),
 });

@@ -15,6 +15,8 @@ export const territorySchema = z.object({
   name: requiredText(200),
   code: maybe(requiredText(64)),
   parentId: maybe(id),
+  /** Those above it, nearest first. The server keeps it, for phones that hold only their own part of the tree. */
+  ancestorIds: z.array(id).default([]),
   polygon: maybe(polygonSchema),
 });
 export type Territory = z.infer<typeof territorySchema>;

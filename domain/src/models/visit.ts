@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { id, instant, latitude, longitude, maybe, recordFields, text } from './fields.ts';
 
+export const VISIT_FLAGS = [
+  'no_location',
+  'mocked_location',
+  'out_of_range',
+  'overlapping',
+  'pause_not_allowed',
+  'steps_missing',
+] as const;
+export type VisitFlag = (typeof VISIT_FLAGS)[number];
+
 export const visitSchema = z.object({
   ...recordFields,
   customerId: id,
@@ -14,7 +24,13 @@ export const visitSchema = z.object({
   checkOutAt: maybe(instant),
   checkInLat: maybe(latitude),
   checkInLng: maybe(longitude),
+  /** From the customer's pin. */
+  checkInDistanceM: maybe(z.number().min(0)),
+  checkInAccuracyM: maybe(z.number().min(0)),
+  outOfRangeReason: maybe(text(500)),
   skipReason: maybe(text(500)),
+  /** What the office should know. The server adds to these and never drops one. */
+  flags: z.array(z.enum(VISIT_FLAGS)).max(50).default([]),
 });
 export type Visit = z.infer<typeof visitSchema>;
 export type VisitStatus = Visit['status'];

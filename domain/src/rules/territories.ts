@@ -12,6 +12,23 @@ export function withDescendants(all: readonly Branch[], rootIds: readonly string
   return [...ids];
 }
 
+/** The territories above one, nearest first. Where `all` ends, the topmost one's own list goes on. */
+export function ancestorsOf(
+  all: readonly (Branch & Pick<Territory, 'ancestorIds'>)[],
+  territory: Pick<Territory, 'parentId' | 'ancestorIds'>,
+): string[] {
+  const found = new Set<string>();
+  let top = territory;
+  while (top.parentId && !found.has(top.parentId)) {
+    const { parentId } = top;
+    found.add(parentId);
+    const parent = all.find(({ id }) => id === parentId);
+    if (!parent) return [...new Set([...found, ...top.ancestorIds])];
+    top = parent;
+  }
+  return [...found];
+}
+
 export function checkTerritoryParent(all: readonly Branch[], { id, parentId }: Branch): void {
   if (parentId && withDescendants(all, [id]).includes(parentId)) {
     throw new Refusal(

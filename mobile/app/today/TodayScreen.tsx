@@ -70,7 +70,9 @@ export function TodayScreen(): ReactNode {
           <Banner
             tone="warning"
             icon="storefront"
-            message={t('visits.inProgressAt', { name: open.customerName ?? t('customers.gone') })}
+            message={t('visits.openAt.in_progress', {
+              name: open.customerName ?? t('customers.gone'),
+            })}
             action={{
               label: t('visits.open'),
               onPress: () => navigation.navigate('Visit', { id: open.id }),

@@ -1,3 +1,4 @@
+import type { VisitStatus } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
@@ -19,6 +20,8 @@ export function UnsentOpCard({ op }: { op: OutboxOp }): ReactNode {
   const { confirm } = useNotices();
   const hasFailed = op.status === 'failed';
   const entity = op.entity in entities ? (op.entity as keyof typeof entities) : 'other';
+  // A check-in is sent as a create, so a visit's op is named for the status that it brings.
+  const visitStatus = entity === 'visit' && (op.payload.status as VisitStatus | undefined);
 
   async function discard(): Promise<void> {
     const question = {
@@ -32,7 +35,11 @@ export function UnsentOpCard({ op }: { op: OutboxOp }): ReactNode {
 
   return (
     <Card
-      title={t(`sync.ops.${op.op}`, { entity: t(`entities.${entity}`) })}
+      title={
+        visitStatus
+          ? t(`visits.changes.${visitStatus}`)
+          : t(`sync.ops.${op.op}`, { entity: t(`entities.${entity}`) })
+      }
       pill={<UnsentPill state={hasFailed ? 'failed' : 'queued'} />}
       lines={[
         { icon: 'description', text: op.label },

@@ -1,25 +1,43 @@
 import type { Visit } from '@shelfround/domain';
+import { useState } from 'react';
 import { useDevice } from '@/context/device';
 import { useSession } from '@/context/session';
 import { freshFix } from '@/services/core/position';
 import type { Fix } from '@/services/device/location';
-import { checkIn, visitNow } from '@/services/entities/visits';
+import { checkIn, OutOfRange, visitNow } from '@/services/entities/visits';
 
-type CheckIn = {
-  checkIn(visitId: string): Promise<Visit>;
-  visitNow(customerId: string): Promise<Visit>;
-};
+type TooFar = { distanceM: number; explain(reason: string): Promise<void>; dismiss(): void };
 
-export function useCheckIn(): CheckIn {
+/** `tooFar` is set while a check-in waits for its reason. */
+export function useCheckIn(
+  { customerId, visitId }: { customerId: string; visitId?: string },
+  onCheckedIn: (visit: Visit) => void,
+): { start(): Promise<void>; tooFar: TooFar | null } {
   const { store } = useSession();
   const { locator } = useDevice();
+  const [tooFar, setTooFar] = useState<TooFar | null>(null);
 
-  async function locate(): Promise<Fix | null> {
-    await locator.askPermission();
-    return freshFix(locator);
+  async function arrive(fix: Fix | null, reason?: string): Promise<void> {
+    onCheckedIn(
+      await (visitId
+        ? checkIn(store, visitId, fix, reason)
+        : visitNow(store, customerId, fix, reason)),
+    );
   }
-  return {
-    checkIn: async (visitId) => checkIn(store, visitId, await locate()),
-    visitNow: async (customerId) => visitNow(store, customerId, await locate()),
-  };
+
+  async function start(): Promise<void> {
+    await locator.askPermission();
+    const fix = await freshFix(locator);
+    try {
+      await arrive(fix);
+    } catch (error) {
+      if (!(error instanceof OutOfRange)) throw error;
+      setTooFar({
+        distanceM: error.distanceM,
+        explain: (reason) => arrive(fix, reason),
+        dismiss: () => setTooFar(null),
+      });
+    }
+  }
+  return { start, tooFar };
 }

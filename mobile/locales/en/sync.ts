@@ -27,12 +27,15 @@ export const sync = {
 /** What the sync status calls each kind of record. */
 export const entities = {
   other: 'Record',
+  activityStep: 'Visit step',
   customer: 'Customer',
   invoice: 'Invoice',
   order: 'Order',
   product: 'Product',
   refusedOp: 'Refused work',
   setting: 'Setting',
+  task: 'Task',
   territory: 'Territory',
   visit: 'Visit',
+  visitTemplate: 'Visit template',
 } as const;

@@ -1,4 +1,10 @@
-import { checkTerritoryParent, Refusal, withDescendants, type Territory } from '@shelfround/domain';
+import {
+  ancestorsOf,
+  checkTerritoryParent,
+  Refusal,
+  withDescendants,
+  type Territory,
+} from '@shelfround/domain';
 import { and, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import {
@@ -19,8 +25,18 @@ export type TerritorySummary = Pick<Territory, 'id' | 'name' | 'code'> & {
   customerCount: number;
 };
 
-function listBranches({ db }: Store): Promise<Pick<Territory, 'id' | 'parentId'>[]> {
-  return db.select({ id: territories.id, parentId: territories.parentId }).from(territories);
+function listBranches({
+  db,
+}: Store): Promise<Pick<Territory, 'id' | 'parentId' | 'ancestorIds'>[]> {
+  const { id, parentId, ancestorIds } = territories;
+  return db.select({ id, parentId, ancestorIds }).from(territories);
+}
+
+/** A territory and those above it, nearest first, also those that this phone does not hold. */
+export async function territoryLineage(store: Store, id: string): Promise<string[]> {
+  const all = await listBranches(store);
+  const own = all.find((territory) => territory.id === id);
+  return [id, ...(own ? ancestorsOf(all, own) : [])];
 }
 
 export async function territoryWithChildren(store: Store, id: string): Promise<string[]> {

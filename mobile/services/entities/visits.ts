@@ -1,12 +1,25 @@
-import { Refusal, type Point, type Visit } from '@shelfround/domain';
+import {
+  judgeArrival,
+  missingSteps,
+  Refusal,
+  VISIT_STATUSES,
+  type ActivityStep,
+  type Visit,
+  type VisitStatus,
+} from '@shelfround/domain';
 import dayjs from 'dayjs';
-import { and, between, eq, getTableColumns, ne, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, inArray, ne, or, type SQL } from 'drizzle-orm';
+import { t } from '@/locales';
 import { dayBounds, dayOf } from '@/utils/days';
 import { createRecord, deleteRecord, getRecord, updateRecord } from '../core/outbox/records';
 import type { Store } from '../core/store';
-import { customers } from '../tables/customers';
+import type { Fix } from '../device/location';
+import { customers, customerType } from '../tables/customers';
 import { visits, visitType } from '../tables/visits';
 import { workLabel } from './customers';
+import { getCompany } from './settings';
+import { listSteps, stepName } from './steps';
+import { buildSteps } from './stepSources';
 
 /** The customer's fields are null once it has left this user's territories. */
 export type Stop = Visit & { customerName: string | null; address: string | null };
@@ -43,6 +56,13 @@ export async function findVisitInProgress(store: Store): Promise<Stop | undefine
   )[0];
 }
 
+export function listOpenVisits(store: Store): Promise<Stop[]> {
+  return listStops(
+    store,
+    and(eq(visits.userId, store.userId), inArray(visits.status, ['in_progress', 'paused'])),
+  );
+}
+
 /** The customer's visit that is planned for that day, made as its last stop if there is none. */
 async function ensureVisit(
   tx: Store,
@@ -64,11 +84,6 @@ async function ensureVisit(
   );
 }
 
-async function changeVisit(tx: Store, id: string, changes: Partial<Visit>): Promise<Visit> {
-  const { customerId } = await getRecord(tx, visitType, id);
-  return updateRecord(tx, visitType, id, changes, { label: await workLabel(tx, customerId) });
-}
-
 export function planVisit(store: Store, customerId: string, day: string): Promise<Visit> {
   // Noon stays on its day for a supervisor who is a few time zones away.
   return store.transaction((tx) =>
@@ -80,38 +95,111 @@ export async function removeVisit(store: Store, { id, customerId }: Visit): Prom
   await deleteRecord(store, visitType, id, { label: await workLabel(store, customerId) });
 }
 
-export function checkIn(store: Store, id: string, place: Point | null): Promise<Visit> {
+/** The check-in needs a reason. */
+export class OutOfRange extends Refusal {
+  constructor(readonly distanceM: number) {
+    super('out_of_range', 'A check-in this far from the store needs a reason.');
+  }
+}
+
+async function requireNoneInProgress(tx: Store): Promise<void> {
+  const open = await findVisitInProgress(tx);
+  if (!open) return;
+  const name = open.customerName ?? t('customers.gone');
+  throw new Refusal('visit_in_progress', t('visits.busyAt', { name }));
+}
+
+export function checkIn(store: Store, id: string, fix: Fix | null, reason = ''): Promise<Visit> {
   return store.transaction(async (tx) => {
-    const open = await findVisitInProgress(tx);
-    if (open?.id === id) return open;
-    if (open)
-      throw new Refusal(
-        'visit_in_progress',
-        'Another visit is in progress. Check out of it first.',
-      );
-    const visit: Visit = {
-      ...(await getRecord(tx, visitType, id)),
+    const planned = await getRecord(tx, visitType, id);
+    if (planned.status !== 'planned') return resumeVisit(tx, id);
+    await requireNoneInProgress(tx);
+
+    const customer = await getRecord(tx, customerType, planned.customerId);
+    const { proximityRadiusM } = await getCompany(tx);
+    const { distanceM, flags } = judgeArrival(customer, fix, proximityRadiusM);
+    if (flags.includes('out_of_range') && !reason.trim()) throw new OutOfRange(distanceM ?? 0);
+
+    const started: Visit = {
+      ...planned,
       status: 'in_progress',
       checkInAt: tx.clock.now(),
-      checkInLat: place?.lat ?? null,
-      checkInLng: place?.lng ?? null,
+      checkInLat: fix?.lat ?? null,
+      checkInLng: fix?.lng ?? null,
+      checkInDistanceM: distanceM,
+      // iOS gives a negative accuracy when it has none.
+      checkInAccuracyM: fix?.accuracyM && fix.accuracyM > 0 ? Math.ceil(fix.accuracyM) : null,
+      outOfRangeReason: reason || null,
+      flags,
     };
     // Sent whole, so that a visit really made stands even if the office has removed it from the plan.
-    return createRecord(tx, visitType, visit, { label: await workLabel(tx, visit.customerId) });
+    const visit = await createRecord(tx, visitType, started, { label: customer.name });
+    await buildSteps(tx, visit, customer);
+    return visit;
   });
 }
 
-/** Checks in at a customer, on today's planned visit if there is one. */
-export function visitNow(store: Store, customerId: string, place: Point | null): Promise<Visit> {
+/** Goes back into the visit that is open at a customer, or checks in, on today's plan if it is there. */
+export function visitNow(
+  store: Store,
+  customerId: string,
+  fix: Fix | null,
+  reason?: string,
+): Promise<Visit> {
   return store.transaction(async (tx) => {
-    const open = await findVisitInProgress(tx);
-    if (open?.customerId === customerId) return open;
-    return checkIn(tx, (await ensureVisit(tx, customerId, tx.clock.now(), true)).id, place);
+    const open = (await listOpenVisits(tx)).find((visit) => visit.customerId === customerId);
+    const { id } = open ?? (await ensureVisit(tx, customerId, tx.clock.now(), true));
+    return checkIn(tx, id, fix, reason);
   });
+}
+
+/** Asking again for the status that a visit has changes nothing. `prepare` may refuse, or add fields. */
+function moveVisit(
+  store: Store,
+  id: string,
+  status: VisitStatus,
+  prepare: (tx: Store, visit: Visit) => Promise<Partial<Visit> | void>,
+): Promise<Visit> {
+  return store.transaction(async (tx) => {
+    const visit = await getRecord(tx, visitType, id);
+    if (visit.status === status) return visit;
+    if (!VISIT_STATUSES[visit.status].includes(status))
+      throw new Refusal('visit_ended', 'This visit has already ended.', 409);
+    const changes = { ...(await prepare(tx, visit)), status };
+    return updateRecord(tx, visitType, id, changes, {
+      label: await workLabel(tx, visit.customerId),
+    });
+  });
+}
+
+export function pauseVisit(store: Store, id: string): Promise<Visit> {
+  return moveVisit(store, id, 'paused', async (tx) => {
+    if (!(await getCompany(tx)).allowPause)
+      throw new Refusal('pause_not_allowed', 'Your company does not allow pausing a visit.');
+  });
+}
+
+/** Allowed even if pausing has been switched off since. */
+export function resumeVisit(store: Store, id: string): Promise<Visit> {
+  return moveVisit(store, id, 'in_progress', requireNoneInProgress);
+}
+
+/** Skips a planned visit or abandons an open one. The work done in it is kept. */
+export function skipVisit(store: Store, id: string, skipReason: string): Promise<Visit> {
+  return moveVisit(store, id, 'skipped', async (tx, { checkInAt }) => ({
+    skipReason,
+    checkOutAt: checkInAt && tx.clock.now(),
+  }));
+}
+
+export function describeMissing(missing: readonly ActivityStep[]): string {
+  return t('visits.missing', { names: missing.map(stepName).join(', ') });
 }
 
 export function checkOut(store: Store, id: string): Promise<Visit> {
-  return store.transaction((tx) =>
-    changeVisit(tx, id, { status: 'completed', checkOutAt: tx.clock.now() }),
-  );
+  return moveVisit(store, id, 'completed', async (tx) => {
+    const missing = missingSteps(await listSteps(tx, id));
+    if (missing.length > 0) throw new Refusal('steps_missing', describeMissing(missing));
+    return { checkOutAt: tx.clock.now() };
+  });
 }

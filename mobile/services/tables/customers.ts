@@ -17,6 +17,8 @@ export const customers = sqliteTable(
     creditLimit: real(),
     paymentTermsDays: integer().notNull(),
     assortmentId: text(),
+    visitWeekdays: text({ mode: 'json' }).$type<number[]>().notNull().default([]),
+    visitEveryWeeks: integer(),
     contacts: text({ mode: 'json' }).$type<Contact[]>().notNull(),
   },
   (table) => [

@@ -4,7 +4,9 @@ import { invoiceType } from './invoices';
 import { orderType } from './orders';
 import { productType } from './products';
 import { settingType } from './settings';
+import { stepType, visitTemplateType } from './steps';
 import { refusedOpType } from './sync';
+import { taskType } from './tasks';
 import { territoryType } from './territories';
 import { userType } from './users';
 import { visitType } from './visits';
@@ -16,7 +18,10 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   productType,
   refusedOpType,
   settingType,
+  stepType,
+  taskType,
   territoryType,
   userType,
+  visitTemplateType,
   visitType,
 ];

@@ -9,6 +9,7 @@ export const territories = sqliteTable('territory', {
   name: text().notNull(),
   code: text(),
   parentId: text(),
+  ancestorIds: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   polygon: text({ mode: 'json' }).$type<Polygon>(),
 });
 

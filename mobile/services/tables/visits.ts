@@ -1,4 +1,4 @@
-import { visitSchema, type VisitStatus } from '@shelfround/domain';
+import { visitSchema, type VisitFlag, type VisitStatus } from '@shelfround/domain';
 import { inArray } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
@@ -18,7 +18,11 @@ export const visits = sqliteTable(
     checkOutAt: text(),
     checkInLat: real(),
     checkInLng: real(),
+    checkInDistanceM: real(),
+    checkInAccuracyM: real(),
+    outOfRangeReason: text(),
     skipReason: text(),
+    flags: text({ mode: 'json' }).$type<VisitFlag[]>().notNull().default([]),
   },
   (table) => [
     index('visit_day').on(table.userId, table.plannedAt),

@@ -19,6 +19,8 @@ export class CustomerEntity extends RecordEntity implements Customer {
   @MoneyColumn({ nullable: true }) creditLimit!: number | null;
   @Column('integer') paymentTermsDays!: number;
   @Column('uuid', { nullable: true }) assortmentId!: string | null;
+  @Column('jsonb', { default: [] }) visitWeekdays!: number[];
+  @Column('integer', { nullable: true }) visitEveryWeeks!: number | null;
   @Column('jsonb') contacts!: Contact[];
   @Column('boolean') deleted!: boolean;
 }

@@ -7,5 +7,6 @@ export class TerritoryEntity extends RecordEntity implements Territory {
   @Column('text') name!: string;
   @Column('text', { nullable: true, unique: true }) code!: string | null;
   @Index() @ReferenceColumn(() => TerritoryEntity, { nullable: true }) parentId!: string | null;
+  @Column('jsonb', { default: [] }) ancestorIds!: string[];
   @Column('jsonb', { nullable: true }) polygon!: Polygon | null;
 }

@@ -22,6 +22,20 @@ export async function holdsTerritory(op: OpContext, territoryId: string): Promis
   );
 }
 
+/** Keeps `ancestorIds` true for a territory that is new or has moved, and for all below it. */
+async function traceAncestors(territory: Territory, op: OpContext): Promise<void> {
+  const parent = territory.parentId && (await op.need(TerritoryEntity, territory.parentId));
+  territory.ancestorIds = parent ? [parent.id, ...parent.ancestorIds] : [];
+  if (!op.stored) return;
+
+  for (const { id, ancestorIds } of await op.all(TerritoryEntity)) {
+    const kept = ancestorIds.slice(0, ancestorIds.indexOf(territory.id) + 1);
+    if (kept.length === 0) continue;
+    const manager = await op.database();
+    await manager.update(TerritoryEntity, id, { ancestorIds: [...kept, ...territory.ancestorIds] });
+  }
+}
+
 export const territorySync: RecordType<Territory> = {
   name: 'territory',
   entity: TerritoryEntity,
@@ -29,6 +43,7 @@ export const territorySync: RecordType<Territory> = {
   scopes: [territoryScope('id')],
   writes: {
     roles: { create: OFFICE, update: OFFICE, delete: OFFICE },
+    serverFields: ({ stored }) => ({ ancestorIds: stored?.ancestorIds ?? [] }),
     // A supervisor keeps what lies inside their own territories, and so cannot widen their view.
     async authorize({ id, parentId }, op) {
       if (op.caller.role === 'admin') return;
@@ -42,8 +57,9 @@ export const territorySync: RecordType<Territory> = {
         if (await manager.existsBy(UserEntity, { territoryIds: ArrayContains([territory.id]) })) {
           throw new Refusal('in_use', 'Users are still assigned to this territory.', 409);
         }
-      } else if (op.stored && op.stored.parentId !== territory.parentId) {
-        checkTerritoryParent(await op.all(TerritoryEntity), territory);
+      } else if (op.stored?.parentId !== territory.parentId) {
+        if (op.stored) checkTerritoryParent(await op.all(TerritoryEntity), territory);
+        await traceAncestors(territory, op);
       }
     },
   },

@@ -1,4 +1,4 @@
-import type { Visit, VisitStatus } from '@shelfround/domain';
+import type { Visit, VisitFlag, VisitStatus } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import {
@@ -11,6 +11,7 @@ import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('visit')
 @Index(['userId', 'plannedAt'])
+@Index(['userId'], { where: `status = 'in_progress'` })
 export class VisitEntity extends RecordEntity implements Visit {
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @ReferenceColumn(() => UserEntity) userId!: string;
@@ -22,5 +23,9 @@ export class VisitEntity extends RecordEntity implements Visit {
   @InstantColumn({ nullable: true }) checkOutAt!: string | null;
   @CoordinateColumn() checkInLat!: number | null;
   @CoordinateColumn() checkInLng!: number | null;
+  @Column('double precision', { nullable: true }) checkInDistanceM!: number | null;
+  @Column('double precision', { nullable: true }) checkInAccuracyM!: number | null;
+  @Column('text', { nullable: true }) outOfRangeReason!: string | null;
   @Column('text', { nullable: true }) skipReason!: string | null;
+  @Column('jsonb', { default: [] }) flags!: VisitFlag[];
 }

@@ -11,6 +11,7 @@ import {
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import type { RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
+import { flagBreaches } from './visit-flags.ts';
 import { VisitEntity } from './visit.entity.ts';
 
 export const visitSync: RecordType<Visit> = {
@@ -41,8 +42,9 @@ export const visitSync: RecordType<Visit> = {
       const isFinishing = op.stored?.userId === op.caller.id && isVisitOpen(op.stored);
       if (!isFinishing) await requireCustomer(op, visit.customerId);
     },
-    apply(visit, { kind }) {
-      if (kind === 'delete' && visit.status !== 'planned') {
+    async apply(visit, op) {
+      if (op.kind !== 'delete') await flagBreaches(visit, op);
+      else if (visit.status !== 'planned') {
         throw new Refusal('visit_started', 'A visit that has started cannot be removed.', 409);
       }
     },

@@ -1,0 +1,33 @@
+import { hasPin, type Visit } from '@shelfround/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotices } from '@/context/notices';
+import { useSession } from '@/context/session';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { findCustomer, updateCustomer } from '@/services/entities/customers';
+import { Banner } from '../ui/Banner';
+
+/** Offers the place of check-in as the pin of a customer that has none. */
+export function PinOffer({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useSession();
+  const { notify } = useNotices();
+  const customer = useLocalQuery(findCustomer, visit.customerId).data;
+  const place = { lat: visit.checkInLat, lng: visit.checkInLng };
+  if (!customer || hasPin(customer) || !hasPin(place) || visit.flags.includes('mocked_location'))
+    return null;
+
+  async function accept(): Promise<void> {
+    await updateCustomer(store, visit.customerId, place);
+    notify(t('visits.pin.done'));
+  }
+
+  return (
+    <Banner
+      tone="info"
+      icon="add-location-alt"
+      message={t('visits.pin.offer')}
+      action={{ label: t('visits.pin.action'), onPress: accept }}
+    />
+  );
+}

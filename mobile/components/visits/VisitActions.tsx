@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { missingSteps, type Visit } from '@shelfround/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotices } from '@/context/notices';
+import { useProfile, useSession } from '@/context/session';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { listSteps } from '@/services/entities/steps';
+import { checkOut, describeMissing, pauseVisit, resumeVisit } from '@/services/entities/visits';
+import { formatDuration } from '@/utils/duration';
+import { Button } from '../buttons/Button';
+import { Row } from '../layout/Stack';
+import { Banner } from '../ui/Banner';
+import { CheckInButton } from './CheckInButton';
+import { GiveUpButton } from './GiveUpButton';
+
+/** What moves the user's own unfinished visit on. */
+export function VisitActions({ visit }: { visit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { store } = useSession();
+  const { notify } = useNotices();
+  const { allowPause } = useProfile().company;
+  const { id, status, customerId } = visit;
+  const steps = useLocalQuery(listSteps, id).data ?? [];
+  const missing = missingSteps(steps);
+  const [wasBlocked, setWasBlocked] = useState(false);
+
+  async function finish(): Promise<void> {
+    if (missing.length > 0) return setWasBlocked(true);
+    const { checkInAt, checkOutAt } = await checkOut(store, id);
+    const count = steps.filter((step) => step.status === 'done').length;
+    notify(t('visits.checkedOut', { count, duration: formatDuration(checkInAt, checkOutAt) }));
+    navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  }
+
+  if (status === 'planned')
+    return (
+      <Row gap="md">
+        <GiveUpButton visit={visit} flex={1} />
+        <CheckInButton customerId={customerId} visitId={id} flex={2} />
+      </Row>
+    );
+  if (status === 'paused')
+    return (
+      <Button icon="play-arrow" label={t('visits.resume')} onPress={() => resumeVisit(store, id)} />
+    );
+  return (
+    <>
+      {wasBlocked && missing.length > 0 && (
+        <Banner tone="danger" message={describeMissing(missing)} />
+      )}
+      <Row gap="md">
+        {allowPause && (
+          <Button
+            flex={1}
+            kind="secondary"
+            label={t('visits.pause')}
+            onPress={() => pauseVisit(store, id)}
+          />
+        )}
+        <Button flex={2} icon="logout" label={t('visits.checkOut')} onPress={finish} />
+      </Row>
+    </>
+  );
+}

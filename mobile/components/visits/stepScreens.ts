@@ -1,0 +1,9 @@
+import type { NavigationProp } from '@react-navigation/native';
+import type { ActivityStep, StepType } from '@shelfround/domain';
+
+type Navigate = NavigationProp<ReactNavigation.RootParamList>['navigate'];
+
+/** The screen that each type of step opens. A task has none: it is ticked in the list. */
+export const STEP_SCREENS: Partial<Record<StepType, (go: Navigate, step: ActivityStep) => void>> = {
+  order: (go, { customerId }) => go('Order', { customerId }),
+};

@@ -1,0 +1,37 @@
+import { hasPin, judgeArrival, VISIT_FLAGS, type Visit } from '@shelfround/domain';
+import { Not } from 'typeorm';
+import { CustomerEntity } from '../customers/customer.entity.ts';
+import { companyOf } from '../settings/company.ts';
+import type { OpContext } from '../sync/record-type.ts';
+import { ActivityStepEntity } from './activity-step.entity.ts';
+import { VisitEntity } from './visit.entity.ts';
+
+/** A breach is flagged, never refused: a setting may have changed, or a phone died, while offline. */
+export async function flagBreaches(visit: Visit, op: OpContext<Visit>): Promise<void> {
+  const { id, userId } = visit;
+  const { allowPause, proximityRadiusM } = await companyOf(op);
+  const flags = new Set([...(op.stored?.flags ?? []), ...visit.flags]);
+  const entered = visit.status === op.stored?.status ? null : visit.status;
+
+  if (visit.checkInAt && !op.stored?.checkInAt) {
+    const customer = await op.need(CustomerEntity, visit.customerId);
+    const place = { lat: visit.checkInLat, lng: visit.checkInLng };
+    const arrival = judgeArrival(customer, hasPin(place) ? place : null, proximityRadiusM);
+    visit.checkInDistanceM = arrival.distanceM;
+    arrival.flags.forEach((flag) => flags.add(flag));
+  }
+  if (entered === 'paused' && !allowPause) flags.add('pause_not_allowed');
+  if (entered === 'in_progress') {
+    const manager = await op.database();
+    if (await manager.existsBy(VisitEntity, { userId, status: 'in_progress', id: Not(id) }))
+      flags.add('overlapping');
+  }
+  if (entered === 'completed' && op.stored) {
+    const manager = await op.database();
+    if (
+      await manager.existsBy(ActivityStepEntity, { visitId: id, mandatory: true, status: 'todo' })
+    )
+      flags.add('steps_missing');
+  }
+  visit.flags = VISIT_FLAGS.filter((flag) => flags.has(flag));
+}
