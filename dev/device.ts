@@ -1,24 +1,32 @@
 import { randomUUID } from 'expo-crypto';
 import type { Device } from '@/services/device';
+import { camera } from '@/services/device/camera';
+import { images } from '@/services/device/images';
 import { network } from '@/services/device/network';
 import { preferences } from '@/services/device/preferences';
 import { sqlite } from '@/services/device/sqlite';
 import { DayPicker } from './standIns/DayPicker';
 import { pickFile } from './standIns/filePicker';
+import { files } from './standIns/files';
 import { locator } from './standIns/location';
 import { MapView } from './standIns/map/MapView';
+import { readText } from './standIns/ocr';
 import { secrets } from './standIns/secrets';
 
 /** The real adapters where they work in a browser, and stand-ins for the rest. */
 export const device: Device = {
+  camera,
   DayPicker,
   fetch,
+  files,
+  images,
   locator,
   MapView,
   network,
   newId: randomUUID,
   pickFile,
   preferences,
+  readText,
   secrets,
   sqlite,
 };

@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_COLOR = '#0a7ea4';
 const IDENTIFIER = process.env.APP_IDENTIFIER ?? 'com.shelfround.app';
 const MAPS_KEY = process.env.ANDROID_MAPS_KEY;
+const CAMERA_USE =
+  'Shelfround takes shelf photos and scans barcodes and price labels when you ask.';
 
 const config: ExpoConfig = {
   name: 'Shelfround',
@@ -26,6 +28,18 @@ const config: ExpoConfig = {
   plugins: [
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     'expo-sqlite',
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Shelfround attaches the photos that you choose.',
+        cameraPermission: CAMERA_USE,
+        microphonePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

@@ -3,24 +3,32 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { App } from './App';
 import type { Device } from './services/device';
+import { camera } from './services/device/camera';
 import { DayPicker } from './services/device/DayPicker';
 import { pickFile } from './services/device/filePicker';
+import { files } from './services/device/files';
+import { images } from './services/device/images';
 import { locator } from './services/device/location';
 import { MapView } from './services/device/MapView';
 import { network } from './services/device/network';
+import { readText } from './services/device/ocr';
 import { preferences } from './services/device/preferences';
 import { secrets } from './services/device/secrets';
 import { sqlite } from './services/device/sqlite';
 
 const device: Device = {
+  camera,
   DayPicker,
   fetch,
+  files,
+  images,
   locator,
   MapView,
   network,
   newId: randomUUID,
   pickFile,
   preferences,
+  readText,
   secrets,
   sqlite,
 };

@@ -1,3 +1,5 @@
+export * from './models/assortment.ts';
+export * from './models/attachment.ts';
 export * from './models/customer.ts';
 export * from './models/fields.ts';
 export * from './models/import.ts';
@@ -17,6 +19,7 @@ export * from './rules/barcodes.ts';
 export * from './rules/collections.ts';
 export * from './rules/geography.ts';
 export * from './rules/ids.ts';
+export * from './rules/media.ts';
 export * from './rules/money.ts';
 export * from './rules/numbers.ts';
 export * from './rules/orders.ts';

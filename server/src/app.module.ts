@@ -2,12 +2,14 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { ScheduleModule } from '@nestjs/schedule';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import type { DataSource } from 'typeorm';
+import { AssortmentsModule } from './assortments/assortments.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { CONFIG, type Config } from './config.ts';
 import { CustomersModule } from './customers/customers.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
+import { MediaModule } from './media/media.module.ts';
 import { OrdersModule } from './orders/orders.module.ts';
 import { ProductsModule } from './products/products.module.ts';
 import { SettingsModule } from './settings/settings.module.ts';
@@ -20,11 +22,13 @@ import { VisitsModule } from './visits/visits.module.ts';
 @Module({
   imports: [
     ScheduleModule.forRoot(),
+    AssortmentsModule,
     AuthModule,
     CustomersModule,
     HealthModule,
     ImportsModule,
     InvoicesModule,
+    MediaModule,
     OrdersModule,
     ProductsModule,
     SettingsModule,

@@ -9,6 +9,7 @@ import { listUnsent } from '@/services/core/outbox/status';
 import { openSession } from '@/services/core/session';
 import { getDraft, saveDraft, submitDraft } from '@/services/entities/orderDrafts';
 import { SYNCED_TABLES } from '@/services/tables';
+import { filesIn } from '../fakes/files.ts';
 import { PASSWORD } from './server.ts';
 
 // Faults for `phone.intercept`. Each is given a way to really send the request, and its options.
@@ -77,6 +78,7 @@ class Phone {
     this.#folder = folder;
     this.device = {
       fetch: (url, init) => this.#fetch(url, init),
+      files: filesIn(join(folder, 'documents')),
       network: {
         watch: (listener) => {
           this.#watchers.add(listener);

@@ -7,6 +7,7 @@ import { Contacts } from '@/components/customers/Contacts';
 import { CustomerFacts } from '@/components/customers/CustomerFacts';
 import { Headline } from '@/components/data/Headline';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
+import { Attachments } from '@/components/media/Attachments';
 import { CustomerOrders } from '@/components/orders/CustomerOrders';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { Pill } from '@/components/ui/Pill';
@@ -51,6 +52,10 @@ export function CustomerScreen({ route }: StaticScreenProps<{ id: string }>): Re
       <CustomerFacts customer={customer} />
       <Contacts contacts={customer.contacts} />
       <CustomerOrders customerId={id} mayOrder={maySell} />
+      <Attachments
+        owner={{ type: 'customer', id, label: customer.name }}
+        readOnly={customer.deleted}
+      />
     </Screen>
   );
 }

@@ -28,6 +28,9 @@ export const sync = {
 export const entities = {
   other: 'Record',
   activityStep: 'Visit step',
+  assortment: 'Assortment',
+  assortmentItem: 'Assortment product',
+  attachment: 'Attachment',
   customer: 'Customer',
   invoice: 'Invoice',
   order: 'Order',

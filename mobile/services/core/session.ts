@@ -30,7 +30,7 @@ export async function openSession(
   const database = await LocalDatabase.open(device.sqlite, `${userId}.db`);
   const db = database.reader();
   const clock = new Clock(await savedClockOffset.get(db), (await lastSyncedAt.get(db)) ?? '');
-  const identity = { userId, prefix, clock, newId: device.newId };
+  const identity = { userId, prefix, clock, files: device.files, newId: device.newId };
 
   const http = new Http(device.fetch, serverUrl);
   const api = new Api(http, device.secrets, clock, onEnded);

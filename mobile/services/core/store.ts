@@ -1,3 +1,4 @@
+import type { Files } from '../device/files';
 import type { Clock } from './clock';
 import type { ChangeListener, Db, LocalDatabase } from './database';
 import { stateValue } from './localState';
@@ -9,6 +10,7 @@ export type Store = {
   /** Starts this installation's document numbers. */
   prefix: string;
   clock: Clock;
+  files: Files;
   newId(): string;
   /** All or nothing. Use only `tx` inside. On a `tx` it joins the open transaction, so services compose. */
   transaction<T>(work: (tx: Store) => Promise<T>): Promise<T>;

@@ -1,16 +1,23 @@
 import type { ComponentType } from 'react';
+import type { Camera } from './camera';
 import type { DayPickerProps } from './DayPicker';
 import type { FilePicker } from './filePicker';
+import type { Files } from './files';
+import type { Images } from './images';
 import type { Locator } from './location';
 import type { MapComponent } from './MapView';
 import type { Network } from './network';
+import type { TextReader } from './ocr';
 import type { KeyValueStore } from './preferences';
 import type { Sqlite } from './sqlite';
 
 /** Every capability that needs real hardware. The entry point hands one to `<App>`. */
 export type Device = {
+  camera: Camera;
   DayPicker: ComponentType<DayPickerProps>;
   fetch: typeof fetch;
+  files: Files;
+  images: Images;
   locator: Locator;
   /** Null where the phone cannot show a map. */
   MapView: MapComponent | null;
@@ -18,6 +25,7 @@ export type Device = {
   newId(): string;
   pickFile: FilePicker;
   preferences: KeyValueStore;
+  readText: TextReader;
   secrets: KeyValueStore;
   sqlite: Sqlite;
 };

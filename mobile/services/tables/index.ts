@@ -1,4 +1,6 @@
 import type { SyncedTable } from '../core/syncedTable';
+import { assortmentItemType, assortmentType } from './assortments';
+import { attachmentType } from './attachments';
 import { customerType } from './customers';
 import { invoiceType } from './invoices';
 import { orderType } from './orders';
@@ -12,6 +14,9 @@ import { userType } from './users';
 import { visitType } from './visits';
 
 export const SYNCED_TABLES: readonly SyncedTable[] = [
+  assortmentItemType,
+  assortmentType,
+  attachmentType,
   customerType,
   invoiceType,
   orderType,

@@ -7,10 +7,10 @@ import {
   MAX_IMPORT_BYTES,
   parseOrRefuse,
   Refusal,
-  type Fields,
   type ImportOptions,
 } from '@shelfround/domain';
 import type { FastifyRequest } from 'fastify';
+import { readForm } from '../http/multipart.ts';
 import { overLimit } from './faults.ts';
 
 export type Upload = { bytes: Buffer; options: ImportOptions };
@@ -45,19 +45,9 @@ function readOption(name: string, value: unknown): unknown {
 }
 
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
-  const given: Fields = {};
-  let bytes: Buffer | undefined;
-  for await (const part of request.parts({
-    limits: { files: 1, fields: 20, fileSize: MAX_IMPORT_BYTES },
-  })) {
-    if (part.type === 'file') {
-      bytes = await part.toBuffer().catch((error: unknown) => {
-        throw part.file.truncated ? overLimit(IMPORT_LIMITS.megabytes, 'MB') : error;
-      });
-    } else if (part.value !== '') {
-      given[part.fieldname] = readOption(part.fieldname, part.value);
-    }
-  }
-  if (!bytes) throw new Refusal('invalid', 'Attach the file as the part named "file".', 400);
-  return { bytes, options: parseOrRefuse(importOptionsSchema, given) };
+  const { fields, bytes } = await readForm(request, MAX_IMPORT_BYTES, () =>
+    overLimit(IMPORT_LIMITS.megabytes, 'MB'),
+  );
+  const given = Object.entries(fields).map(([name, value]) => [name, readOption(name, value)]);
+  return { bytes, options: parseOrRefuse(importOptionsSchema, Object.fromEntries(given)) };
 }

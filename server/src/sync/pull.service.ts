@@ -99,14 +99,14 @@ export class PullService {
   /** A record that has left the caller's scopes since it was logged is held back: its eviction follows. */
   private async load(caller: Caller, { entity, ids, evictedIds }: Entries): Promise<Loaded> {
     const type = this.types.get('name', entity);
-    const { table, columnsSql, closedWhen = 'false' } = type;
-    const isOld = `(${closedWhen}) AND r."updatedAt" < now() - interval '${HISTORY_DAYS} days'`;
+    const { table, columnsSql, closedWhen = 'false', outdatedWhen = 'false' } = type;
+    const isOld = `(${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${HISTORY_DAYS} days'`;
     const [{ json, oldIds }] = await this.database.query<
       [{ json: string | null; oldIds: string[] | null }]
     >(
       `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
          array_agg(r.id) FILTER (WHERE ${isOld}) AS "oldIds"
-       FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE ${isVisibleSql(type)}`,
+       FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE ${isVisibleSql(type, caller)}`,
       [ids, visibleScopes(type, caller)],
     );
     return { entity, json, removed: [...new Set([...(evictedIds ?? []), ...(oldIds ?? [])])] };

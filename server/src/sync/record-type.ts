@@ -16,6 +16,12 @@ export type RecordType<T extends SyncedRecord = SyncedRecord> = {
   scopes: readonly Scope[];
   /** Other roles get the record only through their own user scope. Default: all. */
   pulledBy?: readonly Role[];
+  /** Roles that may see the record but pull only their own. They ask for the rest. */
+  askedBy?: readonly Role[];
+  /** SQL over `r`. A record for which it holds is kept from this caller, whatever its scopes. */
+  hiddenWhen?(caller: Caller): string;
+  /** SQL over `r`. A record for which it holds leaves phones at once. */
+  outdatedWhen?: string;
   /** SQL over `r`. A record for which it holds leaves phones after `HISTORY_DAYS` unchanged. */
   closedWhen?: string;
   /** Absent if no op may write the record. */

@@ -49,10 +49,13 @@ export class RecordTypes {
 }
 
 /** The provider with which a module registers one of its record types. */
-export function syncs<T extends SyncedRecord>(type: RecordType<T>): Provider {
+export function syncs<T extends SyncedRecord>(
+  type: RecordType<T> | ((types: RecordTypes) => RecordType<T>),
+): Provider {
   return {
     provide: Symbol(type.name),
     inject: [RecordTypes],
-    useFactory: (types: RecordTypes) => types.add(type as unknown as RecordType),
+    useFactory: (types: RecordTypes) =>
+      types.add((typeof type === 'function' ? type(types) : type) as unknown as RecordType),
   };
 }

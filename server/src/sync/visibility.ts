@@ -5,6 +5,7 @@ import type { KnownType } from './record-types.ts';
 import { heldScopes, ownScope } from './scopes.ts';
 
 export function isPulledBy(type: KnownType, caller: Caller): boolean {
+  if (type.askedBy?.includes(caller.role)) return false;
   return caller.role === 'admin' || (type.pulledBy?.includes(caller.role) ?? true);
 }
 
@@ -14,8 +15,9 @@ export function visibleScopes(type: KnownType, caller: Caller): string[] | null 
 }
 
 /** SQL over `r`: it is one of the ids in $1, and is now in one of the scopes in $2. */
-export function isVisibleSql(type: KnownType): string {
-  return `r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)`;
+export function isVisibleSql(type: KnownType, caller: Caller): string {
+  return `r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)
+    AND NOT (${type.hiddenWhen?.(caller) ?? 'false'})`;
 }
 
 /** Those of the records that the caller may see at this moment, as they are on the wire. */
@@ -28,8 +30,23 @@ export async function loadVisible(
   const [{ records }] = await manager.query<[{ records: Fields[] | null }]>(
     `SELECT json_agg(found) AS records FROM (
        SELECT ${type.columnsSql} FROM "${type.table}" r
-       WHERE ${isVisibleSql(type)}) found`,
+       WHERE ${isVisibleSql(type, caller)}) found`,
     [ids, visibleScopes(type, caller)],
   );
   return records ?? [];
+}
+
+/** Whether the caller may see one record, by pulling it or by asking for it. */
+export async function maySee(
+  manager: EntityManager,
+  caller: Caller,
+  type: KnownType,
+  id: string,
+): Promise<boolean> {
+  const isAsked = type.askedBy?.includes(caller.role);
+  const found = await manager.query<unknown[]>(
+    `SELECT FROM "${type.table}" r WHERE ${isVisibleSql(type, caller)}`,
+    [[id], isAsked ? heldScopes(caller) : visibleScopes(type, caller)],
+  );
+  return found.length > 0;
 }

@@ -156,6 +156,20 @@ export function updateRecord<T extends Fields>(
   });
 }
 
+/** Updates the record with this id, or creates it if there is none. */
+export function saveRecord<T extends Fields, Input>(
+  store: Store,
+  type: SyncedTable<T, Input>,
+  fields: NoInfer<NewRecord<Input>>,
+  details: OpDetails,
+): Promise<T> {
+  return store.transaction(async (tx) =>
+    fields.id && (await findRecord(tx, type, fields.id))
+      ? updateRecord(tx, type, fields.id, fields as Fields as Partial<T>, details)
+      : createRecord(tx, type, fields, details),
+  );
+}
+
 /** A record with a `deleted` field is only marked, as on the server. */
 export function deleteRecord<T extends Fields>(
   store: Store,

@@ -1,4 +1,5 @@
-import { and, count, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { heldFiles } from '../../tables/attachments';
 import { localChanges, outbox, refusedOpType, type OutboxOp } from '../../tables/sync';
 import type { Db } from '../database';
 import type { Store } from '../store';
@@ -15,17 +16,12 @@ export function unsentState(id: Column): SQL<UnsentState> {
   return sql`(select min(status) ${changes})`;
 }
 
+/** Ops and files. */
 export async function countUnsent({ db }: Store): Promise<{ queued: number; failed: number }> {
-  const rows = await db
-    .select({ status: outbox.status, ops: count() })
-    .from(outbox)
-    .where(IS_UNSENT)
-    .groupBy(outbox.status);
-  return {
-    queued: 0,
-    failed: 0,
-    ...Object.fromEntries(rows.map(({ status, ops }) => [status, ops])),
-  };
+  const countOf = async (status: 'queued' | 'failed'): Promise<number> =>
+    (await db.$count(outbox, eq(outbox.status, status))) +
+    (await db.$count(heldFiles, eq(heldFiles.status, status)));
+  return { queued: await countOf('queued'), failed: await countOf('failed') };
 }
 
 /** Failed ops first, then queued ones, each in the order made. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { outbox } from '../../tables/sync';
 import type { Api } from '../api';
+import { transferFiles } from '../media/transfer';
 import type { Store } from '../store';
 import { pruneHistory } from './prune';
 import { pullPage } from './pull';
@@ -28,6 +29,8 @@ export class SyncEngine {
     progress: null,
   }));
   private running: Promise<void> | undefined;
+  private transfer: Promise<void> | undefined;
+  private interrupt: (() => void) | undefined;
   private isWantedAgain = false;
   private isAutomatic = false;
   private failures = 0;
@@ -48,7 +51,7 @@ export class SyncEngine {
     this.isAutomatic = false;
     this.isWantedAgain = false;
     clearTimeout(this.timer);
-    await this.running;
+    await Promise.allSettled([this.running, this.transfer]);
   }
 
   /** Something has changed (a write, signal, the foreground), so a wait is cut short and the backoff starts over. */
@@ -70,6 +73,7 @@ export class SyncEngine {
   private run(): Promise<void> {
     clearTimeout(this.timer);
     this.isWantedAgain = true;
+    this.interrupt?.();
     this.running ??= this.repeatWhileWanted();
     return this.running;
   }
@@ -102,5 +106,17 @@ export class SyncEngine {
       more = page.more || (await this.store.db.$count(outbox, isDue(this.store.db))) > 0;
     }
     await pruneHistory(this.store);
+    if (!this.isWantedAgain) await this.exchangeFiles();
+  }
+
+  /** Files go after data. New work does not wait for them: the transfer carries on beside it. */
+  private exchangeFiles(): Promise<void> {
+    this.transfer ??= transferFiles(this.store, this.api).finally(
+      () => (this.transfer = undefined),
+    );
+    return Promise.race([
+      this.transfer,
+      new Promise<void>((resolve) => (this.interrupt = resolve)),
+    ]);
   }
 }

@@ -2,6 +2,7 @@ import { and, eq, inArray, notInArray, sql, type SQL } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
 import { outbox, serverCopies, unconfirmed } from '../../tables/sync';
 import type { Db } from '../database';
+import { requeueFiles } from '../media/heldFiles';
 import { requeue } from '../outbox/status';
 import type { SyncedTable } from '../syncedTable';
 import { pullPosition } from './position';
@@ -28,6 +29,7 @@ export async function restartPull(db: Db): Promise<void> {
 export async function startNewEpoch(db: Db): Promise<void> {
   // Failed ops go again too: the office's copy of them may be lost as well.
   await requeue(db, inArray(outbox.status, ['accepted', 'failed']));
+  await requeueFiles(db);
   await restartPull(db);
   await pullPosition.set(db, {});
 }

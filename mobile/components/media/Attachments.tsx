@@ -1,0 +1,79 @@
+import { isImage } from '@shelfround/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/context/device';
+import { useSession } from '@/context/session';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { fileFromStorage, takeFromGallery } from '@/services/core/media/intake';
+import {
+  attachFile,
+  listAttachments,
+  removeAttachment,
+  type NewFile,
+  type Owner,
+} from '@/services/entities/attachments';
+import { Button } from '../buttons/Button';
+import { GALLERY_LIMIT, PhotoCamera } from '../camera/PhotoCamera';
+import { Panel } from '../layout/Panel';
+import { Section } from '../layout/Section';
+import { Row } from '../layout/Stack';
+import { FileItem } from './FileItem';
+import { PhotoRow } from './PhotoRow';
+
+type Props = { owner: Owner; readOnly?: boolean };
+
+/** A record's photos and files, with the three ways to add one. */
+export function Attachments({ owner, readOnly }: Props): ReactNode {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { store } = useSession();
+  const all = useLocalQuery(listAttachments, owner.type, owner.id).data ?? [];
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  if (readOnly && all.length === 0) return null;
+
+  const photoIds = all.filter(({ mime }) => isImage(mime)).map(({ id }) => id);
+  const documents = all.filter(({ mime }) => !isImage(mime));
+  const add = async (file: NewFile | null): Promise<unknown> =>
+    file && attachFile(store, owner, file);
+  const actions = readOnly
+    ? {}
+    : { onAdd: add, onRemove: (id: string) => removeAttachment(store, id, owner.label) };
+
+  return (
+    <Section title={t('media.title')}>
+      {photoIds.length > 0 && <PhotoRow ids={photoIds} {...actions} />}
+      {documents.length > 0 && (
+        <Panel>
+          {documents.map((file) => (
+            <FileItem key={file.id} attachment={file} onRemove={actions.onRemove} />
+          ))}
+        </Panel>
+      )}
+      {!readOnly && (
+        <Row>
+          <Button
+            flex={1}
+            kind="secondary"
+            label={t('media.camera')}
+            onPress={() => setIsCameraOpen(true)}
+          />
+          <Button
+            flex={1}
+            kind="secondary"
+            label={t('media.gallery')}
+            onPress={() => takeFromGallery(device, GALLERY_LIMIT, add)}
+          />
+          <Button
+            flex={1}
+            kind="secondary"
+            label={t('media.file')}
+            onPress={() => fileFromStorage(device).then(add)}
+          />
+        </Row>
+      )}
+      {isCameraOpen && (
+        <PhotoCamera title={owner.label} onPhoto={add} onClose={() => setIsCameraOpen(false)} />
+      )}
+    </Section>
+  );
+}

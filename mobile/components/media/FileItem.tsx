@@ -1,0 +1,52 @@
+import { mayRemoveAttachment } from '@shelfround/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotices } from '@/context/notices';
+import { useProfile } from '@/context/session';
+import type { ShownAttachment } from '@/services/entities/attachments';
+import { formatMoment } from '@/utils/format';
+import { IconButton } from '../buttons/IconButton';
+import { Item } from '../data/Item';
+import { Row, Stack } from '../layout/Stack';
+import { UploadPill } from './Thumbnail';
+
+type Props = { attachment: ShownAttachment; onRemove?(id: string): Promise<unknown> };
+
+/** An attachment that is not a photo. */
+export function FileItem({ attachment, onRemove }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { user } = useProfile();
+  const { confirm } = useNotices();
+  const { id, mime, state, createdAt } = attachment;
+  const name = attachment.name || t('media.file');
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('common.deleteTitle', { name }),
+      message: t('media.removeFileMessage'),
+      action: t('common.delete'),
+      destructive: true,
+    };
+    if (await confirm(question)) await onRemove?.(id);
+  }
+
+  return (
+    <Row gap="xs">
+      <Stack flex={1}>
+        <Item
+          icon={mime === 'application/pdf' ? 'picture-as-pdf' : 'description'}
+          title={name}
+          subtitle={formatMoment(createdAt)}
+          end={<UploadPill state={state} />}
+        />
+      </Stack>
+      {onRemove && mayRemoveAttachment(user, attachment) && (
+        <IconButton
+          icon="delete-outline"
+          label={t('media.removeFile', { name })}
+          onPress={remove}
+        />
+      )}
+    </Row>
+  );
+}

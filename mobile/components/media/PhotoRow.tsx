@@ -1,0 +1,30 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Row } from '../layout/Stack';
+import { PhotoViewer, type PhotoActions } from './PhotoViewer';
+import { Thumbnail } from './Thumbnail';
+
+type Props = PhotoActions & { ids: readonly string[]; children?: ReactNode };
+
+/** Photos by attachment id, each opening at full size. It fetches those that this phone lacks. */
+export function PhotoRow({ ids, children, ...actions }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [openId, setOpenId] = useState<string>();
+  return (
+    <Row style={styles.row}>
+      {ids.map((id, index) => (
+        <Thumbnail
+          key={id}
+          id={id}
+          label={t('media.numbered', { number: index + 1 })}
+          onPress={() => setOpenId(id)}
+        />
+      ))}
+      {children}
+      {openId && <PhotoViewer id={openId} {...actions} onClose={() => setOpenId(undefined)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexWrap: 'wrap' } });

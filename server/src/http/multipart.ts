@@ -1,0 +1,23 @@
+import { Refusal, type Fields } from '@shelfround/domain';
+import type { FastifyRequest } from 'fastify';
+
+/** A form with one file. Empty fields are left out. */
+export async function readForm(
+  request: FastifyRequest,
+  fileSize: number,
+  tooLarge: () => Error,
+): Promise<{ fields: Fields; bytes: Buffer }> {
+  const fields: Fields = {};
+  let bytes: Buffer | undefined;
+  for await (const part of request.parts({ limits: { files: 1, fields: 20, fileSize } })) {
+    if (part.type === 'file') {
+      bytes = await part.toBuffer().catch((error: unknown) => {
+        throw part.file.truncated ? tooLarge() : error;
+      });
+    } else if (part.value !== '') {
+      fields[part.fieldname] = part.value;
+    }
+  }
+  if (!bytes) throw new Refusal('invalid', 'Attach the file as the part named "file".', 400);
+  return { fields, bytes };
+}
