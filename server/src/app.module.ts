@@ -12,6 +12,7 @@ import { InvoicesModule } from './invoices/invoices.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { OrdersModule } from './orders/orders.module.ts';
 import { ProductsModule } from './products/products.module.ts';
+import { RoutesModule } from './routes/routes.module.ts';
 import { SettingsModule } from './settings/settings.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TasksModule } from './tasks/tasks.module.ts';
@@ -31,6 +32,7 @@ import { VisitsModule } from './visits/visits.module.ts';
     MediaModule,
     OrdersModule,
     ProductsModule,
+    RoutesModule,
     SettingsModule,
     SyncModule,
     TasksModule,

@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { id, latitude, longitude, maybe, recordFields, requiredText } from './fields.ts';
 
 const position = z.tuple([longitude, latitude], z.number());
-const rings = z.array(z.array(position).min(4)).min(1);
+/** One that does not end where it starts is closed. */
+const ring = z
+  .array(position)
+  .overwrite((corners) =>
+    String(corners[0]) === String(corners.at(-1)) ? corners : [...corners, ...corners.slice(0, 1)],
+  )
+  .min(4);
+const rings = z.array(ring).min(1);
 
 export const polygonSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Polygon'), coordinates: rings }),

@@ -1,0 +1,5 @@
+import { Module } from '@nestjs/common';
+import { RoutesController } from './routes.controller.ts';
+
+@Module({ controllers: [RoutesController] })
+export class RoutesModule {}
