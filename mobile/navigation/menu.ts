@@ -27,6 +27,27 @@ export const MENU: readonly MenuEntry[] = [
   },
   {
     section: 'sales',
+    screen: 'Invoices',
+    label: 'invoices.title',
+    icon: 'request-quote',
+    roles: SELLERS,
+  },
+  {
+    section: 'sales',
+    screen: 'Collections',
+    label: 'payments.title',
+    icon: 'payments',
+    roles: SELLERS,
+  },
+  {
+    section: 'sales',
+    screen: 'Returns',
+    label: 'returns.title',
+    icon: 'assignment-return',
+    roles: SELLERS,
+  },
+  {
+    section: 'sales',
     screen: 'Products',
     label: 'products.title',
     icon: 'inventory-2',

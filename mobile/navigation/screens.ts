@@ -1,13 +1,23 @@
 // Every screen of the stack, exported under its route's name. Its props type its parameters.
+export { CollectionDetailScreen as CollectionDetail } from '@/app/payments/CollectionDetailScreen';
+export { CollectionScreen as Collection } from '@/app/payments/CollectionScreen';
+export { CollectionsScreen as Collections } from '@/app/payments/CollectionsScreen';
 export { CustomerFormScreen as CustomerForm } from '@/app/customers/CustomerFormScreen';
 export { CustomerScreen as Customer } from '@/app/customers/CustomerScreen';
 export { ImportScreen as Import } from '@/app/imports/ImportScreen';
+export { InvoiceFormScreen as InvoiceForm } from '@/app/invoices/InvoiceFormScreen';
+export { InvoiceScreen as Invoice } from '@/app/invoices/InvoiceScreen';
+export { InvoicesScreen as Invoices } from '@/app/invoices/InvoicesScreen';
 export { MenuScreen as Menu } from '@/app/menu/MenuScreen';
 export { OrderDetailScreen as OrderDetail } from '@/app/orders/OrderDetailScreen';
 export { OrderScreen as Order } from '@/app/orders/OrderScreen';
 export { OrdersScreen as Orders } from '@/app/orders/OrdersScreen';
 export { ProductFormScreen as ProductForm } from '@/app/products/ProductFormScreen';
 export { ProductsScreen as Products } from '@/app/products/ProductsScreen';
+export { ReturnDetailScreen as ReturnDetail } from '@/app/returns/ReturnDetailScreen';
+export { ReturnScreen as Return } from '@/app/returns/ReturnScreen';
+export { ReturnsScreen as Returns } from '@/app/returns/ReturnsScreen';
+export { StatementScreen as Statement } from '@/app/invoices/StatementScreen';
 export { SyncStatusScreen as SyncStatus } from '@/app/settings/SyncStatusScreen';
 export { TerritoriesScreen as Territories } from '@/app/territories/TerritoriesScreen';
 export { TerritoryFormScreen as TerritoryForm } from '@/app/territories/TerritoryFormScreen';

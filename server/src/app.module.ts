@@ -3,15 +3,19 @@ import { ScheduleModule } from '@nestjs/schedule';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import type { DataSource } from 'typeorm';
 import { AssortmentsModule } from './assortments/assortments.module.ts';
+import { AttentionModule } from './attention/attention.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { CONFIG, type Config } from './config.ts';
+import { CreditModule } from './credit/credit.module.ts';
 import { CustomersModule } from './customers/customers.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { OrdersModule } from './orders/orders.module.ts';
+import { PaymentsModule } from './payments/payments.module.ts';
 import { ProductsModule } from './products/products.module.ts';
+import { ReturnsModule } from './returns/returns.module.ts';
 import { RoutesModule } from './routes/routes.module.ts';
 import { SettingsModule } from './settings/settings.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
@@ -24,14 +28,18 @@ import { VisitsModule } from './visits/visits.module.ts';
   imports: [
     ScheduleModule.forRoot(),
     AssortmentsModule,
+    AttentionModule,
     AuthModule,
+    CreditModule,
     CustomersModule,
     HealthModule,
     ImportsModule,
     InvoicesModule,
     MediaModule,
     OrdersModule,
+    PaymentsModule,
     ProductsModule,
+    ReturnsModule,
     RoutesModule,
     SettingsModule,
     SyncModule,

@@ -1,4 +1,4 @@
-import type { OrderLine, OrderStatus } from '../models/order.ts';
+import type { Order, OrderEvent, OrderLine, OrderStatus } from '../models/order.ts';
 import type { Role } from '../models/user.ts';
 import { isOffice } from './access.ts';
 import type { StatusTable } from './statuses.ts';
@@ -16,6 +16,14 @@ export const ORDER_STATUSES: StatusTable<OrderStatus> = {
 /** Its author may cancel an order until it is confirmed, the office until it is delivered. */
 export function mayCancelOrder(user: { role: Role }, status: OrderStatus): boolean {
   return ORDER_STATUSES[status].includes('cancelled') && (status !== 'confirmed' || isOffice(user));
+}
+
+/** The fields to write for a change of status, so that the order's history has it. */
+export function withStatus(
+  { history }: Pick<Order, 'history'>,
+  event: OrderEvent,
+): Pick<Order, 'status' | 'history'> {
+  return { status: event.status, history: [...history, event] };
 }
 
 /** Sets one product's quantity; 0 drops its line. A line keeps the price first quoted. */

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { Contacts } from '@/components/customers/Contacts';
 import { CustomerFacts } from '@/components/customers/CustomerFacts';
 import { Headline } from '@/components/data/Headline';
+import { CustomerInvoices } from '@/components/invoices/CustomerInvoices';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Attachments } from '@/components/media/Attachments';
 import { CustomerOrders } from '@/components/orders/CustomerOrders';
@@ -52,6 +53,7 @@ export function CustomerScreen({ route }: StaticScreenProps<{ id: string }>): Re
       <CustomerFacts customer={customer} />
       <Contacts contacts={customer.contacts} />
       <CustomerOrders customerId={id} mayOrder={maySell} />
+      {maySell && <CustomerInvoices customerId={id} />}
       <Attachments
         owner={{ type: 'customer', id, label: customer.name }}
         readOnly={customer.deleted}

@@ -18,6 +18,7 @@ type Props<Input extends FieldValues, Output, Saved> = {
   /** By default the form closes. */
   onSaved?(saved: Saved): void;
   saveLabel?: string;
+  canSave?: boolean;
   deletion?: { name: string; message: string; onDelete(): Promise<unknown>; onDeleted?(): void };
   children: ReactNode;
 };
@@ -29,6 +30,7 @@ export function FormScreen<Input extends FieldValues, Output extends object, Sav
   onSave,
   onSaved,
   saveLabel,
+  canSave = true,
   deletion,
   children,
 }: Props<Input, Output, Saved>): ReactNode {
@@ -105,6 +107,7 @@ export function FormScreen<Input extends FieldValues, Output extends object, Sav
             <Button
               flex={2}
               label={saveLabel ?? t('common.save')}
+              disabled={!canSave}
               onPress={() => form.handleSubmit(save)()}
             />
           </Row>

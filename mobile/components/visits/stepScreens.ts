@@ -6,4 +6,6 @@ type Navigate = NavigationProp<ReactNavigation.RootParamList>['navigate'];
 /** The screen that each type of step opens. A task has none: it is ticked in the list. */
 export const STEP_SCREENS: Partial<Record<StepType, (go: Navigate, step: ActivityStep) => void>> = {
   order: (go, { customerId }) => go('Order', { customerId }),
+  return: (go, { customerId }) => go('Return', { customerId }),
+  collection: (go, { customerId }) => go('Collection', { customerId }),
 };

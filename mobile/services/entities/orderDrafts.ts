@@ -1,12 +1,12 @@
 import { linesTotal, Refusal, type Order } from '@shelfround/domain';
 import { eq } from 'drizzle-orm';
 import { createRecord, getRecord } from '../core/outbox/records';
-import { currentPlace } from '../core/position';
 import { nextNumber, type Store } from '../core/store';
 import { customerType } from '../tables/customers';
 import { orderDrafts, orderType, type OrderDraft } from '../tables/orders';
+import { originOf } from './origin';
 import { getCompany } from './settings';
-import { findVisitInProgress } from './visits';
+import { completeStepOfType } from './steps';
 
 export function listDrafts({ db }: Store): Promise<OrderDraft[]> {
   return db.select().from(orderDrafts).orderBy(orderDrafts.customerName);
@@ -47,18 +47,15 @@ export function submitDraft(store: Store, customerId: string): Promise<Order> {
 
     const { lines, note, customerName } = draft;
     const number = await nextNumber(tx, 'O');
-    const visit = await findVisitInProgress(tx);
+    await completeStepOfType(tx, customerId, 'order');
     return createRecord(
       tx,
       orderType,
       {
-        ...currentPlace(),
+        ...(await originOf(tx, customerId)),
         number,
-        customerId,
         lines,
         note,
-        visitId: visit?.customerId === customerId ? visit.id : null,
-        userId: tx.userId,
         orderedAt: tx.clock.now(),
         total: linesTotal(lines, (await getCompany(tx)).digits),
         status: 'queued',

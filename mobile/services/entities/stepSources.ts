@@ -12,6 +12,7 @@ import { createRecord } from '../core/outbox/records';
 import type { Store } from '../core/store';
 import { stepType } from '../tables/steps';
 import { workLabel } from './customers';
+import { collectionOffers } from './receivables';
 import { listSteps, stepName } from './steps';
 import { taskOffers } from './tasks';
 import { territoryLineage } from './territories';
@@ -36,6 +37,8 @@ function everywhere(type: StepType): StepSource {
 const STEP_SOURCES: readonly StepSource[] = [
   // `chooseSteps` decides their order and which are mandatory.
   everywhere('order'),
+  everywhere('return'),
+  collectionOffers,
   taskOffers,
 ];
 

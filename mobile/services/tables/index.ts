@@ -1,10 +1,14 @@
 import type { SyncedTable } from '../core/syncedTable';
 import { assortmentItemType, assortmentType } from './assortments';
 import { attachmentType } from './attachments';
+import { creditType, creditUseType } from './credit';
 import { customerType } from './customers';
+import { decisionType } from './decisions';
 import { invoiceType } from './invoices';
 import { orderType } from './orders';
+import { paymentReversalType, paymentType } from './payments';
 import { productType } from './products';
+import { returnType } from './returns';
 import { settingType } from './settings';
 import { stepType, visitTemplateType } from './steps';
 import { refusedOpType } from './sync';
@@ -17,11 +21,17 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   assortmentItemType,
   assortmentType,
   attachmentType,
+  creditType,
+  creditUseType,
   customerType,
+  decisionType,
   invoiceType,
   orderType,
+  paymentReversalType,
+  paymentType,
   productType,
   refusedOpType,
+  returnType,
   settingType,
   stepType,
   taskType,

@@ -1,9 +1,10 @@
-import { invoiceSchema } from '@shelfround/domain';
+import { invoiceSchema, type OrderLine } from '@shelfround/domain';
 import { eq } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { recordColumns } from './columns';
 
+/** `paid` includes this phone's queued payments. */
 export const invoices = sqliteTable(
   'invoice',
   {
@@ -12,9 +13,16 @@ export const invoices = sqliteTable(
     number: text().notNull(),
     amount: real().notNull(),
     paid: real().notNull(),
+    issueDate: text(),
     dueDate: text().notNull(),
+    lines: text({ mode: 'json' }).$type<OrderLine[]>().notNull().default([]),
+    orderId: text(),
+    userId: text(),
   },
-  (table) => [index('invoice_customer').on(table.customerId)],
+  (table) => [
+    index('invoice_customer').on(table.customerId),
+    index('invoice_due').on(table.dueDate),
+  ],
 );
 
 export const invoiceType = syncedTable({

@@ -1,4 +1,10 @@
-import { orderSchema, type OrderLine, type OrderStatus } from '@shelfround/domain';
+import {
+  orderSchema,
+  type OrderEvent,
+  type OrderFlag,
+  type OrderLine,
+  type OrderStatus,
+} from '@shelfround/domain';
 import { inArray } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
@@ -18,6 +24,8 @@ export const orders = sqliteTable(
     total: real().notNull(),
     note: text().notNull(),
     status: text().$type<OrderStatus>().notNull(),
+    flags: text({ mode: 'json' }).$type<OrderFlag[]>().notNull().default([]),
+    history: text({ mode: 'json' }).$type<OrderEvent[]>().notNull().default([]),
   },
   (table) => [
     index('order_time').on(table.orderedAt),

@@ -1,18 +1,23 @@
-import { checkInvoice, invoiceSchema, type Invoice } from '@shelfround/domain';
+import { checkInvoice, invoiceSchema } from '@shelfround/domain';
 import { CUSTOMER_SCOPE, requireCustomer } from '../customers/customer-access.ts';
 import type { RecordType } from '../sync/record-type.ts';
+import { userScope } from '../sync/scopes.ts';
 import { InvoiceEntity } from './invoice.entity.ts';
 
-export const invoiceSync: RecordType<Invoice> = {
+export const invoiceSync: RecordType<InvoiceEntity> = {
   name: 'invoice',
   entity: InvoiceEntity,
   schema: invoiceSchema,
-  scopes: [CUSTOMER_SCOPE],
+  scopes: [CUSTOMER_SCOPE, userScope()],
   closedWhen: 'r.paid = r.amount',
   writes: {
     roles: { create: ['admin'] },
     createdOnce: true,
+    serverFields: ({ caller }) => ({ userId: caller.id }),
     authorize: (invoice, op) => requireCustomer(op, invoice.customerId),
-    apply: checkInvoice,
+    apply(invoice) {
+      checkInvoice(invoice);
+      invoice.importedPaid = invoice.paid;
+    },
   },
 };

@@ -1,4 +1,4 @@
-import type { Order, OrderLine, OrderStatus } from '@shelfround/domain';
+import type { Order, OrderEvent, OrderFlag, OrderLine, OrderStatus } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import {
@@ -12,6 +12,7 @@ import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('order')
 @Index(['userId', 'orderedAt'])
+@Index(['orderedAt'], { where: `flags <> '[]'` })
 export class OrderEntity extends RecordEntity implements Order {
   @Column('text', { nullable: true }) number!: string | null;
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
@@ -23,6 +24,8 @@ export class OrderEntity extends RecordEntity implements Order {
   @MoneyColumn() total!: number;
   @Column('text') note!: string;
   @Column('text') status!: OrderStatus;
+  @Column('jsonb', { default: [] }) flags!: OrderFlag[];
+  @Column('jsonb', { default: [] }) history!: OrderEvent[];
   @CoordinateColumn() lat!: number | null;
   @CoordinateColumn() lng!: number | null;
 }

@@ -5,6 +5,7 @@ import { localChanges, outbox, serverCopies } from '../../tables/sync';
 import type { Db } from '../database';
 import { isIn } from '../queries';
 import { deleteRows, keyOf, writeRows, type SyncedTable } from '../syncedTable';
+import { hasDelta, patched } from './patches';
 
 // A row with unsent ops is always the server's copy with the queued changes on top. So a pull
 // never undoes unsent work, and a refused edit gives way to what the server really holds.
@@ -12,8 +13,13 @@ import { deleteRows, keyOf, writeRows, type SyncedTable } from '../syncedTable';
 /** The server's version of each row, by id. Null where it has none for this user. */
 type Copies = Map<string, Fields | null>;
 
-function patched(record: Fields | null, { patch }: { patch: Fields | null }): Fields | null {
-  return patch && { ...record, ...patch };
+type Change = { patch: Fields | null; status: string };
+
+function withChanges(record: Fields | null, changes: Change[]): Fields | null {
+  return changes.reduce(
+    (row, { patch, status }) => patched(row, patch, status !== 'queued'),
+    record,
+  );
 }
 
 async function storedCopies(db: Db, type: SyncedTable, ids: string[]): Promise<Copies> {
@@ -44,13 +50,16 @@ async function overlayUnsent(
   for (const [recordId, unsent] of groupBy(changes, (change) => change.recordId)) {
     const record = rows.get(recordId) ?? null;
     await db.insert(serverCopies).values({ entity: type.name, recordId, record });
-    // With no copy to build on, the row stays as its author left it.
-    if (record)
-      rows.set(
-        recordId,
-        unsent.filter(({ status }) => status === 'queued').reduce(patched, record),
-      );
-    else rows.delete(recordId);
+    if (record) {
+      const queued = unsent.filter(({ status }) => status === 'queued');
+      rows.set(recordId, withChanges(record, queued));
+    } else if (unsent.some(({ patch }) => hasDelta(patch))) {
+      // Built afresh, to leave refused deltas out. If the changes are no whole row, it is gone.
+      rows.set(recordId, type.schema.safeParse(withChanges(null, unsent)).data ?? null);
+    } else {
+      // With no copy to build on, the row stays as its author left it.
+      rows.delete(recordId);
+    }
   }
 }
 

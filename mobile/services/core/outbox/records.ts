@@ -3,11 +3,15 @@ import { eq } from 'drizzle-orm';
 import { localChanges, outbox, serverCopies } from '../../tables/sync';
 import type { Store } from '../store';
 import { deleteRows, keyOf, readRows, writeRows, type SyncedTable } from '../syncedTable';
+import { patched } from './patches';
 import { listFailuresOf, withdraw } from './status';
 
 // The only way to write a synced row: each write commits together with its op.
 
-/** A row that the server will write because of an op. The phone shows it meanwhile. */
+/**
+ * A row that the server will write because of an op. The phone shows it meanwhile. A figure that
+ * others change too takes a `delta`; if its row may not exist yet, the patch has every field.
+ */
 export type Expected = { type: SyncedTable; id: string; patch: Fields | null };
 
 export type OpDetails = {
@@ -51,7 +55,8 @@ async function changeRow(tx: Store, opId: string, { type, id, patch }: Expected)
       target: [localChanges.opId, localChanges.entity, localChanges.recordId],
       set: { patch },
     });
-  await (patch ? writeRows(tx.db, type, [{ ...row, ...patch }]) : deleteRows(tx.db, type, [id]));
+  const shown = patched(row ?? null, patch);
+  await (shown ? writeRows(tx.db, type, [shown]) : deleteRows(tx.db, type, [id]));
 }
 
 async function enqueue(

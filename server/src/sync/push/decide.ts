@@ -43,6 +43,11 @@ export function cappedTime(payload: Fields, field = 'updatedAt'): string {
   return time < now ? time : now;
 }
 
+/** When a document was made: the time that it gives, or else its op's. */
+export function timeOfWork({ payload }: OpContext, field: string): string {
+  return payload[field] ? cappedTime(payload, field) : payload.updatedAt;
+}
+
 function sentFields({ editable }: WriteRules, { kind, payload }: OpContext): Fields {
   const { updatedAt } = payload;
   if (kind === 'delete') return { updatedAt, deleted: true };

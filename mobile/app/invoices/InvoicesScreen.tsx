@@ -1,0 +1,59 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '@/components/data/ListScreen';
+import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { Chips } from '@/components/ui/Chips';
+import { useProfile } from '@/context/session';
+import { useList } from '@/hooks/core/useList';
+import { useToday } from '@/hooks/core/useToday';
+import { listInvoices } from '@/services/entities/invoices';
+
+const FILTERS = ['open', 'overdue', 'closed'] as const;
+
+export function InvoicesScreen({
+  route,
+}: StaticScreenProps<{ customerId: string } | undefined>): ReactNode {
+  const customerId = route.params?.customerId;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useProfile();
+  const today = useToday();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
+  const list = useList(listInvoices, {
+    customerId,
+    state: filter === 'closed' ? 'paid' : 'open',
+    dueBefore: filter === 'overdue' ? today : undefined,
+  });
+  const add = {
+    label: t('invoices.new'),
+    onPress: () => navigation.navigate('InvoiceForm', { customerId }),
+  };
+  return (
+    <ListScreen
+      title={t('invoices.title')}
+      list={list}
+      searchLabel={t('orders.search')}
+      filters={
+        <Chips
+          choices={FILTERS.map((value) => ({ value, label: t(`invoices.states.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      empty={{
+        icon: 'request-quote',
+        title: t('invoices.emptyTitle'),
+        message: t('invoices.emptyMessage'),
+      }}
+      add={user.role === 'admin' ? add : undefined}
+      renderItem={(invoice) => (
+        <InvoiceCard
+          invoice={invoice}
+          today={today}
+          customerName={customerId ? null : invoice.customerName}
+        />
+      )}
+    />
+  );
+}

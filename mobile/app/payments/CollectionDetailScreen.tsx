@@ -1,0 +1,63 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/buttons/Button';
+import { CustomerFact } from '@/components/customers/CustomerFact';
+import { Fact } from '@/components/data/Fact';
+import { Headline } from '@/components/data/Headline';
+import { Panel } from '@/components/layout/Panel';
+import { PendingScreen, Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { PaymentItem } from '@/components/payments/PaymentItem';
+import { PaymentPill } from '@/components/payments/PaymentPill';
+import { RefusalBanner } from '@/components/sync/RefusalBanner';
+import { useProfile } from '@/context/session';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { findCollection } from '@/services/entities/collections';
+import { formatDate, formatMoment } from '@/utils/format';
+
+export function CollectionDetailScreen({
+  route,
+}: StaticScreenProps<{ id: string; isNew?: boolean }>): ReactNode {
+  const { id, isNew } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useProfile();
+  const query = useLocalQuery(findCollection, id);
+  const collection = query.data;
+  if (!collection) return <PendingScreen title={t('payments.one')} query={query} />;
+
+  const { payments, chequeNumber, chequeDate, collectorName } = collection;
+  return (
+    <Screen
+      title={t('payments.numbered', { number: collection.number ?? '' })}
+      footer={isNew && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+    >
+      {payments.map((payment) => (
+        <RefusalBanner key={payment.id} recordId={payment.id} />
+      ))}
+      <Headline
+        label={t(`payments.methods.${collection.method}`)}
+        value={formatMoney(collection.total)}
+      >
+        <PaymentPill payments={payments} />
+      </Headline>
+      <Section title={t('payments.paidTowards')}>
+        <Panel>
+          {payments.map((payment) => (
+            <PaymentItem key={payment.id} payment={payment} />
+          ))}
+        </Panel>
+      </Section>
+      <Section title={t('orders.details')}>
+        <Panel>
+          <CustomerFact of={collection} />
+          <Fact label={t('payments.states.received')} value={formatMoment(collection.receivedAt)} />
+          {collectorName && <Fact label={t('orders.author')} value={collectorName} />}
+          {chequeNumber && <Fact label={t('payments.chequeNumber')} value={chequeNumber} />}
+          {chequeDate && <Fact label={t('payments.chequeDate')} value={formatDate(chequeDate)} />}
+        </Panel>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { returnSchema, type Return, type ReturnStatus } from '@shelfround/domain';
+import { ne } from 'drizzle-orm';
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { syncedTable } from '../core/syncedTable';
+import { placeColumns, recordColumns } from './columns';
+
+export const returns = sqliteTable(
+  'return',
+  {
+    ...recordColumns,
+    ...placeColumns,
+    number: text(),
+    customerId: text().notNull(),
+    productId: text().notNull(),
+    qty: integer().notNull(),
+    reason: text().$type<Return['reason']>().notNull(),
+    note: text().notNull(),
+    invoiceId: text(),
+    orderId: text(),
+    visitId: text(),
+    amount: real().notNull(),
+    status: text().$type<ReturnStatus>().notNull(),
+    returnedAt: text().notNull(),
+    userId: text().notNull(),
+  },
+  (table) => [
+    index('return_time').on(table.returnedAt),
+    index('return_customer').on(table.customerId),
+  ],
+);
+
+export const returnType = syncedTable({
+  name: 'return',
+  schema: returnSchema,
+  table: returns,
+  closedWhen: ne(returns.status, 'pending'),
+});

@@ -1,0 +1,71 @@
+import {
+  OFFICE,
+  Refusal,
+  RETURN_STATUSES,
+  returnSchema,
+  returnValue,
+  SELLERS,
+  type Return,
+  type Sale,
+} from '@shelfround/domain';
+import { creditReturn } from '../credit/credit-ledger.ts';
+import { CUSTOMER_SCOPE, requireCustomer } from '../customers/customer-access.ts';
+import { lockInvoice, namedInvoice } from '../invoices/paid.ts';
+import { OrderEntity } from '../orders/order.entity.ts';
+import { ProductEntity } from '../products/product.entity.ts';
+import { companyOf } from '../settings/company.ts';
+import { timeOfWork } from '../sync/push/decide.ts';
+import type { OpContext, RecordType } from '../sync/record-type.ts';
+import { userScope } from '../sync/scopes.ts';
+import { ReturnEntity } from './return.entity.ts';
+
+/** Locks the invoice, so that two returns cannot both take its last units. */
+async function saleOf(op: OpContext, invoiceId: string): Promise<Sale> {
+  const manager = await op.database();
+  const { lines } = await lockInvoice(manager, invoiceId);
+  return { lines, returns: await manager.findBy(ReturnEntity, { invoiceId }) };
+}
+
+async function takeBack(goods: Return, op: OpContext): Promise<void> {
+  const { customerId, productId, invoiceId, orderId, qty } = goods;
+  const papers = [await namedInvoice(op), orderId ? await op.need(OrderEntity, orderId) : null];
+  if (papers.some((paper) => paper && paper.customerId !== customerId))
+    throw new Refusal('other_customer', 'That sale was to another customer.');
+
+  goods.amount = returnValue(
+    await op.need(ProductEntity, productId),
+    qty,
+    invoiceId ? await saleOf(op, invoiceId) : null,
+    (await companyOf(op)).digits,
+  );
+}
+
+export const returnSync: RecordType<Return> = {
+  name: 'return',
+  entity: ReturnEntity,
+  schema: returnSchema,
+  scopes: [CUSTOMER_SCOPE, userScope()],
+  closedWhen: `r.status <> 'pending'`,
+  writes: {
+    roles: { create: SELLERS, update: OFFICE },
+    createdOnce: true,
+    editable: ['status'],
+    statuses: RETURN_STATUSES,
+    async serverFields(op) {
+      if (op.stored) return {};
+      return {
+        userId: op.caller.id,
+        status: 'pending',
+        amount: 0,
+        orderId: (await namedInvoice(op))?.orderId ?? op.payload.orderId,
+        returnedAt: timeOfWork(op, 'returnedAt'),
+      };
+    },
+    authorize: (goods, op) => requireCustomer(op, goods.customerId),
+    async apply(goods, op) {
+      if (!op.stored) return takeBack(goods, op);
+      if (goods.status === 'approved' && op.stored.status === 'pending')
+        await creditReturn(await op.database(), goods, op.caller.id);
+    },
+  },
+};
