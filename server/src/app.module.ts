@@ -8,6 +8,7 @@ import { AuthModule } from './auth/auth.module.ts';
 import { CONFIG, type Config } from './config.ts';
 import { CreditModule } from './credit/credit.module.ts';
 import { CustomersModule } from './customers/customers.module.ts';
+import { DriverLogModule } from './driver-log/driver-log.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
@@ -18,6 +19,7 @@ import { ProductsModule } from './products/products.module.ts';
 import { ReturnsModule } from './returns/returns.module.ts';
 import { RoutesModule } from './routes/routes.module.ts';
 import { SettingsModule } from './settings/settings.module.ts';
+import { StockModule } from './stock/stock.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TasksModule } from './tasks/tasks.module.ts';
 import { TerritoriesModule } from './territories/territories.module.ts';
@@ -32,6 +34,7 @@ import { VisitsModule } from './visits/visits.module.ts';
     AuthModule,
     CreditModule,
     CustomersModule,
+    DriverLogModule,
     HealthModule,
     ImportsModule,
     InvoicesModule,
@@ -42,6 +45,7 @@ import { VisitsModule } from './visits/visits.module.ts';
     ReturnsModule,
     RoutesModule,
     SettingsModule,
+    StockModule,
     SyncModule,
     TasksModule,
     TerritoriesModule,

@@ -9,7 +9,7 @@ import { useEffect, useState } from 'react';
 import { useSession } from '@/context/session';
 import type { LocalDatabase } from '@/services/core/database';
 import type { Session } from '@/services/core/session';
-import type { Store } from '@/services/core/store';
+import { storeOn, type Store } from '@/services/core/store';
 
 type Read<Args extends unknown[], T> = (store: Store, ...args: Args) => Promise<T>;
 /** A query cannot hold undefined, so "not found" is null. */
@@ -28,7 +28,8 @@ function optionsFor<Args extends unknown[], T>(
   return {
     queryKey: ['local', reader.id, ...args],
     queryFn: async () =>
-      ((await read({ ...store, db: database.reader(reader.tables) }, ...args)) ?? null) as Found<T>,
+      ((await database.snapshot(reader.tables, (db) => read(storeOn(db, store), ...args))) ??
+        null) as Found<T>,
     meta: reader,
     staleTime: Infinity,
     // A form must never open on a cached copy that is about to be refreshed.

@@ -42,12 +42,23 @@ export class LocalDatabase {
     return database;
   }
 
-  /** For reads outside a transaction. The tables read are added to `seen`. */
-  reader(seen?: Set<string>): Db {
-    return drizzleOver((sql, params) => {
-      if (seen) for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
-      return this.queue.runExclusive(() => this.connection.query(sql, params));
+  /** For single reads outside a transaction. */
+  reader(): Db {
+    return drizzleOver((sql, params) =>
+      this.queue.runExclusive(() => this.connection.query(sql, params)),
+    );
+  }
+
+  /**
+   * Reads with no write in between, so that a figure and its queued deltas are of one moment.
+   * The tables read are added to `seen`.
+   */
+  snapshot<T>(seen: Set<string>, read: (db: Db) => Promise<T>): Promise<T> {
+    const db = drizzleOver((sql, params) => {
+      for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
+      return this.connection.query(sql, params);
     });
+    return this.queue.runExclusive(() => read(db));
   }
 
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */

@@ -16,19 +16,23 @@ export type Store = {
   transaction<T>(work: (tx: Store) => Promise<T>): Promise<T>;
 };
 
+type Identity = Omit<Store, 'db' | 'transaction'>;
+
+/** The store for work that already has its turn on the database. */
+export function storeOn(db: Db, identity: Identity): Store {
+  const store: Store = { ...identity, db, transaction: (work) => work(store) };
+  return store;
+}
+
 export function createStore(
   database: LocalDatabase,
-  identity: Omit<Store, 'db' | 'transaction'>,
+  identity: Identity,
   onCommit?: ChangeListener,
 ): Store {
   return {
     ...identity,
     db: database.reader(),
-    transaction: (work) =>
-      database.transaction((db) => {
-        const tx: Store = { ...identity, db, transaction: (inner) => inner(tx) };
-        return work(tx);
-      }, onCommit),
+    transaction: (work) => database.transaction((db) => work(storeOn(db, identity)), onCommit),
   };
 }
 

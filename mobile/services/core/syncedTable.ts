@@ -18,6 +18,8 @@ export type SyncedTable<T extends Fields = Fields, Input = unknown> = {
   searchText?(record: T): (string | null)[];
   /** A record for which this holds is dropped after `HISTORY_DAYS` unchanged. */
   closedWhen?: SQL;
+  /** In place of `HISTORY_DAYS`. */
+  keptDays?: number;
 };
 
 type Same<A, B> = [A, keyof A] extends [B, keyof B] ? ([B] extends [A] ? unknown : never) : never;

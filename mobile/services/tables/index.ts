@@ -4,6 +4,7 @@ import { attachmentType } from './attachments';
 import { creditType, creditUseType } from './credit';
 import { customerType } from './customers';
 import { decisionType } from './decisions';
+import { driverLogEntryType } from './driverLog';
 import { invoiceType } from './invoices';
 import { orderType } from './orders';
 import { paymentReversalType, paymentType } from './payments';
@@ -11,6 +12,7 @@ import { productType } from './products';
 import { returnType } from './returns';
 import { settingType } from './settings';
 import { stepType, visitTemplateType } from './steps';
+import { locationType, stockItemType, stockMoveType } from './stock';
 import { refusedOpType } from './sync';
 import { taskType } from './tasks';
 import { territoryType } from './territories';
@@ -25,7 +27,9 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   creditUseType,
   customerType,
   decisionType,
+  driverLogEntryType,
   invoiceType,
+  locationType,
   orderType,
   paymentReversalType,
   paymentType,
@@ -34,6 +38,8 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   returnType,
   settingType,
   stepType,
+  stockItemType,
+  stockMoveType,
   taskType,
   territoryType,
   userType,

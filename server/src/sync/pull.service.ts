@@ -100,7 +100,7 @@ export class PullService {
   private async load(caller: Caller, { entity, ids, evictedIds }: Entries): Promise<Loaded> {
     const type = this.types.get('name', entity);
     const { table, columnsSql, closedWhen = 'false', outdatedWhen = 'false' } = type;
-    const isOld = `(${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${HISTORY_DAYS} days'`;
+    const isOld = `(${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${type.keptDays ?? HISTORY_DAYS} days'`;
     const [{ json, oldIds }] = await this.database.query<
       [{ json: string | null; oldIds: string[] | null }]
     >(

@@ -24,6 +24,8 @@ export type RecordType<T extends SyncedRecord = SyncedRecord> = {
   outdatedWhen?: string;
   /** SQL over `r`. A record for which it holds leaves phones after `HISTORY_DAYS` unchanged. */
   closedWhen?: string;
+  /** In place of `HISTORY_DAYS`. */
+  keptDays?: number;
   /** Absent if no op may write the record. */
   writes?: WriteRules<T>;
 };

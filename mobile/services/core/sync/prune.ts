@@ -27,7 +27,7 @@ export async function pruneHistory(store: Store): Promise<void> {
         .where(
           and(
             type.closedWhen,
-            sql`updatedAt < ${daysAgo(HISTORY_DAYS)}`,
+            sql`updatedAt < ${daysAgo(type.keptDays ?? HISTORY_DAYS)}`,
             hasNoUnsentWork(db, type),
           ),
         );
