@@ -4,7 +4,9 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import type { DataSource } from 'typeorm';
 import { AssortmentsModule } from './assortments/assortments.module.ts';
 import { AttentionModule } from './attention/attention.module.ts';
+import { AuditsModule } from './audits/audits.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { CampaignsModule } from './campaigns/campaigns.module.ts';
 import { CONFIG, type Config } from './config.ts';
 import { CreditModule } from './credit/credit.module.ts';
 import { CustomersModule } from './customers/customers.module.ts';
@@ -13,8 +15,10 @@ import { HealthModule } from './health/health.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
 import { MediaModule } from './media/media.module.ts';
+import { MonitoringsModule } from './monitorings/monitorings.module.ts';
 import { OrdersModule } from './orders/orders.module.ts';
 import { PaymentsModule } from './payments/payments.module.ts';
+import { PlanogramsModule } from './planograms/planograms.module.ts';
 import { ProductsModule } from './products/products.module.ts';
 import { ReturnsModule } from './returns/returns.module.ts';
 import { RoutesModule } from './routes/routes.module.ts';
@@ -31,7 +35,9 @@ import { VisitsModule } from './visits/visits.module.ts';
     ScheduleModule.forRoot(),
     AssortmentsModule,
     AttentionModule,
+    AuditsModule,
     AuthModule,
+    CampaignsModule,
     CreditModule,
     CustomersModule,
     DriverLogModule,
@@ -39,8 +45,10 @@ import { VisitsModule } from './visits/visits.module.ts';
     ImportsModule,
     InvoicesModule,
     MediaModule,
+    MonitoringsModule,
     OrdersModule,
     PaymentsModule,
+    PlanogramsModule,
     ProductsModule,
     ReturnsModule,
     RoutesModule,

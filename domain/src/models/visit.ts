@@ -29,6 +29,8 @@ export const visitSchema = z.object({
   checkInAccuracyM: maybe(z.number().min(0)),
   outOfRangeReason: maybe(text(500)),
   skipReason: maybe(text(500)),
+  /** The perfect-store score at check-out. The server works it out. */
+  storeScore: maybe(z.number()),
   /** What the office should know. The server adds to these and never drops one. */
   flags: z.array(z.enum(VISIT_FLAGS)).max(50).default([]),
 });

@@ -15,3 +15,8 @@ export function chunks<T>(items: readonly T[], size: number): T[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** A test that no two items share a value of this field. */
+export function hasDistinct<K extends string>(field: K): (items: Record<K, unknown>[]) => boolean {
+  return (items) => new Set(items.map((item) => item[field])).size === items.length;
+}

@@ -89,11 +89,12 @@ export function listAssortmentProducts(
 export async function listStoreProducts(
   store: Store,
   customerId: string,
+  limit?: number,
 ): Promise<ListedProduct[]> {
   const assortmentId = (await findRecord(store, customerType, customerId))?.assortmentId;
   return assortmentId
-    ? listWithStatus(store, assortmentId, isNotNull(assortmentItems.status))
-    : listWithStatus(store, '', undefined);
+    ? listWithStatus(store, assortmentId, isNotNull(assortmentItems.status), limit)
+    : listWithStatus(store, '', undefined, limit);
 }
 
 /** By product id, for the products that the customer's assortment names. */

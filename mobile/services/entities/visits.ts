@@ -20,6 +20,7 @@ import { workLabel } from './customers';
 import { getCompany } from './settings';
 import { listSteps, stepName } from './steps';
 import { buildSteps } from './stepSources';
+import { scoreVisit } from './storeScores';
 
 /** The customer's fields are null once it has left this user's territories. */
 export type Stop = Visit & { customerName: string | null; address: string | null };
@@ -200,6 +201,6 @@ export function checkOut(store: Store, id: string): Promise<Visit> {
   return moveVisit(store, id, 'completed', async (tx) => {
     const missing = missingSteps(await listSteps(tx, id));
     if (missing.length > 0) throw new Refusal('steps_missing', describeMissing(missing));
-    return { checkOutAt: tx.clock.now() };
+    return { checkOutAt: tx.clock.now(), storeScore: (await scoreVisit(tx, id))?.score ?? null };
   });
 }

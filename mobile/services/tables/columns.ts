@@ -6,3 +6,10 @@ export const recordColumns = { id: text().primaryKey(), updatedAt: text().notNul
 export const placeColumns = { lat: real(), lng: real() };
 export const searchColumn = { search: text().notNull() };
 export const deletedColumn = { deleted: integer({ mode: 'boolean' }).notNull() };
+export const visitWorkColumns = {
+  ...recordColumns,
+  visitId: text().notNull(),
+  customerId: text().notNull(),
+  userId: text().notNull(),
+  createdAt: text().notNull(),
+};

@@ -1,13 +1,17 @@
 import type { SyncedTable } from '../core/syncedTable';
 import { assortmentItemType, assortmentType } from './assortments';
 import { attachmentType } from './attachments';
+import { assetAuditType, locationAuditType, tradeAssetType } from './audits';
+import { campaignType } from './campaigns';
 import { creditType, creditUseType } from './credit';
 import { customerType } from './customers';
 import { decisionType } from './decisions';
 import { driverLogEntryType } from './driverLog';
 import { invoiceType } from './invoices';
+import { answerType, monitoringType } from './monitorings';
 import { orderType } from './orders';
 import { paymentReversalType, paymentType } from './payments';
+import { planogramCheckType, planogramType } from './planograms';
 import { productType } from './products';
 import { returnType } from './returns';
 import { settingType } from './settings';
@@ -20,19 +24,26 @@ import { userType } from './users';
 import { visitType } from './visits';
 
 export const SYNCED_TABLES: readonly SyncedTable[] = [
+  answerType,
+  assetAuditType,
   assortmentItemType,
   assortmentType,
   attachmentType,
+  campaignType,
   creditType,
   creditUseType,
   customerType,
   decisionType,
   driverLogEntryType,
   invoiceType,
+  locationAuditType,
   locationType,
+  monitoringType,
   orderType,
   paymentReversalType,
   paymentType,
+  planogramCheckType,
+  planogramType,
   productType,
   refusedOpType,
   returnType,
@@ -42,6 +53,7 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   stockMoveType,
   taskType,
   territoryType,
+  tradeAssetType,
   userType,
   visitTemplateType,
   visitType,

@@ -22,6 +22,7 @@ export const visits = sqliteTable(
     checkInAccuracyM: real(),
     outOfRangeReason: text(),
     skipReason: text(),
+    storeScore: real(),
     flags: text({ mode: 'json' }).$type<VisitFlag[]>().notNull().default([]),
   },
   (table) => [

@@ -27,5 +27,6 @@ export class VisitEntity extends RecordEntity implements Visit {
   @Column('double precision', { nullable: true }) checkInAccuracyM!: number | null;
   @Column('text', { nullable: true }) outOfRangeReason!: string | null;
   @Column('text', { nullable: true }) skipReason!: string | null;
+  @Column('double precision', { nullable: true }) storeScore!: number | null;
   @Column('jsonb', { default: [] }) flags!: VisitFlag[];
 }

@@ -11,6 +11,7 @@ import {
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import type { RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
+import { storeScoreOf } from './store-score.ts';
 import { flagBreaches } from './visit-flags.ts';
 import { VisitEntity } from './visit.entity.ts';
 
@@ -43,6 +44,7 @@ export const visitSync: RecordType<Visit> = {
       if (!isFinishing) await requireCustomer(op, visit.customerId);
     },
     async apply(visit, op) {
+      visit.storeScore = await storeScoreOf(visit, op);
       if (op.kind !== 'delete') await flagBreaches(visit, op);
       else if (visit.status !== 'planned') {
         throw new Refusal('visit_started', 'A visit that has started cannot be removed.', 409);
