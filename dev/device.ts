@@ -5,7 +5,9 @@ import { images } from '@/services/device/images';
 import { network } from '@/services/device/network';
 import { preferences } from '@/services/device/preferences';
 import { sqlite } from '@/services/device/sqlite';
+import { calendar } from './standIns/calendar';
 import { DayPicker } from './standIns/DayPicker';
+import { openDirections } from './standIns/directions';
 import { pickFile } from './standIns/filePicker';
 import { files } from './standIns/files';
 import { locator } from './standIns/location';
@@ -15,6 +17,7 @@ import { secrets } from './standIns/secrets';
 
 /** The real adapters where they work in a browser, and stand-ins for the rest. */
 export const device: Device = {
+  calendar,
   camera,
   DayPicker,
   fetch,
@@ -24,6 +27,7 @@ export const device: Device = {
   MapView,
   network,
   newId: randomUUID,
+  openDirections,
   pickFile,
   preferences,
   readText,

@@ -45,6 +45,14 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },
     ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Shelfround shows your events beside your visits. They never leave this phone.',
+        remindersPermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-location',

@@ -4,7 +4,9 @@ import { createElement } from 'react';
 import { App } from './App';
 import type { Device } from './services/device';
 import { camera } from './services/device/camera';
+import { calendar } from './services/device/calendar';
 import { DayPicker } from './services/device/DayPicker';
+import { openDirections } from './services/device/directions';
 import { pickFile } from './services/device/filePicker';
 import { files } from './services/device/files';
 import { images } from './services/device/images';
@@ -17,6 +19,7 @@ import { secrets } from './services/device/secrets';
 import { sqlite } from './services/device/sqlite';
 
 const device: Device = {
+  calendar,
   camera,
   DayPicker,
   fetch,
@@ -26,6 +29,7 @@ const device: Device = {
   MapView,
   network,
   newId: randomUUID,
+  openDirections,
   pickFile,
   preferences,
   readText,

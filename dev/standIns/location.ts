@@ -1,13 +1,38 @@
 import { getCurrentPositionAsync, type LocationOptions } from 'expo-location';
-import { locator as phoneLocator, toFix, type Locator } from '@/services/device/location';
+import { locator as phoneLocator, toFix, type Fix, type Locator } from '@/services/device/location';
+import { useConditions } from '../panel/conditions';
+
+async function isAllowed(askBrowser: () => Promise<boolean>): Promise<boolean> {
+  const { allowsLocation, position } = useConditions.getState();
+  return allowsLocation && (position !== null || askBrowser());
+}
+
+/** The panel's position, or else the browser's, as the panel's signal would deliver it. */
+async function receive(fromBrowser: () => Promise<Fix>): Promise<Fix> {
+  const { position, signal } = useConditions.getState();
+  if (signal === 'never comes') return new Promise(() => undefined);
+  return {
+    ...(position ? { ...position, accuracyM: 5 } : await fromBrowser()),
+    takenAt: Date.now() - (signal === '40 minutes old' ? 40 * 60_000 : 0),
+    mocked: signal === 'mocked',
+  };
+}
 
 export const locator: Locator = {
-  ...phoneLocator,
+  isAllowed: () => isAllowed(phoneLocator.isAllowed),
+  askPermission: () => isAllowed(phoneLocator.askPermission),
   // Unless told otherwise, a browser answers with the first position that it ever took.
-  current: async () => toFix(await getCurrentPositionAsync({ maximumAge: 0 } as LocationOptions)),
+  current: () =>
+    receive(async () => toFix(await getCurrentPositionAsync({ maximumAge: 0 } as LocationOptions))),
   // In a browser, expo-location mixes up its own watch ids with the browser's, and drops the fixes.
   async watch(listener) {
-    const id = navigator.geolocation.watchPosition((position) => listener(toFix(position)));
-    return () => navigator.geolocation.clearWatch(id);
+    const id = navigator.geolocation.watchPosition(
+      (position) => void receive(async () => toFix(position)).then(listener),
+    );
+    const unsubscribe = useConditions.subscribe(() => locator.current().then(listener, () => null));
+    return () => {
+      navigator.geolocation.clearWatch(id);
+      unsubscribe();
+    };
   },
 };

@@ -70,4 +70,18 @@ export const MENU: readonly MenuEntry[] = [
     roles: ['admin'],
     onTodayFor: ['admin'],
   },
+  {
+    section: 'stores',
+    screen: 'Templates',
+    label: 'templates.title',
+    icon: 'checklist',
+    roles: OFFICE,
+  },
+  {
+    section: 'company',
+    screen: 'Company',
+    label: 'company.title',
+    icon: 'business',
+    roles: ['admin'],
+  },
 ];

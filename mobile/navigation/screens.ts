@@ -18,7 +18,12 @@ export { ReturnDetailScreen as ReturnDetail } from '@/app/returns/ReturnDetailSc
 export { ReturnScreen as Return } from '@/app/returns/ReturnScreen';
 export { ReturnsScreen as Returns } from '@/app/returns/ReturnsScreen';
 export { StatementScreen as Statement } from '@/app/invoices/StatementScreen';
+export { PlannerScreen as Planner } from '@/app/routes/PlannerScreen';
+export { CompanyScreen as Company } from '@/app/settings/CompanyScreen';
 export { SyncStatusScreen as SyncStatus } from '@/app/settings/SyncStatusScreen';
+export { BorderImportScreen as BorderImport } from '@/app/territories/BorderImportScreen';
 export { TerritoriesScreen as Territories } from '@/app/territories/TerritoriesScreen';
 export { TerritoryFormScreen as TerritoryForm } from '@/app/territories/TerritoryFormScreen';
+export { TemplateFormScreen as TemplateForm } from '@/app/visits/TemplateFormScreen';
+export { TemplatesScreen as Templates } from '@/app/visits/TemplatesScreen';
 export { VisitScreen as Visit } from '@/app/visits/VisitScreen';

@@ -21,6 +21,8 @@ const light = {
   infoTint: '#D9ECFD',
   neutral: '#424A50',
   neutralTint: '#EAECEE',
+  /** A territory on the map. */
+  area: 'rgba(10, 126, 164, 0.1)',
   scrim: 'rgba(0, 0, 0, 0.5)',
   shadow: 'rgba(0, 0, 0, 0.22)',
 };

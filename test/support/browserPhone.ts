@@ -115,6 +115,9 @@ export class BrowserPhone {
   async picture(name) {
     if (!process.env.SCREENSHOT_DIR) return;
     await this.page.waitForTimeout(200);
-    await this.page.screenshot({ path: join(process.env.SCREENSHOT_DIR, `${name}.png`) });
+    await this.page.screenshot({
+      path: join(process.env.SCREENSHOT_DIR, `${name}.png`),
+      style: '#dev-panel { display: none }',
+    });
   }
 }

@@ -9,9 +9,9 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { requiredContext } from '@/context/required';
 import type { MapComponent, MapMarkerProps, MapViewProps } from '@/services/device/MapView';
 import { Backdrop } from './Backdrop';
+import { CameraContext, useCamera } from './cameraContext';
 import {
   boundsOf,
   centred,
@@ -19,15 +19,13 @@ import {
   toPixel,
   toPoint,
   zoomed,
-  type Camera,
   type Pixel,
   type Size,
 } from './projection';
+import { Area, Line } from './shapes';
 
 const SETTLE_MS = 80;
 const TAP_SLOP = 4;
-
-const [CameraContext, useCamera] = requiredContext<Camera>('map');
 
 function pixelOf({ clientX, clientY, currentTarget }: MouseEvent): Pixel {
   const { left, top } = currentTarget.getBoundingClientRect();
@@ -53,9 +51,9 @@ function Surface({
     [size],
   );
 
-  const settle = useEffectEvent(onSettle);
+  const settle = useEffectEvent(() => onSettle?.(boundsOf(camera, size)));
   useEffect(() => {
-    const timer = setTimeout(() => settle(boundsOf(camera, size)), SETTLE_MS);
+    const timer = setTimeout(() => settle(), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [camera, size]);
 
@@ -126,7 +124,7 @@ function Marker({ lat, lng, label, zIndex, onPress, children }: MapMarkerProps):
         cursor: 'pointer',
       }}
       onClick={(event) => {
-        event.stopPropagation();
+        if (onPress) event.stopPropagation();
         onPress?.();
       }}
     >
@@ -138,4 +136,4 @@ function Marker({ lat, lng, label, zIndex, onPress, children }: MapMarkerProps):
 /** Drag to pan; scroll or double-click to zoom. Opened with `?no-map`, the app is an Android build with no Maps key. */
 export const MapView: MapComponent | null = new URLSearchParams(location.search).has('no-map')
   ? null
-  : Object.assign(Measured, { Marker });
+  : Object.assign(Measured, { Marker, Area, Line });

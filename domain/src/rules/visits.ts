@@ -15,6 +15,10 @@ export function isVisitOpen({ status }: { status: VisitStatus }): boolean {
   return status === 'in_progress' || status === 'paused';
 }
 
+export function isVisitClosed({ status }: { status: VisitStatus }): boolean {
+  return status === 'completed' || status === 'skipped';
+}
+
 /** How a check-in stands against the radius. A customer with no pin is never out of range. */
 export function judgeArrival(
   customer: { lat: number | null; lng: number | null },

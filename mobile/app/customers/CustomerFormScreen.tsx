@@ -3,13 +3,14 @@ import { isOffice, type Customer } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ContactFields } from '@/components/customers/ContactFields';
+import { PinFields } from '@/components/customers/PinFields';
+import { ScheduleFields } from '@/components/customers/ScheduleFields';
 import { TERRITORIES } from '@/components/dialogs/pickerSources';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { WithRecord } from '@/components/form/WithRecord';
-import { Row } from '@/components/layout/Stack';
 import { useProfile, useSession } from '@/context/session';
 import { useCustomerForm } from '@/hooks/customers/useCustomerForm';
 import {
@@ -59,6 +60,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNo
     >
       <TextField control={control} name="name" label={t('customers.name')} autoCapitalize="words" />
       <TextField control={control} name="address" label={t('customers.address')} optional />
+      <PinFields form={form} isNew={!customer} />
       <PickerField
         control={control}
         name="territoryId"
@@ -73,24 +75,6 @@ function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNo
         optional={!customer}
         hint={customer ? undefined : t('customers.codeHint')}
       />
-      <Row gap="md" align="flex-start">
-        <NumberField
-          control={control}
-          name="lat"
-          label={t('customers.lat')}
-          keypad="signed"
-          flex={1}
-          optional
-        />
-        <NumberField
-          control={control}
-          name="lng"
-          label={t('customers.lng')}
-          keypad="signed"
-          flex={1}
-          optional
-        />
-      </Row>
       {isOffice(user) && (
         <>
           <NumberField
@@ -108,6 +92,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNo
           />
         </>
       )}
+      <ScheduleFields control={control} />
       <ContactFields control={control} />
     </FormScreen>
   );

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
 import { Fact } from '@/components/data/Fact';
+import { Item } from '@/components/data/Item';
 import { Panel } from '@/components/layout/Panel';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { SyncSummary } from '@/components/sync/SyncSummary';
+import { CalendarSetting } from '@/components/today/CalendarSetting';
 import { Text } from '@/components/ui/Text';
 import { useProfile, useSession } from '@/context/session';
 import { useSignOut } from '@/hooks/settings/useSignOut';
@@ -26,6 +28,16 @@ export function SettingsScreen(): ReactNode {
         </Panel>
         <Button kind="secondary" icon="sync" label={t('sync.now')} onPress={() => sync.syncNow()} />
       </Section>
+      <CalendarSetting />
+      {user.role === 'admin' && (
+        <Panel>
+          <Item
+            icon="business"
+            title={t('company.title')}
+            onPress={() => navigation.navigate('Company')}
+          />
+        </Panel>
+      )}
       <Section title={t('settings.account')}>
         <Panel>
           <Fact label={t('settings.name')} value={user.name} />

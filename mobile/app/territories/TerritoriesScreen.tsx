@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/buttons/IconButton';
 import { Card } from '@/components/data/Card';
 import { ListScreen } from '@/components/data/ListScreen';
 import { Pill } from '@/components/ui/Pill';
@@ -13,6 +14,13 @@ export function TerritoriesScreen(): ReactNode {
   return (
     <ListScreen
       title={t('territories.title')}
+      actions={
+        <IconButton
+          icon="upload-file"
+          label={t('borders.title')}
+          onPress={() => navigation.navigate('BorderImport')}
+        />
+      }
       list={useList(listTerritories)}
       searchLabel={t('territories.search')}
       empty={{

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { id, territorySchema, type Territory } from '@shelfround/domain';
 import type { ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TERRITORIES } from '@/components/dialogs/pickerSources';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -8,6 +9,8 @@ import { PickerField } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { WithRecord } from '@/components/form/WithRecord';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
+import { BorderInput } from '@/components/territories/BorderInput';
+import { TerritoryUsers } from '@/components/territories/TerritoryUsers';
 import { useProfile, useSession } from '@/context/session';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import {
@@ -17,7 +20,7 @@ import {
   updateTerritory,
 } from '@/services/entities/territories';
 
-const schema = territorySchema.pick({ name: true, code: true, parentId: true });
+const schema = territorySchema.pick({ name: true, code: true, parentId: true, polygon: true });
 const childSchema = schema.extend({ parentId: schema.shape.parentId.pipe(id) });
 
 export function TerritoryFormScreen({
@@ -76,6 +79,14 @@ function TerritoryForm({ territory }: { territory: Territory | undefined }): Rea
         source={TERRITORIES}
         optional={!needsParent}
       />
+      <Controller
+        control={form.control}
+        name="polygon"
+        render={({ field }) => (
+          <BorderInput value={field.value ?? null} onChange={field.onChange} />
+        )}
+      />
+      {territory && <TerritoryUsers territoryId={territory.id} />}
     </FormScreen>
   );
 }

@@ -1,34 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { SELLERS } from '@shelfround/domain';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
-import { CustomerPicker } from '@/components/customers/CustomerPicker';
 import { DaySwitcher } from '@/components/dashboard/DaySwitcher';
 import { Shortcuts } from '@/components/dashboard/Shortcuts';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
 import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
+import { OpenVisits } from '@/components/today/OpenVisits';
+import { OwnTasks } from '@/components/today/OwnTasks';
+import { Timeline } from '@/components/today/Timeline';
 import { Banner } from '@/components/ui/Banner';
-import { StopCard } from '@/components/visits/StopCard';
-import { useProfile, useSession } from '@/context/session';
-import { useLocalQuery, useSteadyQuery } from '@/hooks/core/useLocalQuery';
-import { useToday } from '@/hooks/core/useToday';
-import { findVisitInProgress, listDayStops, planVisit } from '@/services/entities/visits';
+import { useProfile } from '@/context/session';
+import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
+import { useDayEvents } from '@/hooks/today/useCalendar';
+import { useShownDay } from '@/hooks/today/useShownDay';
+import { listDayStops } from '@/services/entities/visits';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { store } = useSession();
   const maySell = SELLERS.includes(useProfile().user.role);
-  const today = useToday();
-  const [otherDay, setOtherDay] = useState<string | null>(null);
-  const [isPlanning, setIsPlanning] = useState(false);
-  const day = otherDay ?? today;
+  const { day, today, setDay } = useShownDay();
   const stops = useSteadyQuery(listDayStops, day);
-  const open = useLocalQuery(findVisitInProgress).data;
+  const { events, isDenied, allow } = useDayEvents(day);
 
   return (
     <Screen
@@ -36,11 +34,7 @@ export function TodayScreen(): ReactNode {
       actions={
         <>
           {day !== today && (
-            <IconButton
-              icon="today"
-              label={t('today.backToToday')}
-              onPress={() => setOtherDay(null)}
-            />
+            <IconButton icon="today" label={t('today.backToToday')} onPress={() => setDay(today)} />
           )}
           <IconButton
             icon="menu"
@@ -52,35 +46,19 @@ export function TodayScreen(): ReactNode {
       footer={
         maySell && (
           <Button
-            icon="add-location-alt"
+            icon="route"
             label={t('today.plan')}
-            onPress={() => setIsPlanning(true)}
+            onPress={() => navigation.navigate('Planner')}
           />
         )
       }
     >
       <Stack>
-        <DaySwitcher
-          day={day}
-          today={today}
-          onChange={(next) => setOtherDay(next === today ? null : next)}
-        />
+        <DaySwitcher day={day} today={today} onChange={setDay} />
         <Shortcuts />
-        {open && (
-          <Banner
-            tone="warning"
-            icon="storefront"
-            message={t('visits.openAt.in_progress', {
-              name: open.customerName ?? t('customers.gone'),
-            })}
-            action={{
-              label: t('visits.open'),
-              onPress: () => navigation.navigate('Visit', { id: open.id }),
-            }}
-          />
-        )}
+        <OpenVisits />
       </Stack>
-      {!stops.data && <QueryState query={stops} />}
+      {stops.data ? <Timeline stops={stops.data} events={events} /> : <QueryState query={stops} />}
       {stops.data?.length === 0 && (
         <EmptyState
           icon="event-available"
@@ -88,21 +66,15 @@ export function TodayScreen(): ReactNode {
           message={maySell ? t('today.emptyMessage') : undefined}
         />
       )}
-      <Stack>
-        {stops.data?.map((stop) => (
-          <StopCard
-            key={stop.id}
-            stop={stop}
-            onPress={() => navigation.navigate('Visit', { id: stop.id })}
-          />
-        ))}
-      </Stack>
-      {isPlanning && (
-        <CustomerPicker
-          onPick={({ id }) => planVisit(store, id, day)}
-          onClose={() => setIsPlanning(false)}
+      {isDenied && (
+        <Banner
+          tone="neutral"
+          icon="event-busy"
+          message={t('calendar.hint')}
+          action={{ label: t('calendar.allow'), onPress: allow }}
         />
       )}
+      <OwnTasks today={today} />
     </Screen>
   );
 }

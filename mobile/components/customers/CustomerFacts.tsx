@@ -1,9 +1,10 @@
-import { hasPin } from '@shelfround/domain';
+import { hasPin, hasSchedule } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
 import type { CustomerProfile } from '@/services/entities/customers';
 import { formatNumber, formatPoint } from '@/utils/format';
+import { formatSchedule } from '@/utils/schedule';
 import { Fact } from '../data/Fact';
 import { Panel } from '../layout/Panel';
 import { Section } from '../layout/Section';
@@ -28,6 +29,9 @@ export function CustomerFacts({ customer }: { customer: CustomerProfile }): Reac
         />
         {paymentTermsDays > 0 && (
           <Fact label={t('customers.terms')} value={formatNumber(paymentTermsDays)} />
+        )}
+        {hasSchedule(customer) && (
+          <Fact label={t('schedule.title')} value={formatSchedule(customer)} />
         )}
       </Panel>
     </Section>

@@ -1,8 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
+import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { describeError } from '@/services/core/errors';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -38,26 +39,14 @@ export function FormScreen<Input extends FieldValues, Output extends object, Sav
   const navigation = useNavigation();
   const { confirm } = useNotices();
   const [failure, setFailure] = useState<unknown>(null);
-  const isFinished = useRef(false);
   const { dirtyFields } = useFormState({ control: form.control });
+  const guard = useDiscardGuard(Object.keys(dirtyFields).length > 0);
   const close = (): void => navigation.goBack();
-
-  usePreventRemove(Object.keys(dirtyFields).length > 0, ({ data }) => {
-    if (isFinished.current) return navigation.dispatch(data.action);
-    const question = {
-      title: t('common.unsavedTitle'),
-      message: t('common.unsavedMessage'),
-      action: t('common.discard'),
-      cancel: t('common.keepEditing'),
-      destructive: true,
-    };
-    void confirm(question).then((agreed) => agreed && navigation.dispatch(data.action));
-  });
 
   async function finish<T>(work: () => Promise<T>, leave: (result: T) => void): Promise<void> {
     try {
       const result = await work();
-      isFinished.current = true;
+      guard.lift();
       leave(result);
     } catch (error) {
       setFailure(error);
@@ -68,7 +57,7 @@ export function FormScreen<Input extends FieldValues, Output extends object, Sav
     const changes = Object.fromEntries(
       Object.entries(values).filter(([field]) => field in dirtyFields),
     );
-    if (!isFinished.current)
+    if (!guard.isLifted())
       await finish(() => onSave(values, changes as Partial<Output>), onSaved ?? close);
   }
 

@@ -1,46 +1,57 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useTodayPins } from '@/hooks/map/useTodayPins';
 import type { MapComponent } from '@/services/device/MapView';
-import { listPins } from '@/services/entities/pins';
+import type { Pin } from '@/services/entities/pins';
 import { space } from '@/styles/theme';
-import { QueryState } from '../data/QueryState';
 import { Banner } from '../ui/Banner';
+import { VISIT_LOOKS } from '../visits/VisitPill';
+import { InRangeBanner } from './InRangeBanner';
 import { PinCard } from './PinCard';
 import { PinMap } from './PinMap';
 
-/** Every customer's pin. Tapping one shows its card. */
-export function CustomerMap({ MapView }: { MapView: MapComponent }): ReactNode {
+/** Every customer's pin, with today's coloured by status. Tapping one shows its card. */
+export function CustomerMap({ MapView, pins }: { MapView: MapComponent; pins: Pin[] }): ReactNode {
   const { t } = useTranslation();
-  const query = useLocalQuery(listPins);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const pins = query.data;
-  if (!pins) return <QueryState query={query} />;
+  const marked = useTodayPins().map((pin) => ({
+    ...pin,
+    ...VISIT_LOOKS[pin.status],
+    status: t(`visits.statuses.${pin.status}`),
+  }));
+  const select = (chosen: Pin[]): void => setSelectedIds(chosen.map(({ id }) => id));
+  const selected = selectedIds.flatMap((id) => pins.find((pin) => pin.id === id) ?? []);
 
-  const ids = new Set(selectedIds);
-  const selected = pins.filter(({ id }) => ids.has(id));
-  const cards = selected.length > 0 && (
-    <FlatList
-      data={selected}
-      renderItem={({ item }) => <PinCard pin={item} />}
-      style={styles.cards}
-      contentContainerStyle={styles.spaced}
-    />
-  );
   return (
     <PinMap
       MapView={MapView}
       pins={pins}
+      marked={marked}
       selectedIds={selectedIds}
-      onSelect={setSelectedIds}
-      footer={pins.length > 0 ? cards : <Banner tone="info" message={t('map.emptyMessage')} />}
+      onSelect={select}
+      header={<InRangeBanner pins={pins} onShow={select} />}
+      footer={
+        pins.length === 0 ? (
+          <Banner tone="info" message={t('map.emptyMessage')} />
+        ) : (
+          selected.length > 0 && (
+            <FlatList
+              data={selected}
+              renderItem={({ item }) => <PinCard pin={item} />}
+              keyboardShouldPersistTaps="handled"
+              style={styles.cards}
+              contentContainerStyle={styles.spaced}
+            />
+          )
+        )
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  // Cuts a third card in half, which shows that the list scrolls.
-  cards: { maxHeight: 190 },
+  // Cuts a second card in half, which shows that the list scrolls.
+  cards: { maxHeight: 200 },
   spaced: { gap: space.sm },
 });

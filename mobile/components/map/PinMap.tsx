@@ -1,5 +1,5 @@
-import { boundsAround, centreOf } from '@shelfround/domain';
-import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
+import { boundsAround, centreOf, withoutStrays, type Point } from '@shelfround/domain';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CLOSEST_SPAN, PinIndex } from '@/hooks/map/PinIndex';
@@ -10,16 +10,22 @@ import type { MapCamera, MapComponent } from '@/services/device/MapView';
 import type { Pin } from '@/services/entities/pins';
 import { column, radius, space, themedStyles } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
-import { ClusterMarker, PinMarker, PositionMarker } from './markers';
+import { Borders } from './Borders';
+import { ClusterMarker, PinMarker, PositionMarker, type MarkedPin } from './markers';
 
 type Props = {
   MapView: MapComponent;
   pins: Pin[];
-  selectedIds: string[];
-  /** One pin, all those at one address, or none. Keep it stable, or every marker is drawn again. */
-  onSelect(ids: string[]): void;
-  /** Floats over the map's foot. */
+  /** Those of the pins that stand out, such as a day's stops. They are never hidden in a cluster. */
+  marked: MarkedPin[];
+  selectedIds?: string[];
+  /** One pin, all those at one address, or none. */
+  onSelect(pins: Pin[]): void;
+  /** These float over the map's head and foot. */
+  header?: ReactNode;
   footer?: ReactNode;
+  /** Drawn under the pins. */
+  children?: ReactNode;
 };
 
 function ownPosition(): Fix[] {
@@ -27,7 +33,7 @@ function ownPosition(): Fix[] {
   return fix ? [fix] : [];
 }
 
-/** Clustered pins and the user's position. It opens on all the pins or, with none, on the user. */
+/** Clustered pins, territory borders and the user's position. It opens on the pins or, with none, on the user. */
 export function PinMap(props: Props): ReactNode {
   const hasPosition = useHasPosition();
   return (
@@ -42,67 +48,85 @@ export function PinMap(props: Props): ReactNode {
 function OpenedMap({
   MapView,
   pins,
+  marked,
   selectedIds,
   onSelect,
+  header,
   footer,
+  children,
   hasPosition,
 }: Props & { hasPosition: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const camera = useRef<MapCamera>(null);
-  const [initialBounds] = useState(() => boundsAround(pins.length > 0 ? pins : ownPosition()));
+  const [initialBounds] = useState(() =>
+    boundsAround(pins.length > 0 ? withoutStrays(pins) : ownPosition()),
+  );
   const [bounds, setBounds] = useState(initialBounds);
   const index = useMemo(() => new PinIndex(pins), [pins]);
-  const { Marker } = MapView;
+  const { Marker, Area } = MapView;
 
-  const select = useCallback(
-    (chosen: Pin[]) => {
-      onSelect(chosen.map(({ id }) => id));
-      // Keeps them clear of the footer.
-      camera.current?.centreOn(centreOf(boundsAround(chosen)));
-    },
-    [onSelect],
+  function report(chosen: Pin[]): void {
+    onSelect(chosen);
+    // Keeps them clear of their cards.
+    if (selectedIds) camera.current?.centreOn(centreOf(boundsAround(chosen)));
+  }
+  // The markers' callbacks must stay the same, or every marker is drawn again.
+  const select = useRef(report);
+  useEffect(() => void (select.current = report));
+  const selectAt = useCallback(
+    ({ lat, lng }: Point) =>
+      select.current(pins.filter((pin) => pin.lat === lat && pin.lng === lng)),
+    [pins],
   );
   const openCluster = useCallback(
     (clusterId: number) => {
       const members = index.pinsOf(clusterId);
       if (index.canSpread(clusterId)) camera.current?.show(boundsAround(members, CLOSEST_SPAN));
-      else select(members);
+      else select.current(members);
     },
-    [index, select],
+    [index],
   );
 
+  const markedIds = new Set(marked.map(({ id }) => id));
+  const spots = index
+    .spotsIn(bounds, width)
+    .flatMap((spot) => index.without(spot, ({ id }) => markedIds.has(id), marked.length));
   return (
-    <View style={styles.map}>
+    <View
+      style={styles.map}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+    >
       <MapView
         ref={camera}
         initialBounds={initialBounds}
         onSettle={setBounds}
         onPress={() => onSelect([])}
       >
-        {index
-          .spotsIn(bounds, width)
-          .map((spot) =>
-            'pin' in spot ? (
-              <PinMarker
-                key={spot.pin.id}
-                Marker={Marker}
-                pin={spot.pin}
-                isSelected={selectedIds.includes(spot.pin.id)}
-                onSelect={select}
-              />
-            ) : (
-              <ClusterMarker
-                key={`${spot.clusterId} ${spot.count}`}
-                Marker={Marker}
-                {...spot}
-                onOpen={openCluster}
-              />
-            ),
-          )}
+        <Borders Area={Area} />
+        {children}
+        {[...spots, ...marked.map((pin) => ({ pin }))].map((spot) =>
+          'pin' in spot ? (
+            <PinMarker
+              key={spot.pin.id}
+              Marker={Marker}
+              {...spot.pin}
+              isSelected={selectedIds?.includes(spot.pin.id) ?? false}
+              onSelect={selectAt}
+            />
+          ) : (
+            <ClusterMarker
+              key={`${spot.clusterId} ${spot.count}`}
+              Marker={Marker}
+              {...spot}
+              onOpen={openCluster}
+            />
+          ),
+        )}
         <PositionMarker Marker={Marker} />
       </MapView>
+      <View style={[styles.overlay, styles.column]}>{header}</View>
       <View style={styles.overlay}>
         {hasPosition && (
           <View style={styles.locate}>
@@ -113,16 +137,16 @@ function OpenedMap({
             />
           </View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={styles.column}>{footer}</View> : null}
       </View>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  map: { flex: 1, justifyContent: 'flex-end' },
-  overlay: { gap: space.md, padding: space.lg, pointerEvents: 'box-none' },
-  footer: column,
+  map: { flex: 1, justifyContent: 'space-between' },
+  overlay: { gap: space.md, padding: space.md, pointerEvents: 'box-none' },
+  column,
   locate: {
     alignSelf: 'flex-end',
     borderRadius: radius.round,

@@ -5,40 +5,63 @@ import { View } from 'react-native';
 import { usePosition } from '@/hooks/map/usePosition';
 import type { MapComponent } from '@/services/device/MapView';
 import type { Pin } from '@/services/entities/pins';
-import { radius, space, themedStyles, TOUCH_SIZE } from '@/styles/theme';
+import { radius, space, themedStyles, TOUCH_SIZE, usePalette, type Tone } from '@/styles/theme';
 import { formatNumber } from '@/utils/format';
-import { Icon } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+/** How a pin stands out. `status` says it in words, for screen readers. */
+type Mark = { tone: Tone; status: string; icon?: IconName; number?: number };
+export type MarkedPin = Pin & Mark;
+
 type OnMap = Pick<MapComponent, 'Marker'>;
-type PinProps = OnMap & { pin: Pin; isSelected: boolean; onSelect(pins: Pin[]): void };
+type PinProps = OnMap &
+  Point &
+  Partial<Mark> & { name: string; isSelected: boolean; onSelect?(place: Point): void };
 type ClusterProps = OnMap &
   Point & { clusterId: number; count: number; onOpen(clusterId: number): void };
 
 export const PinMarker = memo(function PinMarker({
   Marker,
-  pin,
+  lat,
+  lng,
+  name,
+  status,
+  tone,
+  icon = 'storefront',
+  number,
   isSelected,
   onSelect,
 }: PinProps): ReactNode {
   const styles = useStyles();
+  const colors = usePalette();
+  const plainInk = isSelected ? 'onPrimary' : 'accent';
+  const ink = tone ? 'surface' : plainInk;
   return (
     // Android draws a marker to a bitmap, so a new look is a new marker.
     <Marker
-      key={String(isSelected)}
-      lat={pin.lat}
-      lng={pin.lng}
-      label={pin.name}
-      zIndex={isSelected ? 2 : 1}
-      onPress={() => onSelect([pin])}
+      key={`${isSelected} ${status} ${colors.surface}`}
+      lat={lat}
+      lng={lng}
+      label={status ? `${name}, ${status}` : name}
+      zIndex={1 + Number(Boolean(tone)) + 2 * Number(isSelected)}
+      onPress={onSelect && (() => onSelect({ lat, lng }))}
     >
       <View collapsable={false} style={styles.target}>
-        <View style={[styles.disc, isSelected && styles.selected]}>
-          <Icon
-            name="storefront"
-            size={isSelected ? 24 : 18}
-            color={isSelected ? 'onPrimary' : 'accent'}
-          />
+        <View
+          style={[
+            styles.disc,
+            isSelected && styles.selected,
+            tone && { backgroundColor: colors[tone], borderColor: colors.surface },
+          ]}
+        >
+          {number ? (
+            <Text variant="label" color={ink} allowFontScaling={false}>
+              {formatNumber(number)}
+            </Text>
+          ) : (
+            <Icon name={icon} size={isSelected ? 24 : 18} color={ink} />
+          )}
         </View>
       </View>
     </Marker>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import { useToday } from '@/hooks/core/useToday';
-import { planVisit } from '@/services/entities/visits';
+import { planVisit } from '@/services/entities/plans';
 import { formatWeekday } from '@/utils/format';
 import { Button } from '../buttons/Button';
 import { DayDialog } from '../dialogs/DayDialog';

@@ -24,6 +24,14 @@ export function useCustomerForm(customer: Customer | undefined): CustomerForm {
   const territoryId = territoryIds.length === 1 ? territoryIds[0] : undefined;
   return useSchemaForm(
     customer ? editSchema : createSchema,
-    customer ?? { code: '', name: '', address: '', territoryId, paymentTermsDays: 0, contacts: [] },
+    customer ?? {
+      code: '',
+      name: '',
+      address: '',
+      territoryId,
+      paymentTermsDays: 0,
+      visitWeekdays: [],
+      contacts: [],
+    },
   );
 }

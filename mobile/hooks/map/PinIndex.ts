@@ -42,6 +42,17 @@ export class PinIndex<T extends Point> {
       });
   }
 
+  /**
+   * What is left of a spot once the pins that are drawn apart, `apartCount` in all, are taken out.
+   * A cluster much larger than that keeps its count, which spares going through its members.
+   */
+  without(spot: Spot<T>, isApart: (pin: T) => boolean, apartCount: number): Spot<T>[] {
+    if ('pin' in spot) return isApart(spot.pin) ? [] : [spot];
+    if (spot.count > apartCount * 10) return [spot];
+    const left = this.pinsOf(spot.clusterId).filter((pin) => !isApart(pin));
+    return left.length > 1 ? [{ ...spot, count: left.length }] : left.map((pin) => ({ pin }));
+  }
+
   pinsOf(clusterId: number): T[] {
     return this.clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.pin);
   }

@@ -1,6 +1,7 @@
 export * from './assortments';
 export * from './auth';
 export * from './common';
+export * from './company';
 export * from './customers';
 export * from './imports';
 export * from './invoices';
@@ -9,6 +10,7 @@ export * from './media';
 export * from './monitorings';
 export * from './orders';
 export * from './payments';
+export * from './planning';
 export * from './products';
 export * from './returns';
 export * from './settings';

@@ -13,4 +13,29 @@ export const territories = {
   customers_one: '{{count}} customer',
   customers_other: '{{count, number}} customers',
   deleteMessage: 'Only a territory with no customers and no users can be deleted.',
+  border: 'Border',
+  borderHint: 'It shows on the map, and suggests the territory of a new customer.',
+  chooseFile: 'Choose GeoJSON file',
+  areas_one: '{{count}} area',
+  areas_other: '{{count, number}} areas',
+  users: 'Users',
+  noUsers: 'Nobody works in this territory yet.',
+  addUser: 'Add user',
+  removeUser: 'Remove {{name}} from this territory',
+  fromAbove: '{{role}}, through a larger territory',
+} as const;
+
+export const borders = {
+  title: 'Import territories',
+  emptyTitle: 'Territories from a map file',
+  emptyMessage:
+    'Each named area in a GeoJSON file becomes a territory. If you have one of that name, it gets the new border.',
+  file: 'File',
+  new: 'New territories',
+  known: 'Borders replaced',
+  skipped: 'Left out, not areas',
+  import_one: 'Import {{count}} territory',
+  import_other: 'Import {{count, number}} territories',
+  imported_one: '{{count}} territory imported',
+  imported_other: '{{count, number}} territories imported',
 } as const;

@@ -116,3 +116,25 @@ export const steps = {
 } as const;
 
 export const reasons = { other: 'Another reason', give: 'Use this reason' } as const;
+
+export const templates = {
+  title: 'Visit templates',
+  add: 'Add template',
+  new: 'New visit template',
+  edit: 'Edit visit template',
+  search: 'Search templates',
+  emptyTitle: 'No visit templates yet',
+  emptyMessage:
+    'A template sets the steps of a territory’s visits. Without one, every step is optional.',
+  name: 'Name',
+  territoryHint: 'Territories inside it use it too, unless they have their own.',
+  steps: 'Steps',
+  stepsHint:
+    'Tick those that must be done before check-out. Campaign monitorings, planograms, assets and tasks join wherever a store has them.',
+  addStep: 'Add step',
+  all: { monitoring: 'All monitorings', task: 'Open tasks' },
+  goneMonitoring: 'Deleted monitoring',
+  counts_one: '{{count}} step, {{mandatory}} mandatory',
+  counts_other: '{{count}} steps, {{mandatory}} mandatory',
+  deleteMessage: 'Visits that have started keep their steps.',
+} as const;

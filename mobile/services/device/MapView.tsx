@@ -2,7 +2,13 @@ import { centreOf, type Bounds, type Point } from '@shelfround/domain';
 import Constants from 'expo-constants';
 import { useImperativeHandle, useRef, type ComponentType, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import NativeMap, { Marker as NativeMarker, type LatLng, type Region } from 'react-native-maps';
+import NativeMap, {
+  Marker as NativeMarker,
+  Polygon,
+  Polyline,
+  type LatLng,
+  type Region,
+} from 'react-native-maps';
 
 export type MapCamera = { show(bounds: Bounds): void; centreOn(point: Point): void };
 
@@ -10,7 +16,7 @@ export type MapViewProps = {
   ref?: Ref<MapCamera>;
   initialBounds: Bounds;
   /** Gives what is in view, each time the map comes to rest. */
-  onSettle(bounds: Bounds): void;
+  onSettle?(bounds: Bounds): void;
   /** A tap that hit no marker. */
   onPress?(point: Point): void;
   children: ReactNode;
@@ -24,8 +30,15 @@ export type MapMarkerProps = Point & {
   children: ReactNode;
 };
 
+export type MapAreaProps = { outline: Point[]; holes: Point[][]; color: string; fill: string };
+export type MapLineProps = { points: Point[]; color: string };
+
 /** A map, and each kind of thing that can be its child. */
-export type MapComponent = ComponentType<MapViewProps> & { Marker: ComponentType<MapMarkerProps> };
+export type MapComponent = ComponentType<MapViewProps> & {
+  Marker: ComponentType<MapMarkerProps>;
+  Area: ComponentType<MapAreaProps>;
+  Line: ComponentType<MapLineProps>;
+};
 
 const CENTRED = { x: 0.5, y: 0.5 };
 
@@ -67,7 +80,7 @@ function Tiles({ ref, initialBounds, onSettle, onPress, children }: MapViewProps
       ref={map}
       style={StyleSheet.absoluteFill}
       initialRegion={toRegion(initialBounds)}
-      onRegionChangeComplete={(region) => onSettle(toBounds(region))}
+      onRegionChangeComplete={(region) => onSettle?.(toBounds(region))}
       onPress={({ nativeEvent: { action, coordinate } }) => {
         if (action !== 'marker-press')
           onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
@@ -94,8 +107,24 @@ function Marker({ lat, lng, label, ...rest }: MapMarkerProps): ReactNode {
   );
 }
 
+function Area({ outline, holes, color, fill }: MapAreaProps): ReactNode {
+  return (
+    <Polygon
+      coordinates={outline.map(toLatLng)}
+      holes={holes.map((hole) => hole.map(toLatLng))}
+      strokeColor={color}
+      strokeWidth={1}
+      fillColor={fill}
+    />
+  );
+}
+
+function Line({ points, color }: MapLineProps): ReactNode {
+  return <Polyline coordinates={points.map(toLatLng)} strokeColor={color} strokeWidth={3} />;
+}
+
 /** Null on an Android build with no Maps key, where mounting a map would crash the app. */
 export const MapView: MapComponent | null =
   Platform.OS === 'android' && !Constants.expoConfig?.extra?.hasMapsKey
     ? null
-    : Object.assign(Tiles, { Marker });
+    : Object.assign(Tiles, { Marker, Area, Line });

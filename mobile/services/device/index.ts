@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
+import type { Calendar } from './calendar';
 import type { Camera } from './camera';
 import type { DayPickerProps } from './DayPicker';
+import type { DirectionsOpener } from './directions';
 import type { FilePicker } from './filePicker';
 import type { Files } from './files';
 import type { Images } from './images';
@@ -13,6 +15,7 @@ import type { Sqlite } from './sqlite';
 
 /** Every capability that needs real hardware. The entry point hands one to `<App>`. */
 export type Device = {
+  calendar: Calendar;
   camera: Camera;
   DayPicker: ComponentType<DayPickerProps>;
   fetch: typeof fetch;
@@ -23,6 +26,7 @@ export type Device = {
   MapView: MapComponent | null;
   network: Network;
   newId(): string;
+  openDirections: DirectionsOpener;
   pickFile: FilePicker;
   preferences: KeyValueStore;
   readText: TextReader;

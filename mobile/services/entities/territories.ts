@@ -5,7 +5,7 @@ import {
   withDescendants,
   type Territory,
 } from '@shelfround/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import {
   createRecord,
@@ -14,22 +14,38 @@ import {
   getRecord,
   updateRecord,
 } from '../core/outbox/records';
-import { matches, type ListRequest } from '../core/queries';
+import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
+import { visitTemplates } from '../tables/steps';
 import { territories, territoryType } from '../tables/territories';
+import { findUser } from './users';
 
-export type TerritoryValues = Pick<Territory, 'name' | 'code' | 'parentId'>;
+export type TerritoryValues = Pick<Territory, 'name' | 'code' | 'parentId' | 'polygon'>;
 export type TerritorySummary = Pick<Territory, 'id' | 'name' | 'code'> & {
   parentName: string | null;
   customerCount: number;
 };
 
-function listBranches({
+export function listBranches({
   db,
-}: Store): Promise<Pick<Territory, 'id' | 'parentId' | 'ancestorIds'>[]> {
-  const { id, parentId, ancestorIds } = territories;
-  return db.select({ id, parentId, ancestorIds }).from(territories);
+}: Store): Promise<Pick<Territory, 'id' | 'name' | 'parentId' | 'ancestorIds'>[]> {
+  const { id, name, parentId, ancestorIds } = territories;
+  return db.select({ id, name, parentId, ancestorIds }).from(territories);
+}
+
+/** For a query over customers: those on this phone that a user may visit. */
+export async function servedBy(store: Store, userId: string): Promise<SQL | undefined> {
+  const user = userId === store.userId ? undefined : await findUser(store, userId);
+  if (!user || user.role === 'admin') return undefined;
+  const all = await listBranches(store);
+  const served = all.filter((one) =>
+    [one.id, ...ancestorsOf(all, one)].some((id) => user.territoryIds.includes(id)),
+  );
+  return isIn(
+    customers.territoryId,
+    served.map(({ id }) => id),
+  );
 }
 
 /** A territory and those above it, nearest first, also those that this phone does not hold. */
@@ -87,11 +103,12 @@ export async function updateTerritory(
 export async function deleteTerritory(store: Store, { id, name }: Territory): Promise<void> {
   const inside =
     (await store.db.$count(customers, eq(customers.territoryId, id))) +
+    (await store.db.$count(visitTemplates, eq(visitTemplates.territoryId, id))) +
     (await store.db.$count(territories, eq(territories.parentId, id)));
   if (inside > 0)
     throw new Refusal(
       'territory_in_use',
-      'A territory that has customers, even deleted ones, or other territories in it cannot be deleted.',
+      'A territory that has customers, even deleted ones, a visit template or other territories in it cannot be deleted.',
     );
   await deleteRecord(store, territoryType, id, { label: name });
 }

@@ -39,11 +39,11 @@ function listStops({ db }: Store, which: SQL | undefined): Promise<Stop[]> {
     .orderBy(visits.order, visits.plannedAt);
 }
 
-/** The user's visits on one local day, in route order. */
-export function listDayStops(store: Store, day: string): Promise<Stop[]> {
+/** A user's visits on one local day, in route order. */
+export function listDayStops(store: Store, day: string, userId = store.userId): Promise<Stop[]> {
   return listStops(
     store,
-    and(eq(visits.userId, store.userId), between(visits.plannedAt, ...dayBounds(day))),
+    and(eq(visits.userId, userId), between(visits.plannedAt, ...dayBounds(day))),
   );
 }
 
@@ -64,31 +64,25 @@ export function listOpenVisits(store: Store): Promise<Stop[]> {
   );
 }
 
-/** The customer's visit that is planned for that day, made as its last stop if there is none. */
-async function ensureVisit(
-  tx: Store,
-  customerId: string,
-  plannedAt: string,
-  unplanned: boolean,
-): Promise<Visit> {
-  const stops = await listDayStops(tx, dayOf(plannedAt));
-  const planned = stops.find((stop) => stop.customerId === customerId && stop.status === 'planned');
-  const order = Math.max(0, ...stops.map((stop) => stop.order + 1));
-  return (
-    planned ??
-    createRecord(
-      tx,
-      visitType,
-      { customerId, userId: tx.userId, plannedAt, order, unplanned },
-      { label: await workLabel(tx, customerId) },
-    )
-  );
+/** The place after all these visits in their day's route. */
+export function nextOrder(stops: readonly Visit[]): number {
+  return Math.max(0, ...stops.map(({ order }) => order + 1));
 }
 
-export function planVisit(store: Store, customerId: string, day: string): Promise<Visit> {
-  // Noon stays on its day for a supervisor who is a few time zones away.
-  return store.transaction((tx) =>
-    ensureVisit(tx, customerId, dayjs(day).hour(12).toISOString(), false),
+/** Today's planned visit at a customer, or else an unplanned one as the day's last stop. */
+async function ensureVisit(tx: Store, customerId: string): Promise<Visit> {
+  const plannedAt = tx.clock.now();
+  const stops = await listDayStops(tx, dayOf(plannedAt));
+  const fields = {
+    customerId,
+    userId: tx.userId,
+    plannedAt,
+    order: nextOrder(stops),
+    unplanned: true,
+  };
+  return (
+    stops.find((stop) => stop.customerId === customerId && stop.status === 'planned') ??
+    createRecord(tx, visitType, fields, { label: await workLabel(tx, customerId) })
   );
 }
 
@@ -121,10 +115,13 @@ export function checkIn(store: Store, id: string, fix: Fix | null, reason = ''):
     const { distanceM, flags } = judgeArrival(customer, fix, proximityRadiusM);
     if (flags.includes('out_of_range') && !reason.trim()) throw new OutOfRange(distanceM ?? 0);
 
+    const now = tx.clock.now();
     const started: Visit = {
       ...planned,
+      // A visit belongs to the day on which it is made.
+      plannedAt: dayOf(planned.plannedAt) === dayOf(now) ? planned.plannedAt : now,
       status: 'in_progress',
-      checkInAt: tx.clock.now(),
+      checkInAt: now,
       checkInLat: fix?.lat ?? null,
       checkInLng: fix?.lng ?? null,
       checkInDistanceM: distanceM,
@@ -149,7 +146,7 @@ export function visitNow(
 ): Promise<Visit> {
   return store.transaction(async (tx) => {
     const open = (await listOpenVisits(tx)).find((visit) => visit.customerId === customerId);
-    const { id } = open ?? (await ensureVisit(tx, customerId, tx.clock.now(), true));
+    const { id } = open ?? (await ensureVisit(tx, customerId));
     return checkIn(tx, id, fix, reason);
   });
 }

@@ -1,6 +1,6 @@
 import type { Path } from './path.ts';
 
-const NEIGHBOURS = 12;
+const NEIGHBOURS = 10;
 const LONGEST_MOVED_STRETCH = 3;
 /** Smaller gains are rounding, and taking them could go round in circles. */
 export const LEAST_GAIN_M = 1e-4;

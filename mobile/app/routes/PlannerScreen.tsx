@@ -1,0 +1,152 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOffice, routeLengthM } from '@shelfround/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { Button } from '@/components/buttons/Button';
+import { DaySwitcher } from '@/components/dashboard/DaySwitcher';
+import { QueryState } from '@/components/data/QueryState';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { Row, Stack } from '@/components/layout/Stack';
+import { DueStores } from '@/components/routes/DueStores';
+import { PlannerMap } from '@/components/routes/PlannerMap';
+import { PlanOwnerChip } from '@/components/routes/PlanOwnerChip';
+import { RouteList } from '@/components/routes/RouteList';
+import { StopPicker } from '@/components/routes/StopPicker';
+import { Chip } from '@/components/ui/Chips';
+import { Text } from '@/components/ui/Text';
+import { useDevice } from '@/context/device';
+import { useNotices } from '@/context/notices';
+import { useProfile } from '@/context/session';
+import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+import { usePosition, usePositionWatch } from '@/hooks/map/usePosition';
+import { useOptimiser } from '@/hooks/routes/useOptimiser';
+import { usePlanner } from '@/hooks/routes/usePlanner';
+import { useShownDay } from '@/hooks/today/useShownDay';
+import { column, space } from '@/styles/theme';
+import { formatDistance } from '@/utils/distance';
+
+export function PlannerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { notify } = useNotices();
+  const { MapView } = useDevice();
+  const { user } = useProfile();
+  const { width, height } = useWindowDimensions();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { day, today, setDay } = useShownDay();
+  const [userId, setUserId] = useState(user.id);
+  const [isAdding, setIsAdding] = useState(false);
+  const [prefersHere, setPrefersHere] = useState<boolean>();
+  const planner = usePlanner({ userId, day });
+  const guard = useDiscardGuard(planner.unsavedDays > 0);
+  const optimiser = useOptimiser();
+  usePositionWatch();
+  const position = usePosition();
+
+  const { stops, unsavedDays } = planner;
+  const here = userId === user.id ? position : null;
+  const start = (prefersHere ?? day === today) ? here : null;
+  const editing = { userId, stops, onAdd: planner.add, onRemove: planner.remove };
+  const isWide = width > height;
+
+  async function optimise(): Promise<void> {
+    const ordered = await optimiser(stops, start);
+    if (ordered) planner.reorder(ordered);
+  }
+
+  async function save(): Promise<void> {
+    await planner.save();
+    notify(t('planner.saved'));
+    guard.lift();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={t('planner.title')}
+      fill
+      footer={
+        <Row gap="md">
+          <Button
+            flex={1}
+            kind="secondary"
+            icon="route"
+            label={t('routes.optimise')}
+            disabled={stops.length < 2}
+            onPress={optimise}
+          />
+          <Button
+            flex={1}
+            label={
+              unsavedDays > 1 ? t('planner.saveDays', { days: unsavedDays }) : t('common.save')
+            }
+            disabled={unsavedDays === 0}
+            onPress={save}
+          />
+        </Row>
+      }
+    >
+      <View style={styles.day}>
+        <DaySwitcher day={day} today={today} onChange={setDay} />
+      </View>
+      <View style={[styles.panes, isWide && styles.sideBySide]}>
+        {MapView && (
+          <Stack flex={isWide ? 7 : 3}>
+            <PlannerMap MapView={MapView} start={start} {...editing} />
+          </Stack>
+        )}
+        <Stack flex={5}>
+          <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
+            <Row style={styles.options}>
+              {isOffice(user) && <PlanOwnerChip userId={userId} onChange={setUserId} />}
+              <Chip icon="add" label={t('planner.add')} onPress={() => setIsAdding(true)} />
+              {here && (
+                <Chip
+                  role="checkbox"
+                  icon={start ? 'check' : 'my-location'}
+                  label={t('routes.fromHere')}
+                  selected={start !== null}
+                  onPress={() => setPrefersHere(!start)}
+                />
+              )}
+            </Row>
+            {!planner.query.data && <QueryState query={planner.query} />}
+            {planner.query.data && stops.length === 0 && (
+              <Text color="muted">{t(MapView ? 'planner.empty' : 'planner.emptyNoMap')}</Text>
+            )}
+            {stops.length > 0 && (
+              <Section
+                title={t('routes.total', {
+                  count: stops.length,
+                  distance: formatDistance(routeLengthM(stops, start)),
+                })}
+              >
+                <RouteList
+                  key={`${userId} ${day}`}
+                  items={stops}
+                  start={start}
+                  scrollRef={scrollRef}
+                  onReorder={planner.reorder}
+                  onRemove={({ id }) => planner.remove(id)}
+                />
+              </Section>
+            )}
+            <DueStores due={planner.due} onAdd={planner.add} />
+          </Animated.ScrollView>
+        </Stack>
+      </View>
+      {isAdding && <StopPicker {...editing} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { ...column, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  panes: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  list: { ...column, gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  options: { flexWrap: 'wrap', rowGap: 0 },
+});

@@ -1,0 +1,76 @@
+import { hasPin, type Point } from '@shelfround/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import type { MapComponent } from '@/services/device/MapView';
+import { listPins, type Pin } from '@/services/entities/pins';
+import type { RouteStop } from '@/services/entities/plans';
+import { usePalette } from '@/styles/theme';
+import { Item } from '../data/Item';
+import { Sheet } from '../dialogs/Sheet';
+import { Panel } from '../layout/Panel';
+import type { MarkedPin } from '../map/markers';
+import { PinMap } from '../map/PinMap';
+
+type Props = {
+  MapView: MapComponent;
+  userId: string;
+  stops: RouteStop[];
+  start: Point | null;
+  onAdd(stops: RouteStop[]): void;
+  onRemove(id: string): void;
+};
+
+/** The route over the user's customers. A tap on a pin adds it; one that is ambiguous opens a choice. */
+export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = usePalette();
+  const pins = useLocalQuery(listPins, userId).data;
+  const [choices, setChoices] = useState<Pin[]>([]);
+  if (!pins) return null;
+
+  const isStop = (pin: Pin): boolean => stops.some(({ id }) => id === pin.id);
+  const marked = stops.flatMap((stop, index): MarkedPin[] =>
+    hasPin(stop)
+      ? [
+          {
+            ...stop,
+            number: index + 1,
+            status: t('routes.stop', { number: index + 1 }),
+            tone: 'info',
+          },
+        ]
+      : [],
+  );
+  return (
+    <>
+      <PinMap
+        MapView={MapView}
+        pins={pins}
+        marked={marked}
+        onSelect={(chosen) =>
+          chosen.length === 1 && !chosen.some(isStop) ? onAdd(chosen) : setChoices(chosen)
+        }
+      >
+        {marked.length > 0 && (
+          <MapView.Line points={start ? [start, ...marked] : marked} color={colors.accent} />
+        )}
+      </PinMap>
+      {choices.length > 0 && (
+        <Sheet title={t('planner.onRoute')} onClose={() => setChoices([])}>
+          <Panel>
+            {choices.map((pin) => (
+              <Item
+                key={pin.id}
+                title={pin.name}
+                subtitle={pin.address}
+                checked={isStop(pin)}
+                onPress={() => (isStop(pin) ? onRemove(pin.id) : onAdd([pin]))}
+              />
+            ))}
+          </Panel>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+export const company = {
+  title: 'Company settings',
+  visits: 'Visits',
+  allowPause: 'Visits can be paused',
+  radius: 'Check-in radius in metres',
+  radiusHint: 'A check-in from further away needs a reason.',
+  receipts: 'Receipts',
+  name: 'Company name',
+  footer: 'Receipt footer',
+  accounts: 'Money and reports',
+  currency: 'Currency',
+  currencyHint: 'A code such as EUR. Changing it converts no amounts.',
+  timeZone: 'Time zone',
+  timeZoneHint: 'For reports and monthly targets. This phone is in {{zone}}.',
+  invoicing: 'Invoices are made by',
+  invoicers: { app: 'Shelfround, on delivery', erp: 'Our ERP' },
+} as const;

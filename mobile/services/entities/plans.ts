@@ -1,0 +1,187 @@
+import {
+  daysOverdue,
+  derivedId,
+  groupBy,
+  type Customer,
+  type Schedule,
+  type Visit,
+} from '@shelfround/domain';
+import dayjs from 'dayjs';
+import { and, between, eq, gte, isNotNull, lte, max, ne, or, sql } from 'drizzle-orm';
+import { dayBounds, dayOf } from '@/utils/days';
+import { createRecord, findRecord, updateRecord } from '../core/outbox/records';
+import { matches, type ListRequest } from '../core/queries';
+import type { Store } from '../core/store';
+import { customers } from '../tables/customers';
+import { visits, visitType } from '../tables/visits';
+import { workLabel } from './customers';
+import { servedBy } from './territories';
+import { listDayStops, nextOrder, removeVisit } from './visits';
+
+/** A customer, as a stop on a route. */
+export type RouteStop = Pick<Customer, 'id' | 'name' | 'address' | 'lat' | 'lng'>;
+export type DueStop = RouteStop & { daysOverdue: number };
+export type PlanDay = { userId: string; day: string };
+export type Plan = PlanDay & {
+  stops: RouteStop[];
+  /** The customers that were planned when editing began. Saving removes no others. */
+  startedWith: string[];
+};
+type Scheduled = RouteStop & Schedule & { lastDay: string | null };
+
+const { id, name, address, lat, lng, visitWeekdays, visitEveryWeeks } = customers;
+const stopFields = { id, name, address, lat, lng };
+
+export async function listPossibleStops(
+  store: Store,
+  { search, limit, userId }: ListRequest & { userId: string },
+): Promise<RouteStop[]> {
+  return store.db
+    .select(stopFields)
+    .from(customers)
+    .where(
+      and(
+        matches(customers.search, search),
+        eq(customers.deleted, false),
+        await servedBy(store, userId),
+      ),
+    )
+    .orderBy(customers.search)
+    .limit(limit);
+}
+
+/** The day's visits that have not started, in route order. */
+export async function listPlannedStops(
+  { db }: Store,
+  { userId, day }: PlanDay,
+): Promise<RouteStop[]> {
+  return db
+    .select(stopFields)
+    .from(visits)
+    .innerJoin(customers, and(eq(id, visits.customerId), eq(customers.deleted, false)))
+    .where(
+      and(
+        eq(visits.userId, userId),
+        between(visits.plannedAt, ...dayBounds(day)),
+        eq(visits.status, 'planned'),
+      ),
+    )
+    .groupBy(id)
+    .orderBy(visits.order, visits.plannedAt);
+}
+
+/** The user's customers that have a schedule, each with its last visit made or still planned up to `day`. */
+export async function listScheduled(
+  store: Store,
+  { userId, day }: PlanDay,
+  today: string,
+): Promise<Scheduled[]> {
+  const lastVisit = store.db
+    .select({ at: max(sql`coalesce(${visits.checkInAt}, ${visits.plannedAt})`) })
+    .from(visits)
+    .where(
+      and(
+        eq(visits.customerId, id),
+        lte(visits.plannedAt, dayBounds(day)[1]),
+        ne(visits.status, 'skipped'),
+        or(ne(visits.status, 'planned'), gte(visits.plannedAt, dayBounds(today)[0])),
+      ),
+    );
+  const rows = await store.db
+    .select({ ...stopFields, visitWeekdays, visitEveryWeeks, at: sql<string | null>`${lastVisit}` })
+    .from(customers)
+    .where(
+      and(
+        eq(customers.deleted, false),
+        or(isNotNull(visitEveryWeeks), sql`${visitWeekdays} != '[]'`),
+        await servedBy(store, userId),
+      ),
+    )
+    .orderBy(customers.search);
+  return rows.map(({ at, ...row }) => ({ ...row, lastDay: at && dayOf(at) }));
+}
+
+/** The stores to propose for a day, the most overdue first. Unsaved plans for earlier days count as visits. */
+export function proposeStops(
+  scheduled: readonly Scheduled[],
+  days: { day: string; today: string },
+  unsaved: readonly Plan[] = [],
+): DueStop[] {
+  const earlier = groupBy(
+    unsaved
+      .filter(({ day }) => day < days.day)
+      .flatMap(({ day, stops }) => stops.map((stop) => ({ id: stop.id, day }))),
+    (stop) => stop.id,
+  );
+  return scheduled
+    .flatMap((customer) => {
+      const lastDay = (earlier.get(customer.id) ?? []).reduce(
+        (last, { day }) => (last && last > day ? last : day),
+        customer.lastDay,
+      );
+      const overdue = daysOverdue(customer, { ...days, lastDay });
+      return overdue === null ? [] : { ...customer, daysOverdue: overdue };
+    })
+    .sort((a, b) => b.daysOverdue - a.daysOverdue);
+}
+
+/** The id is derived, so a rep and a supervisor who plan the same stop make one visit. */
+async function createPlanned(
+  tx: Store,
+  { userId, day }: PlanDay,
+  customerId: string,
+  order: number,
+  repeat = 0,
+): Promise<Visit> {
+  const visitId = derivedId('visit', userId, customerId, day, String(repeat));
+  if (await findRecord(tx, visitType, visitId))
+    return createPlanned(tx, { userId, day }, customerId, order, repeat + 1);
+  // Noon stays on its day for a supervisor who is a few time zones away.
+  const plannedAt = dayjs(day).hour(12).toISOString();
+  const label = await workLabel(tx, customerId);
+  return createRecord(
+    tx,
+    visitType,
+    { id: visitId, customerId, userId, plannedAt, order },
+    { label },
+  );
+}
+
+/** Adds a customer as the last stop of the user's own day, unless it is planned already. */
+export function planVisit(store: Store, customerId: string, day: string): Promise<Visit> {
+  return store.transaction(async (tx) => {
+    const stops = await listDayStops(tx, day);
+    return (
+      stops.find((stop) => stop.customerId === customerId && stop.status === 'planned') ??
+      createPlanned(tx, { userId: tx.userId, day }, customerId, nextOrder(stops))
+    );
+  });
+}
+
+async function savePlan(tx: Store, plan: Plan): Promise<void> {
+  const stored = await listDayStops(tx, plan.day, plan.userId);
+  const planned = stored.filter(({ status }) => status === 'planned');
+  const begun = stored.filter(({ status }) => status !== 'planned');
+  const wanted = new Set(plan.stops.map((stop) => stop.id));
+
+  for (const visit of planned.filter(({ customerId }) => !wanted.has(customerId))) {
+    if (plan.startedWith.includes(visit.customerId)) await removeVisit(tx, visit);
+    else wanted.add(visit.customerId);
+  }
+  for (const [index, customerId] of [...wanted].entries()) {
+    const order = nextOrder(begun) + index;
+    const isFor = (visit: Visit): boolean => visit.customerId === customerId;
+    const visit = planned.find(isFor);
+    const hasBegunSince = plan.startedWith.includes(customerId) && begun.some(isFor);
+    if (visit)
+      await updateRecord(tx, visitType, visit.id, { order }, { label: visit.customerName ?? '' });
+    else if (!hasBegunSince) await createPlanned(tx, plan, customerId, order);
+  }
+}
+
+/** Brings each day's planned visits in line with its plan. Visits that have begun stay as they are. */
+export function savePlans(store: Store, plans: readonly Plan[]): Promise<void> {
+  return store.transaction(async (tx) => {
+    for (const plan of plans) await savePlan(tx, plan);
+  });
+}
