@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ContactFields } from '@/components/customers/ContactFields';
 import { PinFields } from '@/components/customers/PinFields';
 import { ScheduleFields } from '@/components/customers/ScheduleFields';
-import { TERRITORIES } from '@/components/dialogs/pickerSources';
+import { ASSORTMENTS, TERRITORIES } from '@/components/dialogs/pickerSources';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { PickerField } from '@/components/form/PickerField';
@@ -77,6 +77,13 @@ function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNo
       />
       {isOffice(user) && (
         <>
+          <PickerField
+            control={control}
+            name="assortmentId"
+            label={t('assortments.one')}
+            source={ASSORTMENTS}
+            optional
+          />
           <NumberField
             control={control}
             name="creditLimit"

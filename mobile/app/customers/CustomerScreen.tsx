@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { isOffice, SELLERS } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CustomerAssets } from '@/components/assets/CustomerAssets';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Contacts } from '@/components/customers/Contacts';
 import { CustomerFacts } from '@/components/customers/CustomerFacts';
@@ -54,6 +55,7 @@ export function CustomerScreen({ route }: StaticScreenProps<{ id: string }>): Re
       <Contacts contacts={customer.contacts} />
       <CustomerOrders customerId={id} mayOrder={maySell} />
       {maySell && <CustomerInvoices customerId={id} />}
+      <CustomerAssets customerId={id} />
       <Attachments
         owner={{ type: 'customer', id, label: customer.name }}
         readOnly={customer.deleted}

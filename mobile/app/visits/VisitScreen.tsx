@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/buttons/IconButton';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
+import { Attachments } from '@/components/media/Attachments';
 import { CustomerOrders } from '@/components/orders/CustomerOrders';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { GiveUpButton } from '@/components/visits/GiveUpButton';
 import { PinOffer } from '@/components/visits/PinOffer';
 import { StepList } from '@/components/visits/StepList';
 import { StopCard } from '@/components/visits/StopCard';
+import { StoreScoreCard } from '@/components/visits/StoreScoreCard';
 import { VisitActions } from '@/components/visits/VisitActions';
 import { VisitSummary } from '@/components/visits/VisitSummary';
 import { useSession } from '@/context/session';
@@ -55,7 +57,12 @@ export function VisitScreen({ route }: StaticScreenProps<{ id: string }>): React
       <StopCard stop={visit} onPress={() => navigation.navigate('Customer', { id: customerId })} />
       {isOpen && <PinOffer visit={visit} />}
       <StepList visitId={id} isActive={isActive} />
+      <StoreScoreCard visitId={id} />
       <CustomerOrders customerId={customerId} visitId={id} mayOrder={isActive} />
+      <Attachments
+        owner={{ type: 'visit', id, label: visit.customerName ?? '' }}
+        readOnly={!isOpen}
+      />
       <VisitSummary visit={visit} />
       {isOpen && <GiveUpButton visit={visit} />}
     </Screen>

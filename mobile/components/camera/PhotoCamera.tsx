@@ -21,7 +21,7 @@ export function PhotoCamera({ title, limit = GALLERY_LIMIT, onPhoto, onClose }: 
   const device = useDevice();
 
   async function keep(uri: string): Promise<void> {
-    await onPhoto(await photoFrom(device, uri));
+    await onPhoto(await photoFrom(device, { uri }));
     onClose();
   }
 

@@ -1,6 +1,7 @@
 import type { Product, Role, User } from '@shelfround/domain';
 import type { ListRead } from '@/hooks/core/useList';
 import type { Store } from '@/services/core/store';
+import { findAssortment, listAssortments } from '@/services/entities/assortments';
 import { findCustomer, listCustomers, type CustomerSummary } from '@/services/entities/customers';
 import { findProduct, listProducts } from '@/services/entities/products';
 import {
@@ -21,6 +22,12 @@ export type PickerSource<T extends Named> = {
   filter?: object;
   find(store: Store, id: string): Promise<Named | undefined>;
   subtitle?(item: T): string | null;
+};
+
+export const ASSORTMENTS: PickerSource<Named> = {
+  icon: 'playlist-add-check',
+  list: listAssortments,
+  find: findAssortment,
 };
 
 export const CUSTOMERS: PickerSource<CustomerSummary> = {

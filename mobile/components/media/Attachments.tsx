@@ -20,10 +20,10 @@ import { Row } from '../layout/Stack';
 import { FileItem } from './FileItem';
 import { PhotoRow } from './PhotoRow';
 
-type Props = { owner: Owner; readOnly?: boolean };
+type Props = { owner: Owner; readOnly?: boolean; photosOnly?: boolean };
 
 /** A record's photos and files, with the three ways to add one. */
-export function Attachments({ owner, readOnly }: Props): ReactNode {
+export function Attachments({ owner, readOnly, photosOnly }: Props): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const { store } = useSession();
@@ -63,12 +63,14 @@ export function Attachments({ owner, readOnly }: Props): ReactNode {
             label={t('media.gallery')}
             onPress={() => takeFromGallery(device, GALLERY_LIMIT, add)}
           />
-          <Button
-            flex={1}
-            kind="secondary"
-            label={t('media.file')}
-            onPress={() => fileFromStorage(device).then(add)}
-          />
+          {!photosOnly && (
+            <Button
+              flex={1}
+              kind="secondary"
+              label={t('media.file')}
+              onPress={() => fileFromStorage(device).then(add)}
+            />
+          )}
         </Row>
       )}
       {isCameraOpen && (

@@ -10,7 +10,8 @@ type Props = PhotoActions & { ids: readonly string[]; children?: ReactNode };
 /** Photos by attachment id, each opening at full size. It fetches those that this phone lacks. */
 export function PhotoRow({ ids, children, ...actions }: Props): ReactNode {
   const { t } = useTranslation();
-  const [openId, setOpenId] = useState<string>();
+  const [openAt, setOpenAt] = useState<number>();
+  const openId = openAt === undefined ? undefined : ids.at(openAt);
   return (
     <Row style={styles.row}>
       {ids.map((id, index) => (
@@ -18,11 +19,18 @@ export function PhotoRow({ ids, children, ...actions }: Props): ReactNode {
           key={id}
           id={id}
           label={t('media.numbered', { number: index + 1 })}
-          onPress={() => setOpenId(id)}
+          onPress={() => setOpenAt(index)}
         />
       ))}
       {children}
-      {openId && <PhotoViewer id={openId} {...actions} onClose={() => setOpenId(undefined)} />}
+      {openId && (
+        <PhotoViewer
+          id={openId}
+          {...actions}
+          onEdited={() => setOpenAt(-1)}
+          onClose={() => setOpenAt(undefined)}
+        />
+      )}
     </Row>
   );
 }

@@ -7,10 +7,12 @@ import { useFileUri } from '@/hooks/media/useFileUri';
 import type { FileContent } from '@/services/core/media/heldFiles';
 import { findAttachment } from '@/services/entities/attachments';
 import { formatMoment } from '@/utils/format';
+import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
 import { QueryState } from '../data/QueryState';
 import { FullDialog } from '../dialogs/FullDialog';
 import { InlineConfirm } from '../dialogs/InlineConfirm';
+import { PhotoEditor } from './PhotoEditor';
 import { ZoomableImage } from './ZoomableImage';
 
 /** Without these, photos can only be looked at. */
@@ -19,15 +21,21 @@ export type PhotoActions = {
   onRemove?(id: string): Promise<unknown>;
 };
 
-type Props = PhotoActions & { id: string; onClose(): void };
+type Props = PhotoActions & { id: string; onEdited(): void; onClose(): void };
 
-export function PhotoViewer({ id, onRemove, onClose }: Props): ReactNode {
+export function PhotoViewer({ id, onAdd, onRemove, onEdited, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { user } = useProfile();
   const file = useFileUri(id);
   const attachment = useLocalQuery(findAttachment, id).data;
   const [mode, setMode] = useState<'viewing' | 'editing' | 'removing'>('viewing');
   const title = attachment ? formatMoment(attachment.createdAt) : t('media.photo');
+
+  async function saveEdit(photo: FileContent): Promise<void> {
+    await onAdd?.(photo);
+    setMode('viewing');
+    onEdited();
+  }
 
   async function remove(): Promise<void> {
     await onRemove?.(id);
@@ -56,10 +64,22 @@ export function PhotoViewer({ id, onRemove, onClose }: Props): ReactNode {
             action={{ label: t('common.remove'), onPress: remove }}
             onCancel={() => setMode('viewing')}
           />
-        ) : null
+        ) : (
+          onAdd &&
+          file.data && (
+            <Button icon="edit" label={t('photoEditor.title')} onPress={() => setMode('editing')} />
+          )
+        )
       }
     >
-      {file.data ? <ZoomableImage uri={file.data} label={title} /> : <QueryState query={file} />}
+      {file.data ? (
+        <ZoomableImage key={id} uri={file.data} label={title} />
+      ) : (
+        <QueryState query={file} />
+      )}
+      {mode === 'editing' && file.data && (
+        <PhotoEditor uri={file.data} onSave={saveEdit} onClose={() => setMode('viewing')} />
+      )}
     </FullDialog>
   );
 }

@@ -5,10 +5,11 @@ import { ResumableZoom, useImageResolution } from 'react-native-zoom-toolkit';
 
 const MAX_SCALE = 8;
 
-type FittedProps = { shape: Size | undefined; children(size: Size): ReactNode };
+type FittedProps = { uri: string; children(size: Size): ReactNode };
 
-/** Fills its parent, and tells the largest size of a shape that fits there. */
-export function Fitted({ shape, children }: FittedProps): ReactNode {
+/** Fills its parent, and tells the largest size at which a picture fits there. */
+export function Fitted({ uri, children }: FittedProps): ReactNode {
+  const shape = useImageResolution({ uri }).resolution;
   const [room, setRoom] = useState<Size>();
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
@@ -20,26 +21,25 @@ export function Fitted({ shape, children }: FittedProps): ReactNode {
 type Props = {
   uri: string;
   label: string;
-  /** Off while a finger's drag means something else. */
-  canPan?: boolean;
   /** Laid over the image, and moved and scaled with it. */
-  children?(size: Size): ReactNode;
+  children?: ReactNode;
 };
 
-export function ZoomableImage({ uri, label, canPan = true, children }: Props): ReactNode {
+export function ZoomableImage({ uri, label, children }: Props): ReactNode {
   return (
-    <Fitted shape={useImageResolution({ uri }).resolution}>
+    <Fitted uri={uri}>
       {(size) => (
         <View style={StyleSheet.absoluteFill}>
-          <ResumableZoom maxScale={MAX_SCALE} panEnabled={canPan} tapsEnabled={!children}>
+          <ResumableZoom maxScale={MAX_SCALE} extendGestures tapsEnabled={!children}>
             <View style={size}>
+              {/* Android would otherwise decode it at screen size, and blur it when zoomed. */}
               <Image
                 accessibilityLabel={label}
                 source={{ uri }}
                 resizeMethod="scale"
                 style={size}
               />
-              {children?.(size)}
+              {children}
             </View>
           </ResumableZoom>
         </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   QueryClient,
@@ -51,6 +52,14 @@ export function useSteadyQuery<Args extends unknown[], T>(
   ...args: Args
 ): UseQueryResult<Found<T>> {
   return useQuery({ ...optionsFor(useSession(), read, args), placeholderData: keepPreviousData });
+}
+
+/** The same, but it rests while another screen is in front. For a read that costs too much to waste. */
+export function useFocusedQuery<Args extends unknown[], T>(
+  read: Read<Args, T>,
+  ...args: Args
+): UseQueryResult<Found<T>> {
+  return useQuery({ ...optionsFor(useSession(), read, args), enabled: useIsFocused() });
 }
 
 /** The query client of one session, kept in step with its database. */

@@ -14,6 +14,8 @@ export const media = {
   removeFileMessage: 'It will be removed for everyone.',
   fileGone: 'The file is no longer on this phone.',
   unreadable: 'This picture cannot be read. Choose a JPEG or PNG photo.',
+  waiting_one: 'One file to upload',
+  waiting_other: '{{count, number}} files to upload',
   notSent: 'File not sent',
 } as const;
 

@@ -42,7 +42,7 @@ export const monitorings = {
   unansweredTitle_other: '{{count, number}} answers are missing',
   unansweredMessage: 'What you have answered is saved.',
   finishAnyway: 'Finish anyway',
-  keepAnswering: 'Go back',
+  keepAnswering: 'Not yet',
 } as const;
 
 export const questions = {

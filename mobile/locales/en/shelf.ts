@@ -34,7 +34,7 @@ export const planograms = {
   selectHint: 'Tap slots to change them. Pinch to zoom.',
   unassigned_one: 'One slot has no product. Tap it to choose one.',
   unassigned_other: '{{count}} slots have no product. Tap those that share one.',
-  selected: '{{count}} selected',
+  selected: '{{count}} selected: {{names}}',
   chooseProduct: 'Choose product',
 
   compliance: '{{percent}}% compliant',
@@ -52,7 +52,6 @@ export const locationAudits = {
   title: 'Location audit',
   progress: '{{done, number}} of {{total, number}} located',
   details: 'Details of {{name}}',
-  more: 'More',
   place: 'Place',
   level: 'Shelf level',
   facings: 'Facings',

@@ -87,6 +87,14 @@ export class AnswerSheet {
     return this.layout.cells.filter(({ key }) => isAnswered(this.entryOf(key))).length;
   }
 
+  /** A monitoring that asks only for photos of the store opens straight in the camera. */
+  firstPhotoDue(): Cell | undefined {
+    const { cells } = this.layout;
+    if (cells.some(({ question }) => question.type !== 'photo' || question.perProduct))
+      return undefined;
+    return cells.find(({ key }) => !isAnswered(this.entryOf(key)));
+  }
+
   /** What is wrong with a cell's entry, if anything. */
   faultOf(cell: Cell): string | undefined {
     const { fault } = this.read(cell);

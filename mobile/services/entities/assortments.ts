@@ -5,7 +5,7 @@ import {
   type AssortmentStatus,
   type Product,
 } from '@shelfround/domain';
-import { and, count, eq, getTableColumns, isNotNull, type SQL } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { t } from '@/locales';
 import {
   createRecord,
@@ -13,8 +13,9 @@ import {
   findRecord,
   getRecord,
   saveRecord,
+  updateRecord,
 } from '../core/outbox/records';
-import { matches, type ListRequest } from '../core/queries';
+import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import {
   assortmentItems,
@@ -24,6 +25,7 @@ import {
 } from '../tables/assortments';
 import { customers, customerType } from '../tables/customers';
 import { products } from '../tables/products';
+import { territoryWithChildren } from './territories';
 
 export type AssortmentSummary = Assortment & { productCount: number };
 
@@ -142,5 +144,23 @@ export function setAssortmentStatus(
         ? createRecord(tx, assortmentItemType, { id, assortmentId, productId, status }, details)
         : deleteRecord(tx, assortmentItemType, id, details));
     }
+  });
+}
+
+/** Gives it to a territory's customers that have none, and tells how many those were. */
+export function giveAssortment(
+  store: Store,
+  assortmentId: string,
+  territoryId: string,
+): Promise<number> {
+  return store.transaction(async (tx) => {
+    const inTerritory = isIn(customers.territoryId, await territoryWithChildren(tx, territoryId));
+    const bare = await tx.db
+      .select({ id: customers.id, name: customers.name })
+      .from(customers)
+      .where(and(inTerritory, eq(customers.deleted, false), isNull(customers.assortmentId)));
+    for (const { id, name } of bare)
+      await updateRecord(tx, customerType, id, { assortmentId }, { label: name });
+    return bare.length;
   });
 }

@@ -1,6 +1,6 @@
 import type { Customer, Planogram, StepOffer } from '@shelfround/domain';
 import { and, eq, isNull, or, sql } from 'drizzle-orm';
-import type { FileContent } from '../core/media/heldFiles';
+import { readPrepared } from '../core/media/intake';
 import { deleteRecord, findRecord, saveRecord } from '../core/outbox/records';
 import { matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
@@ -8,7 +8,9 @@ import { customers } from '../tables/customers';
 import { planograms, planogramType } from '../tables/planograms';
 import { attachFile, removeAttachment } from './attachments';
 
-export type PlanogramValues = Pick<Planogram, 'name' | 'customerId' | 'slots'>;
+export type PlanogramValues = Pick<Planogram, 'name' | 'customerId' | 'slots'> & {
+  imageUri: string;
+};
 export type PlanogramSummary = Pick<Planogram, 'id' | 'name'> & {
   customerName: string | null;
   slotCount: number;
@@ -34,15 +36,15 @@ export function findPlanogram(store: Store, id: string): Promise<Planogram | und
   return findRecord(store, planogramType, id);
 }
 
-/** A new planogram needs an `image`. For a stored one, it replaces the image. */
+/** A new planogram needs an `imageUri`. For a stored one, it replaces the image. */
 export function savePlanogram(
   store: Store,
   stored: Planogram | undefined,
-  values: PlanogramValues,
-  image?: FileContent,
+  { imageUri, ...values }: PlanogramValues,
 ): Promise<Planogram> {
   return store.transaction(async (tx) => {
     const label = values.name;
+    const image = imageUri && (await readPrepared(tx, imageUri));
     const imageId = stored && !image ? stored.imageId : tx.newId();
     const saved = await saveRecord(
       tx,

@@ -11,7 +11,11 @@ import { dayOf } from '@/utils/days';
 import { createRecord } from '../core/outbox/records';
 import type { Store } from '../core/store';
 import { stepType } from '../tables/steps';
+import { assetAuditOffers } from './assetAudits';
 import { workLabel } from './customers';
+import { locationAuditOffers } from './locationAudits';
+import { monitoringOffers } from './monitorings';
+import { planogramOffers } from './planograms';
 import { collectionOffers } from './receivables';
 import { listSteps, stepName } from './steps';
 import { taskOffers } from './tasks';
@@ -36,6 +40,10 @@ function everywhere(type: StepType): StepSource {
 /** Each gives the steps of its kind that apply. Their screens are in `components/visits/stepScreens.ts`. */
 const STEP_SOURCES: readonly StepSource[] = [
   // `chooseSteps` decides their order and which are mandatory.
+  monitoringOffers,
+  planogramOffers,
+  locationAuditOffers,
+  assetAuditOffers,
   everywhere('order'),
   everywhere('return'),
   collectionOffers,

@@ -60,6 +60,6 @@ export async function requeueFiles(db: Db): Promise<void> {
     .where(inArray(heldFiles.status, ['uploaded', 'failed']));
 }
 
-export function listFailedFiles({ db }: Store): Promise<HeldFile[]> {
-  return db.select().from(heldFiles).where(eq(heldFiles.status, 'failed'));
+export function listUnsentFiles({ db }: Store): Promise<HeldFile[]> {
+  return db.select().from(heldFiles).where(IS_FILE_UNSENT);
 }

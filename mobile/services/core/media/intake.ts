@@ -5,11 +5,29 @@ import type { FileContent } from './heldFiles';
 
 // The ways that a file comes in. Every photo is made upright and resized here.
 
-export async function photoFrom({ images, files }: Device, uri: string): Promise<FileContent> {
+type Picked = { uri: string; fileSize?: number };
+
+/** Gives the address of a passing JPEG. */
+export async function preparePicked(
+  { images }: Device,
+  { uri, fileSize }: Picked,
+): Promise<string> {
+  if (fileSize) checkFileSize(fileSize);
   const photo = await images.prepare(uri).catch(() => {
     throw new Refusal('unreadable_photo', t('media.unreadable'));
   });
-  return { mime: 'image/jpeg', bytes: await files.readUri(photo.uri) };
+  return photo.uri;
+}
+
+export async function readPrepared(
+  { files }: Pick<Device, 'files'>,
+  uri: string,
+): Promise<FileContent> {
+  return { mime: 'image/jpeg', bytes: await files.readUri(uri) };
+}
+
+export async function photoFrom(device: Device, picked: Picked): Promise<FileContent> {
+  return readPrepared(device, await preparePicked(device, picked));
 }
 
 /** One at a time, so that each is kept before the next is decoded. Gives how many were chosen. */
@@ -20,10 +38,9 @@ export async function takeFromGallery(
 ): Promise<number> {
   const picked = await device.images.pick(limit);
   const faults: unknown[] = [];
-  for (const { uri, fileSize } of picked) {
+  for (const one of picked) {
     try {
-      if (fileSize) checkFileSize(fileSize);
-      await keep(await photoFrom(device, uri));
+      await keep(await photoFrom(device, one));
     } catch (error) {
       faults.push(error);
     }
@@ -41,6 +58,6 @@ export async function fileFromStorage(
   const mime = mimeOfFile(file);
   checkFileSize(content.size);
   return isImage(mime)
-    ? { name, ...(await photoFrom(device, uri)) }
+    ? { name, ...(await photoFrom(device, { uri })) }
     : { name, mime, bytes: await device.files.readUri(uri) };
 }
