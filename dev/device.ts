@@ -5,6 +5,7 @@ import { images } from '@/services/device/images';
 import { network } from '@/services/device/network';
 import { preferences } from '@/services/device/preferences';
 import { sqlite } from '@/services/device/sqlite';
+import { bluetooth } from './standIns/bluetooth';
 import { calendar } from './standIns/calendar';
 import { DayPicker } from './standIns/DayPicker';
 import { openDirections } from './standIns/directions';
@@ -13,10 +14,13 @@ import { files } from './standIns/files';
 import { locator } from './standIns/location';
 import { MapView } from './standIns/map/MapView';
 import { readText } from './standIns/ocr';
+import { makePdf } from './standIns/pdf';
 import { secrets } from './standIns/secrets';
+import { share } from './standIns/share';
 
 /** The real adapters where they work in a browser, and stand-ins for the rest. */
 export const device: Device = {
+  bluetooth,
   calendar,
   camera,
   DayPicker,
@@ -24,6 +28,7 @@ export const device: Device = {
   files,
   images,
   locator,
+  makePdf,
   MapView,
   network,
   newId: randomUUID,
@@ -32,5 +37,6 @@ export const device: Device = {
   preferences,
   readText,
   secrets,
+  share,
   sqlite,
 };

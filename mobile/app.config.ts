@@ -29,6 +29,14 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEY }],
     'expo-sqlite',
     [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Shelfround connects to your receipt printer and barcode scanner.',
+      },
+    ],
+    [
       'expo-camera',
       { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false },
     ],

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { App } from './App';
 import type { Device } from './services/device';
+import { bluetooth } from './services/device/bluetooth';
 import { camera } from './services/device/camera';
 import { calendar } from './services/device/calendar';
 import { DayPicker } from './services/device/DayPicker';
@@ -14,11 +15,14 @@ import { locator } from './services/device/location';
 import { MapView } from './services/device/MapView';
 import { network } from './services/device/network';
 import { readText } from './services/device/ocr';
+import { makePdf } from './services/device/pdf';
 import { preferences } from './services/device/preferences';
 import { secrets } from './services/device/secrets';
+import { share } from './services/device/share';
 import { sqlite } from './services/device/sqlite';
 
 const device: Device = {
+  bluetooth,
   calendar,
   camera,
   DayPicker,
@@ -26,6 +30,7 @@ const device: Device = {
   files,
   images,
   locator,
+  makePdf,
   MapView,
   network,
   newId: randomUUID,
@@ -34,6 +39,7 @@ const device: Device = {
   preferences,
   readText,
   secrets,
+  share,
   sqlite,
 };
 

@@ -19,6 +19,14 @@ type MenuEntry = {
 export const MENU: readonly MenuEntry[] = [
   {
     section: 'sales',
+    screen: 'Attention',
+    label: 'attention.title',
+    icon: 'notification-important',
+    roles: OFFICE,
+    onTodayFor: OFFICE,
+  },
+  {
+    section: 'sales',
     screen: 'Orders',
     label: 'orders.title',
     icon: 'receipt-long',
@@ -45,6 +53,13 @@ export const MENU: readonly MenuEntry[] = [
     label: 'returns.title',
     icon: 'assignment-return',
     roles: SELLERS,
+  },
+  {
+    section: 'sales',
+    screen: 'Decisions',
+    label: 'decisions.title',
+    icon: 'gavel',
+    roles: ['rep', 'driver', 'warehouse'],
   },
   {
     section: 'sales',

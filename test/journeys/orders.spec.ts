@@ -85,14 +85,19 @@ test('passing the credit limit warns, and a quantity that is not whole is refuse
   await phone.picture('order');
 });
 
-test('the first digits of a refused quantity are not ordered', async ({ server, openPhone }) => {
+test('an order cannot be submitted while a quantity shows its error', async ({
+  server,
+  openPhone,
+}) => {
   const phone = await repInStore({ server, openPhone });
   await phone.tap('More Cola');
 
   const quantity = phone.page.getByLabel('Quantity of Apple juice');
   await quantity.click({ delay: 100 });
   await quantity.pressSequentially('12345', { delay: 50 });
-  await phone.sees('Whole number up to 9,999');
+  await phone.sees('Whole number up to 9,999', 'Correct the quantity marked in red.', '5.00');
+  await expect(phone.control('Submit')).toBeDisabled();
+  await quantity.fill('');
   await phone.tap('Submit');
 
   await phone.sees('Submitted');

@@ -18,6 +18,7 @@ export const IMPORT_FIELDS = {
     'contactEmail',
   ],
   products: ['sku', 'name', 'price', 'unit', 'barcode', 'category'],
+  invoices: ['number', 'customerId', 'amount', 'paid', 'issueDate', 'dueDate'],
 } as const;
 
 export type ImportKind = keyof typeof IMPORT_FIELDS;
@@ -31,6 +32,9 @@ export const MAX_IMPORT_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 export const DECIMAL_MARKS = ['.', ','] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
 
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
 export const importOptionsSchema = z.object({
   /** Our field to their heading. Null leaves the field out; a field not named is matched automatically. */
   mapping: z.record(z.string(), z.string().nullable()).default({}),
@@ -40,6 +44,8 @@ export const importOptionsSchema = z.object({
   encoding: z.string().default('utf-8'),
   /** Settles a number such as 1,234 where the file itself does not. */
   decimalMark: z.enum(DECIMAL_MARKS).optional(),
+  /** Settles a date such as 05/03/2027 where the file itself does not. */
+  dateOrder: z.enum(DATE_ORDERS).optional(),
 });
 export type ImportOptions = z.infer<typeof importOptionsSchema>;
 
@@ -50,7 +56,7 @@ export type ImportError = {
   column: string | null;
   message: string;
   /** The option that would settle an ambiguous value. */
-  option?: 'decimalMark';
+  option?: 'decimalMark' | 'dateOrder';
 };
 
 export type ImportCounts = { created: number; updated: number; unchanged: number };

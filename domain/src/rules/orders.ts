@@ -1,6 +1,7 @@
 import type { Order, OrderEvent, OrderLine, OrderStatus } from '../models/order.ts';
 import type { Role } from '../models/user.ts';
 import { isOffice } from './access.ts';
+import { Refusal } from './refusal.ts';
 import type { StatusTable } from './statuses.ts';
 
 export const ORDER_STATUSES: StatusTable<OrderStatus> = {
@@ -16,6 +17,10 @@ export const ORDER_STATUSES: StatusTable<OrderStatus> = {
 /** Its author may cancel an order until it is confirmed, the office until it is delivered. */
 export function mayCancelOrder(user: { role: Role }, status: OrderStatus): boolean {
   return ORDER_STATUSES[status].includes('cancelled') && (status !== 'confirmed' || isOffice(user));
+}
+
+export function delistedRefusal(productName: string): Refusal {
+  return new Refusal('delisted', `${productName} is delisted for this customer.`);
 }
 
 /** The fields to write for a change of status, so that the order's history has it. */

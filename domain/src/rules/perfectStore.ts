@@ -35,14 +35,28 @@ export type StoreScore = {
   fixes: StoreFix[];
 };
 
-/** Once any mandatory product has been looked for, one that was not found counts as missing. */
-function availability({ products, questions, answers, locations }: StoreFindings): Mark[] {
+/** Whether each product that was looked for was there. */
+function sightings({ questions, answers, locations }: StoreFindings): Map<string, boolean> {
   const asking = new Set(questions.filter(isAvailabilityQuestion).map(({ id }) => id));
   const seen = new Map(locations.map(({ productId, place }) => [productId, isOnShopFloor(place)]));
   for (const { questionId, productId, value } of answers) {
     if (productId && value && asking.has(questionId)) seen.set(productId, value === 'true');
   }
-  const mandatory = products.filter(({ status }) => status === 'mandatory');
+  return seen;
+}
+
+/** The ids of the mandatory products that were looked for and not found. */
+export function productsFoundMissing(findings: StoreFindings): string[] {
+  const seen = sightings(findings);
+  return findings.products
+    .filter(({ id, status }) => status === 'mandatory' && seen.get(id) === false)
+    .map(({ id }) => id);
+}
+
+/** Once any mandatory product has been looked for, one that was not found counts as missing. */
+function availability(findings: StoreFindings): Mark[] {
+  const seen = sightings(findings);
+  const mandatory = findings.products.filter(({ status }) => status === 'mandatory');
   if (!mandatory.some(({ id }) => seen.has(id))) return [];
   return mandatory.map(({ id }) => ({ subject: id, met: seen.get(id) ? 1 : 0 }));
 }

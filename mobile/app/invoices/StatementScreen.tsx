@@ -9,17 +9,20 @@ import { Panel } from '@/components/layout/Panel';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Stack } from '@/components/layout/Stack';
+import { ReceiptActions } from '@/components/receipts/ReceiptActions';
 import { Text } from '@/components/ui/Text';
-import { useProfile } from '@/context/session';
+import { useProfile, useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useToday } from '@/hooks/core/useToday';
 import { getDebts, getStatement } from '@/services/entities/receivables';
+import { statementReceipt } from '@/services/receipts/documents';
 import { formatDate } from '@/utils/format';
 
 export function StatementScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
   const { customerId } = route.params;
   const { t } = useTranslation();
   const { formatMoney } = useProfile();
+  const { clock } = useSession().store;
   const today = useToday();
   const debtsQuery = useLocalQuery(getDebts, customerId);
   const statementQuery = useLocalQuery(getStatement, customerId);
@@ -30,7 +33,16 @@ export function StatementScreen({ route }: StaticScreenProps<{ customerId: strin
     );
 
   return (
-    <Screen title={debts.customerName}>
+    <Screen
+      title={debts.customerName}
+      footer={
+        <ReceiptActions
+          describe={(company) =>
+            statementReceipt(company, debts.customerName, clock.now(), statement)
+          }
+        />
+      }
+    >
       <Headline label={t('customers.balance')} value={formatMoney(statement.balance)} />
       <Ageing debts={debts} today={today} />
       <Section title={t('statements.title')}>

@@ -1,56 +1,89 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { isOffice, mayCancelOrder } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
+import { CustomerFact } from '@/components/customers/CustomerFact';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
+import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { Panel } from '@/components/layout/Panel';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { Attachments } from '@/components/media/Attachments';
+import { OrderHistory } from '@/components/orders/OrderHistory';
 import { OrderPill } from '@/components/orders/OrderPill';
 import { PricedLines } from '@/components/products/PricedLines';
+import { ReceiptActions } from '@/components/receipts/ReceiptActions';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
-import { useProfile } from '@/context/session';
+import { Banner } from '@/components/ui/Banner';
+import { useNotices } from '@/context/notices';
+import { useProfile, useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { findOrderDetail } from '@/services/entities/orders';
-import { formatMoment } from '@/utils/format';
+import { useToday } from '@/hooks/core/useToday';
+import { listInvoices } from '@/services/entities/invoices';
+import { cancelOrder, findOrderDetail } from '@/services/entities/orders';
+import { orderReceipt } from '@/services/receipts/documents';
 
 export function OrderDetailScreen({
   route,
 }: StaticScreenProps<{ id: string; isNew?: boolean }>): ReactNode {
   const { id, isNew } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatMoney } = useProfile();
+  const { store } = useSession();
+  const { user, formatMoney } = useProfile();
+  const { confirm } = useNotices();
+  const today = useToday();
   const query = useLocalQuery(findOrderDetail, id);
+  const invoice = useLocalQuery(listInvoices, { orderId: id }).data?.[0];
   const order = query.data;
   if (!order) return <PendingScreen title={t('orders.one')} query={query} />;
 
-  const openCustomer = (): void => navigation.navigate('Customer', { id: order.customerId });
+  const title = t('orders.numbered', { number: order.number ?? '' });
+  const flags = order.status === 'submitted' ? order.flags : [];
+  const mayCancel =
+    (order.userId === user.id || isOffice(user)) &&
+    order.unsent !== 'failed' &&
+    mayCancelOrder(user, order.status);
+
+  async function cancel(): Promise<void> {
+    const question = {
+      title: t('orders.cancelTitle'),
+      message: t('orders.cancelMessage'),
+      action: t('orders.cancel'),
+      cancel: t('orders.keep'),
+      destructive: true,
+    };
+    if (await confirm(question)) await cancelOrder(store, id);
+  }
+
   return (
     <Screen
-      title={t('orders.numbered', { number: order.number ?? '' })}
-      footer={isNew && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      title={title}
+      footer={<ReceiptActions isNew={isNew} describe={(company) => orderReceipt(company, order)} />}
     >
       <RefusalBanner recordId={id} />
       <Headline label={t('orders.total')} value={formatMoney(order.total)}>
         <OrderPill status={order.status} unsent={order.unsent} />
       </Headline>
-      <Section title={t('orders.details')}>
-        <Panel>
-          <Fact
-            label={t('customers.one')}
-            value={order.customerName ?? t('customers.gone')}
-            onPress={order.customerName ? openCustomer : undefined}
-          />
-          <Fact label={t('orders.orderedAt')} value={formatMoment(order.orderedAt)} />
-          {order.authorName && <Fact label={t('orders.author')} value={order.authorName} />}
-          {order.note && <Fact label={t('orders.note')} value={order.note} />}
-        </Panel>
-      </Section>
+      {flags.length > 0 && (
+        <Banner tone="warning" message={flags.map((flag) => t(`orders.flags.${flag}`)).join(' ')} />
+      )}
+      <Panel>
+        <CustomerFact of={order} />
+        {order.note && <Fact label={t('orders.note')} value={order.note} />}
+      </Panel>
       <Section title={t('orders.lines', { count: order.lines.length })}>
-        <PricedLines lines={order.lines} />
+        <PricedLines lines={order.lines} showsListPrice={flags.includes('off_list_price')} />
       </Section>
+      {invoice && (
+        <Section title={t('invoices.one')}>
+          <InvoiceCard invoice={invoice} today={today} />
+        </Section>
+      )}
+      <OrderHistory order={order} />
+      <Attachments owner={{ type: 'order', id, label: title }} readOnly />
+      {mayCancel && <Button kind="danger" label={t('orders.cancel')} onPress={cancel} />}
     </Screen>
   );
 }

@@ -5,37 +5,39 @@ import { IconButton } from '@/components/buttons/IconButton';
 import { ListScreen } from '@/components/data/ListScreen';
 import { PendingScreen } from '@/components/layout/Screen';
 import { DraftActions } from '@/components/orders/DraftActions';
+import { NoteSheet } from '@/components/orders/NoteSheet';
+import { PadAids, PadViews } from '@/components/orders/PadTools';
 import { QuantityRow } from '@/components/products/QuantityRow';
-import { Chips } from '@/components/ui/Chips';
+import { ProductScanner } from '@/components/scanning/ProductScanner';
 import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
-import { useList } from '@/hooks/core/useList';
+import { useFaults } from '@/hooks/core/useFaults';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
+import { useOrderPad } from '@/hooks/orders/useOrderPad';
 import { getDraft } from '@/services/entities/orderDrafts';
-import { listProducts } from '@/services/entities/products';
+import { hasAssortment } from '@/services/entities/orderProducts';
 import type { OrderDraft } from '@/services/tables/orders';
 
 export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
   const { t } = useTranslation();
-  const query = useLocalQuery(getDraft, route.params.customerId);
-  return query.data ? (
-    <OrderPad saved={query.data} />
-  ) : (
-    <PendingScreen title={t('orders.new')} query={query} />
-  );
+  const draft = useLocalQuery(getDraft, route.params.customerId);
+  const assortment = useLocalQuery(hasAssortment, route.params.customerId);
+  if (!draft.data || assortment.data === undefined)
+    return <PendingScreen title={t('orders.new')} query={draft.data ? assortment : draft} />;
+  return <OrderForm saved={draft.data} isAssorted={assortment.data} />;
 }
 
-function OrderPad({ saved }: { saved: OrderDraft }): ReactNode {
+function OrderForm({ saved, isAssorted }: { saved: OrderDraft; isAssorted: boolean }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useProfile();
   const { confirm } = useNotices();
   const draft = useOrderDraft(saved);
-  const [isReviewing, setIsReviewing] = useState(false);
-  const list = useList(listProducts, {
-    ids: isReviewing ? draft.lines.map(({ productId }) => productId) : undefined,
-  });
+  const pad = useOrderPad(draft, isAssorted ? 'assortment' : 'all');
+  const { hasFaults, onFault } = useFaults();
+  const [isNoting, setIsNoting] = useState(false);
+  const hasAids = Boolean(pad.aids?.lastOrder.length || pad.aids?.suggestions.length);
 
   async function submit(): Promise<void> {
     const { id } = await draft.submit();
@@ -54,56 +56,74 @@ function OrderPad({ saved }: { saved: OrderDraft }): ReactNode {
     navigation.goBack();
   }
 
-  function review(next: boolean): void {
-    setIsReviewing(next);
-    list.setSearch('');
-  }
-
   return (
-    <ListScreen
-      title={draft.customerName}
-      actions={
-        (draft.lines.length > 0 || draft.note !== '') && (
-          <IconButton icon="delete-outline" label={t('orders.discardDraft')} onPress={discard} />
-        )
-      }
-      footer={<DraftActions draft={draft} onSubmit={submit} />}
-      list={list}
-      searchLabel={t('products.search')}
-      filters={
-        <Chips
-          value={isReviewing}
-          onChange={review}
-          choices={[
-            { value: false, label: t('orders.allProducts') },
-            { value: true, label: t('orders.inOrder', { count: draft.lines.length }) },
-          ]}
-        />
-      }
-      empty={
-        isReviewing
-          ? { icon: 'shopping-cart', title: t('orders.emptyDraft') }
-          : {
-              icon: 'inventory-2',
-              title: t('products.emptyTitle'),
-              message: t('products.emptyMessage'),
-            }
-      }
-      renderItem={(product) => {
-        const line = draft.lines.find(({ productId }) => productId === product.id);
-        const price = t('products.pricePerUnit', {
-          price: formatMoney(line?.price ?? product.price),
-          unit: product.unit,
-        });
-        return (
-          <QuantityRow
-            product={product}
-            detail={`${price} · ${product.sku}`}
-            qty={line?.qty ?? 0}
-            onChange={draft.setQuantity}
+    <ProductScanner scanner={pad.scanner}>
+      <ListScreen
+        title={draft.customerName}
+        actions={
+          <>
+            {(draft.lines.length > 0 || draft.note !== '') && (
+              <IconButton
+                icon="delete-outline"
+                label={t('orders.discardDraft')}
+                onPress={discard}
+              />
+            )}
+            <IconButton
+              icon="edit-note"
+              kind={draft.note ? 'secondary' : 'plain'}
+              label={t('orders.note')}
+              onPress={() => setIsNoting(true)}
+            />
+          </>
+        }
+        footer={
+          <DraftActions
+            draft={draft}
+            scanner={pad.scanner}
+            hasFaults={hasFaults}
+            onSubmit={submit}
           />
-        );
-      }}
-    />
+        }
+        list={pad.list}
+        topKey={pad.topKey}
+        searchLabel={t('products.search')}
+        filters={
+          <PadViews
+            pad={pad}
+            views={isAssorted ? ['assortment', 'all', 'order'] : ['all', 'order']}
+            count={draft.lines.length}
+          />
+        }
+        header={hasAids && !pad.list.search ? <PadAids pad={pad} /> : undefined}
+        empty={
+          pad.view === 'order'
+            ? { icon: 'shopping-cart', title: t('orders.emptyDraft') }
+            : {
+                icon: 'inventory-2',
+                title: t('products.emptyTitle'),
+                message: t('products.emptyMessage'),
+              }
+        }
+        renderItem={(product) => {
+          const line = draft.lines.find(({ productId }) => productId === product.id);
+          const price = t('products.pricePerUnit', {
+            price: formatMoney(line?.price ?? product.price),
+            unit: product.unit,
+          });
+          return (
+            <QuantityRow
+              product={product}
+              detail={`${price} · ${product.sku}`}
+              remark={pad.reasonFor(product.id)}
+              qty={line?.qty ?? 0}
+              onChange={draft.setQuantity}
+              onFault={onFault}
+            />
+          );
+        }}
+      />
+      {isNoting && <NoteSheet draft={draft} onClose={() => setIsNoting(false)} />}
+    </ProductScanner>
   );
 }

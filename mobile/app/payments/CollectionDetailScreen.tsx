@@ -1,19 +1,21 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/buttons/Button';
 import { CustomerFact } from '@/components/customers/CustomerFact';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Panel } from '@/components/layout/Panel';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { Attachments } from '@/components/media/Attachments';
 import { PaymentItem } from '@/components/payments/PaymentItem';
 import { PaymentPill } from '@/components/payments/PaymentPill';
+import { ReceiptActions } from '@/components/receipts/ReceiptActions';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { findCollection } from '@/services/entities/collections';
+import { collectionReceipt } from '@/services/receipts/documents';
 import { formatDate, formatMoment } from '@/utils/format';
 
 export function CollectionDetailScreen({
@@ -21,7 +23,6 @@ export function CollectionDetailScreen({
 }: StaticScreenProps<{ id: string; isNew?: boolean }>): ReactNode {
   const { id, isNew } = route.params;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatMoney } = useProfile();
   const query = useLocalQuery(findCollection, id);
   const collection = query.data;
@@ -31,7 +32,12 @@ export function CollectionDetailScreen({
   return (
     <Screen
       title={t('payments.numbered', { number: collection.number ?? '' })}
-      footer={isNew && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={
+        <ReceiptActions
+          isNew={isNew}
+          describe={(company) => collectionReceipt(company, collection)}
+        />
+      }
     >
       {payments.map((payment) => (
         <RefusalBanner key={payment.id} recordId={payment.id} />
@@ -58,6 +64,13 @@ export function CollectionDetailScreen({
           {chequeDate && <Fact label={t('payments.chequeDate')} value={formatDate(chequeDate)} />}
         </Panel>
       </Section>
+      {payments.map((payment) => (
+        <Attachments
+          key={payment.id}
+          owner={{ type: 'payment', id: payment.id, label: '' }}
+          readOnly
+        />
+      ))}
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/buttons/Button';
 import { CustomerFact } from '@/components/customers/CustomerFact';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
@@ -9,11 +8,13 @@ import { Panel } from '@/components/layout/Panel';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Attachments } from '@/components/media/Attachments';
+import { ReceiptActions } from '@/components/receipts/ReceiptActions';
 import { ReturnPill } from '@/components/returns/ReturnPill';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { findReturn } from '@/services/entities/returns';
+import { returnReceipt } from '@/services/receipts/documents';
 import { formatMoment, formatNumber } from '@/utils/format';
 
 export function ReturnDetailScreen({
@@ -32,7 +33,9 @@ export function ReturnDetailScreen({
   return (
     <Screen
       title={title}
-      footer={isNew && <Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={
+        <ReceiptActions isNew={isNew} describe={(company) => returnReceipt(company, goods)} />
+      }
     >
       <RefusalBanner recordId={id} />
       <Headline label={t('returns.value')} value={formatMoney(goods.amount)}>

@@ -10,8 +10,10 @@ import { NumberField } from '@/components/form/NumberField';
 import { PickerField, RecordSelect } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
 import { NewPhotos } from '@/components/returns/NewPhotos';
+import { ProductScanner, ScanButton } from '@/components/scanning/ProductScanner';
 import { useProfile, useSession } from '@/context/session';
 import { useReturnForm } from '@/hooks/returns/useReturnForm';
+import { useProductScanner } from '@/hooks/scanning/useProductScanner';
 import type { FileContent } from '@/services/core/media/heldFiles';
 import { findInvoice, type InvoiceSummary } from '@/services/entities/invoices';
 import { listReturnInvoices, takeReturn } from '@/services/entities/returns';
@@ -34,55 +36,61 @@ export function ReturnScreen({
   const { formatMoney } = useProfile();
   const { form, productId, returnable, value, chooseProduct } = useReturnForm(route.params);
   const [photos, setPhotos] = useState<FileContent[]>([]);
+  const scanner = useProductScanner(({ id }) => chooseProduct(id));
   const { control } = form;
   const { errors } = useFormState({ control });
 
   return (
-    <FormScreen
-      title={t('returns.take')}
-      form={form}
-      saveLabel={value === null ? undefined : t('returns.saveFor', { amount: formatMoney(value) })}
-      onSave={(values) => takeReturn(store, values, photos)}
-      onSaved={({ id }) =>
-        navigation.dispatch(StackActions.replace('ReturnDetail', { id, isNew: true }))
-      }
-    >
-      <RecordSelect
-        label={t('returns.product')}
-        source={PRODUCTS}
-        value={productId ?? null}
-        error={errors.productId?.message}
-        onChange={(id) => id && chooseProduct(id)}
-      />
-      <NumberField
-        control={control}
-        name="qty"
-        keypad="whole"
-        label={t('returns.quantity')}
-        hint={returnable === null ? undefined : t('returns.returnable', { count: returnable })}
-      />
-      <ChoiceField
-        control={control}
-        name="reason"
-        label={t('returns.reason')}
-        choices={RETURN_REASONS.map((reason) => ({
-          value: reason,
-          label: t(`returns.reasons.${reason}`),
-        }))}
-      />
-      <PickerField
-        control={control}
-        name="invoiceId"
-        optional
-        label={t('invoices.one')}
-        source={{ ...INVOICES, filter: { customerId: route.params.customerId, productId } }}
-      />
-      <NewPhotos
-        count={photos.length}
-        onAdd={(photo) => setPhotos((all) => [...all, photo])}
-        onClear={() => setPhotos([])}
-      />
-      <TextField control={control} name="note" optional multiline label={t('orders.note')} />
-    </FormScreen>
+    <ProductScanner scanner={scanner}>
+      <FormScreen
+        title={t('returns.take')}
+        form={form}
+        saveLabel={
+          value === null ? undefined : t('returns.saveFor', { amount: formatMoney(value) })
+        }
+        onSave={(values) => takeReturn(store, values, photos)}
+        onSaved={({ id }) =>
+          navigation.dispatch(StackActions.replace('ReturnDetail', { id, isNew: true }))
+        }
+      >
+        <RecordSelect
+          label={t('returns.product')}
+          source={PRODUCTS}
+          end={<ScanButton scanner={scanner} kind="plain" />}
+          value={productId ?? null}
+          error={errors.productId?.message}
+          onChange={(id) => id && chooseProduct(id)}
+        />
+        <NumberField
+          control={control}
+          name="qty"
+          keypad="whole"
+          label={t('returns.quantity')}
+          hint={returnable === null ? undefined : t('returns.returnable', { count: returnable })}
+        />
+        <ChoiceField
+          control={control}
+          name="reason"
+          label={t('returns.reason')}
+          choices={RETURN_REASONS.map((reason) => ({
+            value: reason,
+            label: t(`returns.reasons.${reason}`),
+          }))}
+        />
+        <PickerField
+          control={control}
+          name="invoiceId"
+          optional
+          label={t('invoices.one')}
+          source={{ ...INVOICES, filter: { customerId: route.params.customerId, productId } }}
+        />
+        <NewPhotos
+          count={photos.length}
+          onAdd={(photo) => setPhotos((all) => [...all, photo])}
+          onClear={() => setPhotos([])}
+        />
+        <TextField control={control} name="note" optional multiline label={t('orders.note')} />
+      </FormScreen>
+    </ProductScanner>
   );
 }

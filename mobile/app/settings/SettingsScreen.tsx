@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BluetoothDevices } from '@/components/bluetooth/BluetoothDevices';
 import { Button } from '@/components/buttons/Button';
 import { Fact } from '@/components/data/Fact';
 import { Item } from '@/components/data/Item';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
           />
         </Panel>
       )}
+      <BluetoothDevices />
       <Section title={t('settings.account')}>
         <Panel>
           <Fact label={t('settings.name')} value={user.name} />

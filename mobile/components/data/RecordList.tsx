@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { List } from '@/hooks/core/useList';
@@ -19,6 +19,8 @@ export type RecordListProps<T> = {
   filters?: ReactNode;
   /** Scrolls with the rows, above them. */
   header?: ReactElement;
+  /** The list goes back to its top when this changes, as it does for a new search. */
+  topKey?: string;
   empty: EmptyStateProps;
   add?: Action;
 };
@@ -30,6 +32,7 @@ export function RecordList<T extends { id: string }>({
   searchLabel,
   filters,
   header,
+  topKey,
   empty,
   add,
 }: RecordListProps<T>): ReactNode {
@@ -38,10 +41,7 @@ export function RecordList<T extends { id: string }>({
   const { query, search } = list;
   const isEmpty = query.data?.length === 0 && !header;
 
-  function onSearch(typed: string): void {
-    list.setSearch(typed);
-    rows.current?.scrollToOffset({ offset: 0, animated: false });
-  }
+  useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [search, topKey]);
 
   function body(): ReactNode {
     if (!query.data) return <QueryState query={query} />;
@@ -73,7 +73,9 @@ export function RecordList<T extends { id: string }>({
   return (
     <View style={styles.list}>
       <View style={styles.tools}>
-        {searchLabel ? <SearchBox label={searchLabel} value={search} onChange={onSearch} /> : null}
+        {searchLabel ? (
+          <SearchBox label={searchLabel} value={search} onChange={list.setSearch} />
+        ) : null}
         {filters}
       </View>
       {body()}

@@ -1,9 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { View, type TextInput, type TextInputProps } from 'react-native';
 import { fontSize, radius, space, themedStyles, usePalette } from '@/styles/theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { TextBox } from './TextBox';
 
 export type InputProps = TextInputProps & {
   icon?: IconName;
@@ -18,7 +19,7 @@ export function Input({ icon, end, invalid, onFocus, onBlur, ...rest }: InputPro
   return (
     <View style={[styles.box, isFocused && styles.focused, invalid && styles.invalid]}>
       {icon && <Icon name={icon} size={20} color="muted" />}
-      <TextInput
+      <TextBox
         placeholderTextColor={usePalette().muted}
         {...rest}
         onFocus={(event) => {

@@ -12,6 +12,8 @@ type SelectProps<T extends Named> = Labelling & {
   source: PickerSource<T>;
   value: string | null;
   error?: string;
+  /** Another way to choose, at the right. */
+  end?: ReactNode;
   onChange(id: string | null): void;
 };
 
@@ -20,6 +22,7 @@ export function RecordSelect<T extends Named>({
   source,
   value,
   error,
+  end,
   onChange,
   ...labelling
 }: SelectProps<T>): ReactNode {
@@ -37,14 +40,14 @@ export function RecordSelect<T extends Named>({
         invalid={Boolean(error)}
         onPress={() => setIsOpen(true)}
         end={
-          optional &&
-          chosen && (
+          end ??
+          (optional && chosen && (
             <IconButton
               icon="close"
               label={t('common.clear', { name: label })}
               onPress={() => void onChange(null)}
             />
-          )
+          ))
         }
       />
       {isOpen && (

@@ -1,12 +1,13 @@
 import { MAX_QUANTITY } from '@shelfround/domain';
 import { useRecyclingState } from '@shopify/flash-list';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { fontSize, radius, space, themedStyles, TOUCH_SIZE, usePalette } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Stack';
 import { Text } from '../ui/Text';
+import { TextBox } from './TextBox';
 
 const INPUT_WIDTH = 50;
 
@@ -15,29 +16,29 @@ type Props = {
   value: number;
   max?: number;
   onChange(value: number): void;
+  /** From `useFaults`. */
+  onFault?(): () => void;
 };
 
 /** A whole quantity from 0, stepped or typed. */
-export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): ReactNode {
+export function Stepper({ name, value, max = MAX_QUANTITY, onChange, onFault }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [refused, setRefused] = useRecyclingState<string | null>(null, [name]);
+  const [typed, setTyped] = useRecyclingState('', [name]);
   const beforeTyping = useRef(value);
-
-  function change(next: number): void {
-    setRefused(null);
-    onChange(next);
-  }
+  const isAllowed = (text: string): boolean => /^\d*$/.test(text) && Number(text) <= max;
+  const isRefused = !isAllowed(typed);
+  useEffect(() => (isRefused ? onFault?.() : undefined), [isRefused, onFault]);
 
   function step(by: number): void {
-    change((beforeTyping.current = value + by));
+    setTyped('');
+    onChange((beforeTyping.current = value + by));
   }
 
   function type(text: string): void {
-    if (/^\d*$/.test(text) && Number(text) <= max) return change(Number(text));
-    setRefused(text);
+    setTyped(text);
     // The 1234 typed on the way to 12345 was never meant.
-    onChange(beforeTyping.current);
+    onChange(isAllowed(text) ? Number(text) : beforeTyping.current);
   }
 
   return (
@@ -50,16 +51,16 @@ export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): R
           disabled={value <= 0}
           onPress={() => step(-1)}
         />
-        <TextInput
+        <TextBox
           aria-label={t('common.quantityOf', { name })}
-          value={refused ?? (value ? String(value) : '')}
+          value={isRefused || Number(typed) === value ? typed : String(value || '')}
           onFocus={() => (beforeTyping.current = value)}
           onChangeText={type}
           placeholder="0"
           placeholderTextColor={usePalette().muted}
           keyboardType="number-pad"
           selectTextOnFocus
-          style={[styles.input, refused !== null && styles.invalid]}
+          style={[styles.input, isRefused && styles.invalid]}
         />
         <IconButton
           icon="add"
@@ -69,7 +70,7 @@ export function Stepper({ name, value, max = MAX_QUANTITY, onChange }: Props): R
           onPress={() => step(1)}
         />
       </Row>
-      {refused !== null && (
+      {isRefused && (
         <Text role="alert" variant="caption" color="danger" align="center">
           {t('common.quantityRange', { max })}
         </Text>

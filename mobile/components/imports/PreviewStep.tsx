@@ -1,4 +1,4 @@
-import { DECIMAL_MARKS, type ImportResult } from '@shelfround/domain';
+import { DATE_ORDERS, DECIMAL_MARKS, type ImportResult } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withOptions, type Importer, type OpenFile } from '@/hooks/imports/useImport';
@@ -17,9 +17,8 @@ type Props = { importer: Importer; job: OpenFile; result: ImportResult };
 export function PreviewStep({ importer, job, result }: Props): ReactNode {
   const { t } = useTranslation();
   const count = result.created + result.updated;
-  const asksDecimalMark =
-    job.options.decimalMark !== undefined ||
-    result.errors.some(({ option }) => option === 'decimalMark');
+  const asks = (name: 'decimalMark' | 'dateOrder'): boolean =>
+    job.options[name] !== undefined || result.errors.some(({ option }) => option === name);
   return (
     <Screen
       title={t('imports.preview')}
@@ -38,7 +37,7 @@ export function PreviewStep({ importer, job, result }: Props): ReactNode {
       <FileCard job={job} />
       <Tally result={result} />
       <Banner tone="info" message={t(count ? 'imports.notSavedYet' : 'imports.changesNothing')} />
-      {asksDecimalMark && (
+      {asks('decimalMark') && (
         <Field label={t('imports.decimalMark')}>
           <Chips
             wrap
@@ -48,6 +47,16 @@ export function PreviewStep({ importer, job, result }: Props): ReactNode {
             }))}
             value={job.options.decimalMark}
             onChange={(decimalMark) => importer.preview(withOptions(job, { decimalMark }))}
+          />
+        </Field>
+      )}
+      {asks('dateOrder') && (
+        <Field label={t('imports.dateOrder')}>
+          <Chips
+            wrap
+            choices={DATE_ORDERS.map((value) => ({ value, label: t(`imports.${value}`) }))}
+            value={job.options.dateOrder}
+            onChange={(dateOrder) => importer.preview(withOptions(job, { dateOrder }))}
           />
         </Field>
       )}

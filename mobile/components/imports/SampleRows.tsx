@@ -11,7 +11,7 @@ export function SampleRows({ job: { kind, outline, options } }: { job: OpenFile 
   const { t } = useTranslation();
   const samplesOf = (field: ImportField): string[] =>
     outline.columns.find(({ heading }) => heading === options.mapping?.[field])?.samples ?? [];
-  const names = samplesOf('name');
+  const names = samplesOf(KIND_LOOKS[kind].title ?? 'name');
   if (names.length === 0) return null;
   return (
     <Section title={t('imports.firstRows')}>

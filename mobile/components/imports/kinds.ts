@@ -6,7 +6,8 @@ type KindLook = {
   /** The fields that a new record cannot do without, unless a default gives them. */
   needed: ImportField[];
   defaults: ('territoryId' | 'unit')[];
-  /** What a sample row's card shows under its name. */
+  /** What a sample row's card shows. The title is the name by default. */
+  title?: ImportField;
   lines: { icon: IconName; fields: ImportField[] }[];
 };
 
@@ -27,6 +28,17 @@ export const KIND_LOOKS: Record<ImportKind, KindLook> = {
     lines: [
       { icon: 'tag', fields: ['sku', 'category'] },
       { icon: 'sell', fields: ['price', 'unit'] },
+    ],
+  },
+  invoices: {
+    icon: 'request-quote',
+    needed: ['number', 'customerId', 'amount', 'dueDate'],
+    defaults: [],
+    title: 'number',
+    lines: [
+      { icon: 'storefront', fields: ['customerId'] },
+      { icon: 'payments', fields: ['amount', 'paid'] },
+      { icon: 'event', fields: ['issueDate', 'dueDate'] },
     ],
   },
 };

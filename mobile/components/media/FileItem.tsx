@@ -1,8 +1,10 @@
 import { mayRemoveAttachment } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '@/context/device';
 import { useNotices } from '@/context/notices';
-import { useProfile } from '@/context/session';
+import { useProfile, useSession } from '@/context/session';
+import { openFile } from '@/services/core/media/transfer';
 import type { ShownAttachment } from '@/services/entities/attachments';
 import { formatMoment } from '@/utils/format';
 import { IconButton } from '../buttons/IconButton';
@@ -15,10 +17,17 @@ type Props = { attachment: ShownAttachment; onRemove?(id: string): Promise<unkno
 /** An attachment that is not a photo. */
 export function FileItem({ attachment, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
+  const { share } = useDevice();
+  const { store, api } = useSession();
   const { user } = useProfile();
   const { confirm } = useNotices();
   const { id, mime, state, createdAt } = attachment;
   const name = attachment.name || t('media.file');
+
+  async function handOn(): Promise<void> {
+    const file = await openFile(store, api, id);
+    if (file) await share({ uri: file.uri, name, mime });
+  }
 
   async function remove(): Promise<void> {
     const question = {
@@ -38,6 +47,7 @@ export function FileItem({ attachment, onRemove }: Props): ReactNode {
           title={name}
           subtitle={formatMoment(createdAt)}
           end={<UploadPill state={state} />}
+          onPress={handOn}
         />
       </Stack>
       {onRemove && mayRemoveAttachment(user, attachment) && (

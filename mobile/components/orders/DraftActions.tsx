@@ -1,25 +1,29 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DraftEditor } from '@/hooks/orders/useOrderDraft';
 import { useProfile } from '@/context/session';
+import type { DraftEditor } from '@/hooks/orders/useOrderDraft';
+import type { ProductScanning } from '@/hooks/scanning/useProductScanner';
 import { Button } from '../buttons/Button';
-import { IconButton } from '../buttons/IconButton';
-import { Sheet } from '../dialogs/Sheet';
-import { Input } from '../form/Input';
 import { Row, Stack } from '../layout/Stack';
+import { ScanButton } from '../scanning/ProductScanner';
 import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 
-type Props = { draft: DraftEditor; onSubmit(): Promise<void> };
+type Props = {
+  draft: DraftEditor;
+  scanner: ProductScanning;
+  hasFaults: boolean;
+  onSubmit(): Promise<void>;
+};
 
-/** Pinned under the products: the credit warning, the total, the note and Submit. */
-export function DraftActions({ draft, onSubmit }: Props): ReactNode {
+/** Pinned under the products: the warnings, the total, the camera and Submit. */
+export function DraftActions({ draft, scanner, hasFaults, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useProfile();
-  const [isNoting, setIsNoting] = useState(false);
   return (
     <>
-      {draft.overCredit > 0 && (
+      {hasFaults && <Banner tone="danger" message={t('orders.correctQuantity')} />}
+      {!hasFaults && draft.overCredit > 0 && (
         <Banner
           tone="warning"
           message={t('orders.overCredit', { amount: formatMoney(draft.overCredit) })}
@@ -35,33 +39,14 @@ export function DraftActions({ draft, onSubmit }: Props): ReactNode {
             {formatMoney(draft.total)}
           </Text>
         </Stack>
-        <IconButton
-          icon="edit-note"
-          kind={draft.note ? 'primary' : 'secondary'}
-          label={t('orders.note')}
-          onPress={() => setIsNoting(true)}
-        />
+        <ScanButton scanner={scanner} />
         <Button
           flex={1}
           label={t('orders.submit')}
-          disabled={draft.lines.length === 0}
+          disabled={draft.lines.length === 0 || hasFaults}
           onPress={onSubmit}
         />
       </Row>
-      {isNoting && (
-        <Sheet title={t('orders.note')} onClose={() => setIsNoting(false)}>
-          <Input
-            autoFocus
-            multiline
-            maxLength={1000}
-            aria-label={t('orders.note')}
-            placeholder={t('orders.noteHint')}
-            value={draft.note}
-            onChangeText={(note) => draft.change({ note })}
-          />
-          <Button label={t('common.done')} onPress={() => setIsNoting(false)} />
-        </Sheet>
-      )}
     </>
   );
 }

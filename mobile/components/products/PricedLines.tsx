@@ -8,16 +8,25 @@ import { Item } from '../data/Item';
 import { Panel } from '../layout/Panel';
 import { Text } from '../ui/Text';
 
-export function PricedLines({ lines }: { lines: WithProduct<OrderLine>[] }): ReactNode {
+type Props = { lines: WithProduct<OrderLine>[]; /** Where it differs. */ showsListPrice?: boolean };
+
+export function PricedLines({ lines, showsListPrice }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, company } = useProfile();
+
+  function describe({ qty, price, product }: WithProduct<OrderLine>): string {
+    const sum = `${formatNumber(qty)} × ${formatMoney(price)}`;
+    if (!showsListPrice || !product || product.price === price) return sum;
+    return `${sum} · ${t('orders.listPrice', { price: formatMoney(product.price) })}`;
+  }
+
   return (
     <Panel>
       {lines.map((line, index) => (
         <Item
           key={index}
           title={line.product?.name ?? t('products.unknown')}
-          subtitle={`${formatNumber(line.qty)} × ${formatMoney(line.price)}`}
+          subtitle={describe(line)}
           end={<Text variant="strong">{formatMoney(lineTotal(line, company.digits))}</Text>}
         />
       ))}

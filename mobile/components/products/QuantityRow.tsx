@@ -8,18 +8,23 @@ import { Text } from '../ui/Text';
 type Props = {
   product: Product;
   detail: string;
+  /** Stands out under the detail. */
+  remark?: string;
   qty: number;
   max?: number;
   onChange(product: Product, qty: number): void;
+  onFault?(): () => void;
 };
 
 /** A product with its stepper. With a stable `onChange`, a tap redraws this row alone. */
 export const QuantityRow = memo(function QuantityRow({
   product,
   detail,
+  remark,
   qty,
   max,
   onChange,
+  onFault,
 }: Props): ReactNode {
   const styles = useStyles();
   return (
@@ -31,11 +36,17 @@ export const QuantityRow = memo(function QuantityRow({
         <Text variant="small" color="muted">
           {detail}
         </Text>
+        {remark ? (
+          <Text variant="caption" color="accent">
+            {remark}
+          </Text>
+        ) : null}
       </Stack>
       <Stepper
         name={product.name}
         value={qty}
         max={max}
+        onFault={onFault}
         onChange={(next) => onChange(product, next)}
       />
     </Row>

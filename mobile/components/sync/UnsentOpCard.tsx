@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
-import { entities } from '@/locales/en';
+import { entityName } from '@/locales/entityName';
 import { describeRefusal } from '@/services/core/errors';
-import { discardOp, retryOp } from '@/services/core/outbox/status';
+import { discardOp, mayDiscard, retryOp } from '@/services/core/outbox/status';
 import type { OutboxOp } from '@/services/tables/sync';
 import { formatMoment } from '@/utils/format';
 import { Button } from '../buttons/Button';
@@ -19,9 +19,8 @@ export function UnsentOpCard({ op }: { op: OutboxOp }): ReactNode {
   const { store } = useSession();
   const { confirm } = useNotices();
   const hasFailed = op.status === 'failed';
-  const entity = op.entity in entities ? (op.entity as keyof typeof entities) : 'other';
   // A check-in is sent as a create, so a visit's op is named for the status that it brings.
-  const visitStatus = entity === 'visit' && (op.payload.status as VisitStatus | undefined);
+  const visitStatus = op.entity === 'visit' && (op.payload.status as VisitStatus | undefined);
 
   async function discard(): Promise<void> {
     const question = {
@@ -38,7 +37,7 @@ export function UnsentOpCard({ op }: { op: OutboxOp }): ReactNode {
       title={
         visitStatus
           ? t(`visits.changes.${visitStatus}`)
-          : t(`sync.ops.${op.op}`, { entity: t(`entities.${entity}`) })
+          : t(`sync.ops.${op.op}`, { entity: entityName(op.entity) })
       }
       pill={<UnsentPill state={hasFailed ? 'failed' : 'queued'} />}
       lines={[
@@ -56,7 +55,9 @@ export function UnsentOpCard({ op }: { op: OutboxOp }): ReactNode {
             {describeRefusal(op)}
           </Text>
           <Row>
-            <Button flex={1} kind="danger" label={t('common.discard')} onPress={discard} />
+            {mayDiscard(op) && (
+              <Button flex={1} kind="danger" label={t('common.discard')} onPress={discard} />
+            )}
             <Button
               flex={2}
               kind="secondary"

@@ -1,4 +1,11 @@
-import { creditExcess, linesTotal, withLine, type Order, type Product } from '@shelfround/domain';
+import {
+  creditExcess,
+  linesTotal,
+  withLine,
+  type Order,
+  type OrderLine,
+  type Product,
+} from '@shelfround/domain';
 import { useCallback, useRef, useState } from 'react';
 import { useNotices } from '@/context/notices';
 import { useProfile, useSession } from '@/context/session';
@@ -10,6 +17,10 @@ import { useLocalQuery } from '../core/useLocalQuery';
 export type DraftEditor = OrderDraft & {
   total: number;
   overCredit: number;
+  /** As it stands this instant, which may be ahead of `lines`. */
+  quantityOf(productId: string): number;
+  /** Gives all the lines as they then stand. */
+  setLines(lines: readonly OrderLine[]): OrderLine[];
   setQuantity(product: Product, qty: number): void;
   change(fields: Partial<OrderDraft>): void;
   submit(): Promise<Order>;
@@ -39,11 +50,24 @@ export function useOrderDraft(saved: OrderDraft): DraftEditor {
     },
     [store, notifyError],
   );
-  const setQuantity = useCallback(
-    ({ id, price }: Product, qty: number) =>
-      change({ lines: withLine(latest.current.lines, { productId: id, price, qty }) }),
+  const setLines = useCallback(
+    (lines: readonly OrderLine[]) => {
+      change({
+        lines: lines.reduce(
+          (all, { productId, qty, price }) => withLine(all, { productId, qty, price }),
+          latest.current.lines,
+        ),
+      });
+      return latest.current.lines;
+    },
     [change],
   );
+  const setQuantity = useCallback(
+    ({ id, price }: Product, qty: number) => void setLines([{ productId: id, price, qty }]),
+    [setLines],
+  );
+  const quantityOf = (id: string): number =>
+    latest.current.lines.find(({ productId }) => productId === id)?.qty ?? 0;
 
   function submit(): Promise<Order> {
     isSubmitted.current = true;
@@ -56,5 +80,5 @@ export function useOrderDraft(saved: OrderDraft): DraftEditor {
   const total = linesTotal(draft.lines, company.digits);
   const overCredit =
     customer && total > 0 ? creditExcess(customer.creditLimit, customer.balance, total) : 0;
-  return { ...draft, total, overCredit, setQuantity, change, submit };
+  return { ...draft, total, overCredit, quantityOf, setLines, setQuantity, change, submit };
 }

@@ -4,6 +4,7 @@ export const imports = {
   kinds: {
     customers: { name: 'Customers', hint: 'Adds new stores, and updates others by their code.' },
     products: { name: 'Products', hint: 'Adds new products, and updates others by their SKU.' },
+    invoices: { name: 'Invoices', hint: 'Adds new invoices, and updates others by their number.' },
   },
   fileHint:
     'Use a CSV file with a row of headings, up to {{rows, number}} rows and {{megabytes}} MB. You see a preview before anything is saved.',
@@ -55,6 +56,12 @@ export const imports = {
     unit: 'Unit',
     barcode: 'Barcode',
     category: 'Category',
+    number: 'Number',
+    customerId: 'Customer',
+    amount: 'Amount',
+    paid: 'Paid',
+    issueDate: 'Issue date',
+    dueDate: 'Due date',
   },
 
   preview: 'Preview',
@@ -68,6 +75,9 @@ export const imports = {
   decimalMark: 'Decimal mark in this file',
   decimalPoint: 'Point: 1,234.50',
   decimalComma: 'Comma: 1.234,50',
+  dateOrder: 'Dates in this file',
+  dayFirst: 'Day first: 25/03/2027',
+  monthFirst: 'Month first: 03/25/2027',
   firstRows: 'First rows',
   errorsTitle: 'Skipped rows',
   errorsHint: 'You can correct these and import the same file again. Nothing is added twice.',

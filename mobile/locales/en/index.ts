@@ -1,5 +1,7 @@
 export * from './assortments';
+export * from './attention';
 export * from './auth';
+export * from './bluetooth';
 export * from './common';
 export * from './company';
 export * from './customers';

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { Bluetooth } from './bluetooth';
 import type { Calendar } from './calendar';
 import type { Camera } from './camera';
 import type { DayPickerProps } from './DayPicker';
@@ -10,11 +11,14 @@ import type { Locator } from './location';
 import type { MapComponent } from './MapView';
 import type { Network } from './network';
 import type { TextReader } from './ocr';
+import type { PdfMaker } from './pdf';
 import type { KeyValueStore } from './preferences';
+import type { Share } from './share';
 import type { Sqlite } from './sqlite';
 
 /** Every capability that needs real hardware. The entry point hands one to `<App>`. */
 export type Device = {
+  bluetooth: Bluetooth;
   calendar: Calendar;
   camera: Camera;
   DayPicker: ComponentType<DayPickerProps>;
@@ -22,6 +26,7 @@ export type Device = {
   files: Files;
   images: Images;
   locator: Locator;
+  makePdf: PdfMaker;
   /** Null where the phone cannot show a map. */
   MapView: MapComponent | null;
   network: Network;
@@ -31,5 +36,6 @@ export type Device = {
   preferences: KeyValueStore;
   readText: TextReader;
   secrets: KeyValueStore;
+  share: Share;
   sqlite: Sqlite;
 };

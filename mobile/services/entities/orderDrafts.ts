@@ -4,6 +4,7 @@ import { createRecord, getRecord } from '../core/outbox/records';
 import { nextNumber, type Store } from '../core/store';
 import { customerType } from '../tables/customers';
 import { orderDrafts, orderType, type OrderDraft } from '../tables/orders';
+import { checkListed } from './orderProducts';
 import { originOf } from './origin';
 import { getCompany } from './settings';
 import { completeStepOfType } from './steps';
@@ -46,6 +47,7 @@ export function submitDraft(store: Store, customerId: string): Promise<Order> {
     if (!draft?.lines.length) throw new Refusal('empty_order', 'Add at least one product.');
 
     const { lines, note, customerName } = draft;
+    await checkListed(tx, customerId, lines);
     const number = await nextNumber(tx, 'O');
     await completeStepOfType(tx, customerId, 'order');
     return createRecord(

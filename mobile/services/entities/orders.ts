@@ -1,10 +1,12 @@
-import type { Order, OrderLine, OrderStatus } from '@shelfround/domain';
+import type { Order, OrderEvent, OrderLine, OrderStatus } from '@shelfround/domain';
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { getRecord, updateRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
 import { matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
-import { orders } from '../tables/orders';
+import { orders, orderType } from '../tables/orders';
+import { workLabel } from './customers';
 import { withProducts, type WithProduct } from './products';
 import { findUser } from './users';
 
@@ -15,7 +17,8 @@ export type OrderFilter = {
   statuses?: readonly OrderStatus[];
 };
 export type OrderSummary = Order & { customerName: string | null; unsent: UnsentState };
-export type OrderDetail = Omit<OrderSummary, 'lines'> & {
+export type OrderDetail = Omit<OrderSummary, 'lines' | 'history'> & {
+  history: (OrderEvent & { userName: string | undefined })[];
   lines: WithProduct<OrderLine>[];
   authorName: string | undefined;
 };
@@ -54,11 +57,21 @@ export function listOrders(
 
 export async function findOrderDetail(store: Store, id: string): Promise<OrderDetail | undefined> {
   const [order] = await listOrders(store, { id });
-  return (
-    order && {
-      ...order,
-      lines: await withProducts(store, order.lines),
-      authorName: (await findUser(store, order.userId))?.name,
-    }
-  );
+  if (!order) return undefined;
+  const nameOf = async (userId: string | null): Promise<string | undefined> =>
+    (await findUser(store, userId ?? ''))?.name;
+  return {
+    ...order,
+    lines: await withProducts(store, order.lines),
+    history: await Promise.all(
+      order.history.map(async (event) => ({ ...event, userName: await nameOf(event.userId) })),
+    ),
+    authorName: await nameOf(order.userId),
+  };
+}
+
+export async function cancelOrder(store: Store, id: string): Promise<void> {
+  const { customerId, number } = await getRecord(store, orderType, id);
+  const label = await workLabel(store, customerId, number);
+  await updateRecord(store, orderType, id, { status: 'cancelled' }, { label });
 }

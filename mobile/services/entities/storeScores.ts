@@ -1,4 +1,10 @@
-import { scoreStore, type StoreFix, type StoreScore, type Visit } from '@shelfround/domain';
+import {
+  scoreStore,
+  type StoreFindings,
+  type StoreFix,
+  type StoreScore,
+  type Visit,
+} from '@shelfround/domain';
 import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
 import { getRecord } from '../core/outbox/records';
 import type { Store } from '../core/store';
@@ -19,7 +25,8 @@ export type VisitScore = Pick<StoreScore, 'score' | 'parts'> & {
   change: number | null;
 };
 
-export async function scoreVisit(store: Store, visitId: string): Promise<StoreScore | null> {
+/** Null while the visit has found nothing. */
+export async function getFindings(store: Store, visitId: string): Promise<StoreFindings | null> {
   const { db } = store;
   const work = {
     answers: await listVisitAnswers(store, visitId),
@@ -31,11 +38,16 @@ export async function scoreVisit(store: Store, visitId: string): Promise<StoreSc
 
   const { customerId } = await getRecord(store, visitType, visitId);
   const asked = await db.select({ questions: monitorings.questions }).from(monitorings);
-  return scoreStore({
+  return {
     ...work,
     products: await listStoreProducts(store, customerId),
     questions: asked.flatMap(({ questions }) => questions),
-  });
+  };
+}
+
+export async function scoreVisit(store: Store, visitId: string): Promise<StoreScore | null> {
+  const findings = await getFindings(store, visitId);
+  return findings && scoreStore(findings);
 }
 
 async function nameOf(store: Store, { part, subject }: StoreFix): Promise<string | undefined> {

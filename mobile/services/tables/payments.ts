@@ -32,6 +32,7 @@ export const paymentType = syncedTable({
   name: 'payment',
   schema: paymentSchema,
   table: payments,
+  awaitsOffice: true,
   closedWhen: sql`true`,
 });
 

@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { syncs } from '../sync/record-types.ts';
+import { AttentionController } from './attention.controller.ts';
+import { AttentionService } from './attention.service.ts';
 import { decisionSync } from './decision.sync.ts';
 
-@Module({ providers: [syncs(decisionSync)] })
+@Module({ controllers: [AttentionController], providers: [AttentionService, syncs(decisionSync)] })
 export class AttentionModule {}

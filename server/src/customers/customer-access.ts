@@ -1,4 +1,5 @@
 import { forbidden, isOffice, Refusal, type Customer } from '@shelfround/domain';
+import { coversTerritory } from '../auth/caller.ts';
 import type { OpContext } from '../sync/record-type.ts';
 import type { Scope } from '../sync/scopes.ts';
 import { holdsTerritory } from '../territories/territory.sync.ts';
@@ -11,7 +12,8 @@ export const CUSTOMER_SCOPE: Scope = {
 };
 
 export async function requireTerritory(op: OpContext, { territoryId }: Customer): Promise<void> {
-  if (op.overridden || (await holdsTerritory(op, territoryId))) return;
+  if (op.overriddenBy && coversTerritory(op.overriddenBy, territoryId)) return;
+  if (await holdsTerritory(op, territoryId)) return;
   throw new Refusal('outside_territory', 'This customer is not in your territories.', 403);
 }
 

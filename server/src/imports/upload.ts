@@ -1,6 +1,7 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import {
+  DATE_ORDERS,
   DECIMAL_MARKS,
   IMPORT_LIMITS,
   importOptionsSchema,
@@ -28,6 +29,7 @@ export function ApiUpload(): MethodDecorator {
           dryRun: { type: 'boolean' },
           encoding: { type: 'string', default: 'utf-8' },
           decimalMark: { type: 'string', enum: [...DECIMAL_MARKS] },
+          dateOrder: { type: 'string', enum: [...DATE_ORDERS] },
           file: { type: 'string', format: 'binary' },
         },
       },

@@ -6,15 +6,39 @@ import {
   orderSchema,
   Refusal,
   SELLERS,
+  withStatus,
   type Order,
 } from '@shelfround/domain';
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
-import { ProductEntity } from '../products/product.entity.ts';
+import { CustomerEntity } from '../customers/customer.entity.ts';
 import { companyOf } from '../settings/company.ts';
-import { cappedTime } from '../sync/push/decide.ts';
-import type { RecordType } from '../sync/record-type.ts';
+import { timeOfWork } from '../sync/push/decide.ts';
+import type { OpContext, RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
+import { checkListed, flagsOf } from './order-review.ts';
 import { OrderEntity } from './order.entity.ts';
+
+async function receive(order: Order, op: OpContext): Promise<void> {
+  if (op.payload.status === 'draft')
+    throw new Refusal('draft_order', 'A draft stays on its phone until it is submitted.');
+  const customer = await op.need(CustomerEntity, order.customerId);
+  await checkListed(order, customer, op);
+  order.total = linesTotal(order.lines, (await companyOf(op)).digits);
+  order.flags = await flagsOf(order, customer, op);
+  order.history = [{ status: 'submitted', at: new Date().toISOString(), userId: order.userId }];
+}
+
+function changeStatus(order: Order, stored: Order, { caller, payload }: OpContext): void {
+  const { status } = order;
+  if (status === stored.status) return;
+  if (status === 'cancelled' && !mayCancelOrder(caller, stored.status))
+    throw new Refusal(
+      'order_confirmed',
+      'The order is confirmed. Ask a supervisor to cancel it.',
+      409,
+    );
+  Object.assign(order, withStatus(stored, { status, at: payload.updatedAt, userId: caller.id }));
+}
 
 export const orderSync: RecordType<Order> = {
   name: 'order',
@@ -27,10 +51,18 @@ export const orderSync: RecordType<Order> = {
     createdOnce: true,
     editable: ['status'],
     statuses: ORDER_STATUSES,
-    serverFields({ caller, payload, stored }) {
+    serverFields(op) {
+      const { caller, payload, stored } = op;
       if (!stored) {
-        const orderedAt = payload.orderedAt ? cappedTime(payload, 'orderedAt') : payload.updatedAt;
-        return { userId: caller.id, status: 'submitted', total: 0, orderedAt };
+        const orderedAt = timeOfWork(op, 'orderedAt');
+        return {
+          userId: caller.id,
+          status: 'submitted',
+          total: 0,
+          flags: [],
+          history: [],
+          orderedAt,
+        };
       }
       // Only a delivery marks an order delivered.
       const isTheirs =
@@ -41,23 +73,6 @@ export const orderSync: RecordType<Order> = {
       requireOwner(op, order.userId);
       await requireCustomer(op, order.customerId);
     },
-    async apply(order, op) {
-      const { stored, caller } = op;
-      if (stored) {
-        const isCancelling = order.status === 'cancelled' && stored.status !== 'cancelled';
-        if (isCancelling && !mayCancelOrder(caller, stored.status)) {
-          throw new Refusal(
-            'order_confirmed',
-            'The order is confirmed. Ask a supervisor to cancel it.',
-            409,
-          );
-        }
-        return;
-      }
-      if (op.payload.status === 'draft')
-        throw new Refusal('draft_order', 'A draft stays on its phone until it is submitted.');
-      for (const { productId } of order.lines) await op.need(ProductEntity, productId);
-      order.total = linesTotal(order.lines, (await companyOf(op)).digits);
-    },
+    apply: (order, op) => (op.stored ? changeStatus(order, op.stored, op) : receive(order, op)),
   },
 };

@@ -55,6 +55,8 @@ export type OpContext<T = unknown> = {
   readonly caller: Caller;
   /** The office is applying a refused op in its author's name. */
   readonly overridden: boolean;
+  /** Who is applying it. Their territories count beside the author's. */
+  readonly overriddenBy: Caller | undefined;
   /** `update` also for a create whose record exists. */
   readonly kind: OpKind;
   /** As sent, but with `updatedAt` capped at now. */
@@ -66,6 +68,8 @@ export type OpContext<T = unknown> = {
   need<R extends ObjectLiteral>(entity: ObjectType<R>, id: string): Promise<R>;
   /** Every row of a small table, read once. */
   all<R extends ObjectLiteral>(entity: ObjectType<R>): Promise<R[]>;
+  /** The transaction, for a query that only reads this entity's table. The op stays in the batch. */
+  read(entity: ObjectType<ObjectLiteral>): Promise<EntityManager>;
   /** The transaction, under a savepoint of this op's own. Slower: the op leaves the batch. */
   database(): Promise<EntityManager>;
   /** Wakes the ops that were refused with a `Waiting` for this key. */

@@ -1,4 +1,6 @@
+import { Refusal } from '@shelfround/domain';
 import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
+import { SYNCED_TABLES } from '../../tables';
 import { heldFiles } from '../../tables/attachments';
 import { localChanges, outbox, refusedOpType, type OutboxOp } from '../../tables/sync';
 import type { Db } from '../database';
@@ -73,12 +75,18 @@ export async function withdraw(tx: Store, { id, label }: OutboxOp): Promise<void
   });
 }
 
+export function mayDiscard({ entity, code }: OutboxOp): boolean {
+  return code === 'settled' || !SYNCED_TABLES.find(({ name }) => name === entity)?.awaitsOffice;
+}
+
 export function discardOp(store: Store, id: string): Promise<void> {
   return store.transaction(async (tx) => {
     const [op] = await tx.db
       .delete(outbox)
       .where(and(eq(outbox.id, id), eq(outbox.status, 'failed')))
       .returning();
+    if (op && !mayDiscard(op))
+      throw new Refusal('awaits_office', 'This stays until the office has settled it.', 409);
     await reconcile(tx.db, { touchedBy: [id] });
     if (op && op.entity !== refusedOpType.name) await withdraw(tx, op);
   });

@@ -19,7 +19,7 @@ export type Reference = (
 ) => Promise<(text: string) => string>;
 
 export type FieldRule = {
-  type: 'text' | 'code' | 'barcode' | 'number' | 'coordinate';
+  type: 'text' | 'code' | 'barcode' | 'number' | 'coordinate' | 'date';
   /** Headings besides the field's own name, best first, in lower case without spaces or signs. */
   headings: RegExp[];
   /** A heading to match only if the field has no default. */

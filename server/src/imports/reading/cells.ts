@@ -1,12 +1,14 @@
-import type { DecimalMark } from '@shelfround/domain';
+import type { DateOrder, DecimalMark } from '@shelfround/domain';
 import { quote, RowFault } from '../faults.ts';
 import type { FieldRule, Value } from '../kinds/kind.ts';
+import { spelledDate } from './dates.ts';
 import { spelledNumber } from './numbers.ts';
 
 /** What is known of how a column is written. */
 export type Spelling = {
   decimalMark?: DecimalMark;
   pointIsDecimal?: boolean;
+  dateOrder?: DateOrder;
   /** Every cell ends in ".0", so that is no part of a code. */
   hasZeroFractions?: boolean;
 };
@@ -54,12 +56,28 @@ function readCoordinate(text: string, field: string): number | null {
   return readNumber(text, field, { decimalMark: text.includes(',') ? ',' : '.' });
 }
 
+function readDate(text: string, field: string, { dateOrder }: Spelling): string {
+  const expected = dateOrder && spelledDate(text, dateOrder);
+  if (expected) return expected;
+
+  const [dayFirst, monthFirst] = [spelledDate(text, 'dayFirst'), spelledDate(text, 'monthFirst')];
+  const day = dayFirst ?? monthFirst;
+  if (!day) throw new RowFault(field, `${quote(text)} is not a date. Write it like 2027-03-25.`);
+  if (day === (monthFirst ?? day)) return day;
+  throw new RowFault(
+    field,
+    `${quote(text)} could be ${dayFirst} or ${monthFirst}. Choose whether the file's dates start with the day or the month.`,
+    'dateOrder',
+  );
+}
+
 const READERS: Record<FieldRule['type'], Reader> = {
   text: readText,
   code: readCode,
   barcode: (text, field) => readCode(text, field, { hasZeroFractions: true }),
   number: readNumber,
   coordinate: readCoordinate,
+  date: readDate,
 };
 
 /** Databases write an empty cell as NULL, and exports keep leading zeros with ="007". */

@@ -1,37 +1,66 @@
-import { Refusal, type DecimalMark, type ImportOptions } from '@shelfround/domain';
+import { Refusal, type DateOrder, type DecimalMark, type ImportOptions } from '@shelfround/domain';
 import type { RefusedRow } from '../faults.ts';
-import { checkingDefaults, fieldOf, type Entry, type Kind, type Values } from '../kinds/kind.ts';
+import {
+  checkingDefaults,
+  fieldOf,
+  type Entry,
+  type FieldRule,
+  type Kind,
+  type Values,
+} from '../kinds/kind.ts';
 import { inTurns, sift } from '../sift.ts';
 import { readCell, ZERO_FRACTION, type Spelling } from './cells.ts';
 import type { Columns } from './columns.ts';
+import { provenOrder } from './dates.ts';
 import { provenMark } from './numbers.ts';
 import { alignmentCheck, type Table } from './table.ts';
 
-/** Coordinates are no evidence: they are pasted from maps with a point in every country. */
-async function findSpelling({ rows, pointIsDecimal }: Table, columns: Columns): Promise<Spelling> {
-  const marks = new Set<DecimalMark | undefined>();
+/** All that the cells of one type prove about how the file is written. */
+async function findProofs<T>(
+  { rows }: Table,
+  columns: Columns,
+  type: FieldRule['type'],
+  prove: (cell: string) => T | undefined,
+): Promise<T[]> {
+  const proofs = new Set<T | undefined>();
   for (const { index, rule } of columns.values()) {
-    if (rule.type === 'number')
-      await inTurns(rows, ({ cells }) => marks.add(provenMark(cells[index] ?? '')));
+    if (rule.type === type)
+      await inTurns(rows, ({ cells }) => proofs.add(prove(cells[index] ?? '')));
   }
-  marks.delete(undefined);
-  if (marks.size === 0) return { pointIsDecimal };
-  return marks.size === 1 ? { decimalMark: [...marks][0] } : {};
+  return [...proofs].filter((proof) => proof !== undefined);
+}
+
+async function findDateOrder(table: Table, columns: Columns): Promise<DateOrder | undefined> {
+  const [order, another] = await findProofs(table, columns, 'date', provenOrder);
+  return another ? undefined : order;
+}
+
+/** Coordinates are no evidence: they are pasted from maps with a point in every country. */
+async function findSpelling(table: Table, columns: Columns): Promise<Spelling> {
+  const [decimalMark, another] = await findProofs<DecimalMark>(
+    table,
+    columns,
+    'number',
+    provenMark,
+  );
+  if (!decimalMark) return { pointIsDecimal: table.pointIsDecimal };
+  return another ? {} : { decimalMark };
 }
 
 /** Turns rows of cells into typed values under our field names. */
 export async function readEntries(
   table: Table,
   columns: Columns,
-  { decimalMark }: ImportOptions,
+  { decimalMark, dateOrder }: ImportOptions,
   refused: RefusedRow[],
 ): Promise<Entry[]> {
   const numbers = decimalMark ? { decimalMark } : await findSpelling(table, columns);
+  const dates = { dateOrder: dateOrder ?? (await findDateOrder(table, columns)) };
   const sources = [...columns].map(([field, { index, rule }]) => {
     const hasZeroFractions = table.rows.every(
       ({ cells }) => !cells[index] || ZERO_FRACTION.test(cells[index].trim()),
     );
-    return { field, index, rule, spelling: { ...numbers, hasZeroFractions } };
+    return { field, index, rule, spelling: { ...numbers, ...dates, hasZeroFractions } };
   });
   const checkAlignment = alignmentCheck(table);
   return sift(table.rows, refused, ({ row, cells }) => {

@@ -21,7 +21,13 @@ import { RowBuffer } from './row-buffer.ts';
 import { missingRecord, Waiting } from './waiting.ts';
 
 /** An op with the user in whose name it is judged. */
-export type Job = { op: Op; caller: Caller; overridden?: boolean };
+export type Job = {
+  op: Op;
+  caller: Caller;
+  overriddenBy?: Caller;
+  /** Its refusal undoes the whole transaction. */
+  isVital?: boolean;
+};
 export type Taken = { touched: RecordRef[]; provided: string[] };
 export type Verdict = Taken | Refusal;
 
@@ -136,7 +142,7 @@ export class OpRunner {
   }
 
   private contextOf(
-    { op, caller, overridden = false }: Job,
+    { op, caller, overriddenBy }: Job,
     { type, id }: Target,
     stored: SyncedRecord | undefined,
     provided: string[],
@@ -148,7 +154,8 @@ export class OpRunner {
       this.rows.find(this.types.get('entity', entity), wanted) as Promise<R | undefined>;
     return {
       caller,
-      overridden,
+      overridden: Boolean(overriddenBy),
+      overriddenBy,
       stored,
       kind: kindOf(type, op, stored),
       payload: { ...op.payload, [type.keyField]: id, updatedAt: cappedTime(op.payload) },
@@ -160,6 +167,10 @@ export class OpRunner {
       },
       all: <R>(entity: ObjectType<R>) =>
         this.rows.all(this.types.get('entity', entity)) as Promise<R[]>,
+      read: async (entity) => {
+        if (this.rows.hasUnwritten(this.types.get('entity', entity))) await this.rows.flush();
+        return this.manager;
+      },
       database: () => this.openSavepoint(),
       provides: (key) => provided.push(key),
     };

@@ -21,6 +21,13 @@ type Agenda = (manager: EntityManager, verdicts: Verdicts) => Promise<Job[]>;
 /** The slower ways to judge, each taken up once a quick try has shown the need for it. */
 type Care = { oneByOne: boolean; alone: boolean };
 
+/** Undoes a transaction whose ops had to be taken together. */
+class Undone extends Error {
+  constructor(readonly refusal: Refusal) {
+    super(refusal.message);
+  }
+}
+
 /** Commits ops, their ledger rows and the refused ops that they wake, all in one transaction. */
 @Injectable()
 export class OpsService {
@@ -44,6 +51,19 @@ export class OpsService {
 
       const seen = new Set(standing.keys());
       return ops.filter(({ id }) => !seen.has(id) && seen.add(id)).map((op) => ({ op, caller }));
+    });
+  }
+
+  /** Commits what `prepare` writes together with the ops that it gives. If one is refused, it throws that and commits nothing. */
+  async applyTogether(prepare: (manager: EntityManager) => Promise<Job[]>): Promise<void> {
+    const agenda: Agenda = async (manager) => {
+      const jobs = await prepare(manager).catch((error: unknown) => {
+        throw error instanceof Refusal ? new Undone(error) : error;
+      });
+      return jobs.map((job) => ({ ...job, isVital: true }));
+    };
+    await this.commit(agenda).catch((error: unknown) => {
+      throw error instanceof Undone ? error.refusal : error;
     });
   }
 
@@ -76,6 +96,8 @@ export class OpsService {
     let jobs = await agenda(manager, verdicts);
     while (jobs.length > 0) {
       const round = await new OpRunner(manager, this.types, oneByOne).run(jobs);
+      for (const [{ isVital }, verdict] of round)
+        if (isVital && verdict instanceof Refusal) throw new Undone(verdict);
       // Another push may be committing what an op lacks, and could not yet see that op to wake it.
       const waiting = [...round.values()].find((verdict) => verdict instanceof Waiting);
       if (waiting && !alone) throw waiting;
@@ -85,9 +107,9 @@ export class OpsService {
       const provided = [...round.values()].flatMap((verdict) =>
         verdict instanceof Refusal ? [] : verdict.provided,
       );
-      const overridden = jobs.some((job) => job.overridden);
+      const overriddenBy = jobs[0]?.overriddenBy;
       const woken = await openRefusals(manager, { waitsFor: Any(provided), withdrawn: false });
-      jobs = woken.map((job) => ({ ...job, overridden }));
+      jobs = woken.map((job) => ({ ...job, overriddenBy }));
     }
     return verdicts;
   }

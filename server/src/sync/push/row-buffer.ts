@@ -71,6 +71,10 @@ export class RowBuffer {
     this.wholeTables.delete(type);
   }
 
+  hasUnwritten(type: KnownType): boolean {
+    return Boolean(this.unwritten.get(type)?.size);
+  }
+
   async flush(): Promise<void> {
     for (const [type, rows] of this.unwritten) {
       const goneIds = [...rows.keys()].filter((id) => !rows.get(id));

@@ -1,0 +1,47 @@
+export const attention = {
+  title: 'Needs attention',
+  refresh: 'Refresh',
+  emptyTitle: 'Nothing needs attention',
+  emptyMessage: 'Refused work, flagged orders and visits, and returns to approve show here.',
+  kinds: {
+    refused: { name: 'Refused', state: 'Refused' },
+    order: { name: 'Orders', state: 'Flagged' },
+    return: { name: 'Returns', state: 'To approve' },
+    invoice: { name: 'Invoices', state: 'Differs' },
+    visit: { name: 'Visits', state: 'Flagged' },
+  },
+  counted: '{{name}} ({{total, number}})',
+  several: '× {{count, number}}',
+  noCustomer: 'Customer not on the server',
+  reasons: { paid_differs: 'Paid is {{ours}} here, but {{imported}} in the last import.' },
+  withWords: '{{text}} “{{words}}”',
+  decide: 'Decide',
+  note: 'Note for {{name}}',
+  details: 'See details',
+  noInvoiceFits: 'No invoice of this customer has that much open. Keep it as credit instead.',
+  decidedBy: '{{done}} by {{name}}.',
+  office: 'the office',
+  actions: {
+    apply: { label: 'Apply in their name', done: 'Applied' },
+    dismiss: { label: 'Do not accept', done: 'Not accepted' },
+    keep_as_credit: { label: 'Keep as credit', done: 'Kept as the customer’s credit' },
+    move_to_invoice: { label: 'Apply to another invoice', done: 'Applied to another invoice' },
+    refund: { label: 'Record a refund', done: 'Recorded as refunded' },
+    confirm: { label: 'Confirm order', done: 'Confirmed' },
+    cancel: { label: 'Cancel order', done: 'Cancelled' },
+    approve: { label: 'Approve', done: 'Approved' },
+    reject: { label: 'Reject', done: 'Rejected' },
+    keep_ours: { label: 'Keep our figure', done: 'Our paid figure was kept' },
+    take_imported: {
+      label: 'Use the imported figure',
+      done: 'The imported paid figure was accepted',
+    },
+    acknowledge: { label: 'Mark as seen', done: 'Seen' },
+  },
+} as const;
+
+export const decisions = {
+  title: 'Office decisions',
+  emptyTitle: 'No decisions yet',
+  emptyMessage: 'What the office decides about your returns, orders and refused work shows here.',
+} as const;

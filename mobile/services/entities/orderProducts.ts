@@ -1,0 +1,121 @@
+import {
+  delistedRefusal,
+  ORDERS_CONSIDERED,
+  productsFoundMissing,
+  suggestOrder,
+  type OrderLine,
+  type Product,
+  type Suggestion,
+} from '@shelfround/domain';
+import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
+import { matches, type ListRequest } from '../core/queries';
+import type { Store } from '../core/store';
+import { assortmentItems } from '../tables/assortments';
+import { customers } from '../tables/customers';
+import { products } from '../tables/products';
+import { getAssortmentStatuses } from './assortments';
+import { listOrders } from './orders';
+import { originOf } from './origin';
+import { listProducts, withProducts } from './products';
+import { getFindings } from './storeScores';
+
+const STANDING = ['queued', 'submitted', 'confirmed', 'delivered', 'partially_delivered'] as const;
+
+type Request = ListRequest & {
+  customerId: string;
+  onlyAssortment: boolean;
+  /** Just these products, in this order. */
+  ids?: string[];
+};
+
+/** What a customer can order. */
+export async function listOrderProducts(
+  store: Store,
+  { customerId, onlyAssortment, ids, search, limit }: Request,
+): Promise<Product[]> {
+  if (ids) {
+    const places = new Map(ids.map((id, place) => [id, place]));
+    const named = await listProducts(store, { search, ids, limit: -1 });
+    return named.sort((a, b) => Number(places.get(a.id)) - Number(places.get(b.id)));
+  }
+  const { productId, assortmentId, status } = assortmentItems;
+  const items = store.db
+    .select({ productId })
+    .from(assortmentItems)
+    .innerJoin(customers, eq(customers.assortmentId, assortmentId))
+    .where(and(eq(customers.id, customerId), (onlyAssortment ? ne : eq)(status, 'delisted')));
+  return store.db
+    .select()
+    .from(products)
+    .where(
+      and(
+        matches(products.search, search),
+        eq(products.deleted, false),
+        onlyAssortment ? inArray(products.id, items) : notInArray(products.id, items),
+      ),
+    )
+    .orderBy(products.search)
+    .limit(limit);
+}
+
+export async function hasAssortment(store: Store, customerId: string): Promise<boolean> {
+  return (
+    (await listOrderProducts(store, { customerId, onlyAssortment: true, search: '', limit: 1 }))
+      .length > 0
+  );
+}
+
+export async function checkListed(
+  store: Store,
+  customerId: string,
+  lines: readonly { productId: string }[],
+): Promise<void> {
+  const statuses = await getAssortmentStatuses(store, customerId);
+  const [delisted] = await withProducts(
+    store,
+    lines.filter(({ productId }) => statuses[productId] === 'delisted'),
+  );
+  if (delisted) throw delistedRefusal(delisted.product?.name ?? '');
+}
+
+/** Those that can still be ordered, at today's prices. */
+async function priced<Line extends Omit<OrderLine, 'price'>>(
+  store: Store,
+  customerId: string,
+  lines: readonly Line[],
+): Promise<(Line & OrderLine)[]> {
+  const statuses = await getAssortmentStatuses(store, customerId);
+  return (await withProducts(store, lines)).flatMap((line) =>
+    line.product && !line.product.deleted && statuses[line.productId] !== 'delisted'
+      ? [{ ...line, price: line.product.price }]
+      : [],
+  );
+}
+
+export type OrderAids = {
+  lastOrder: OrderLine[];
+  /** Lines of the last order that are no longer sold. */
+  droppedCount: number;
+  suggestions: (Suggestion & OrderLine)[];
+};
+
+export async function getOrderAids(store: Store, customerId: string): Promise<OrderAids> {
+  const latest = await listOrders(store, {
+    customerId,
+    statuses: STANDING,
+    limit: ORDERS_CONSIDERED,
+  });
+  const { visitId } = await originOf(store, customerId);
+  const findings = visitId ? await getFindings(store, visitId) : null;
+  const lastLines = latest[0]?.lines ?? [];
+  const lastOrder = await priced(store, customerId, lastLines);
+  return {
+    lastOrder,
+    droppedCount: lastLines.length - lastOrder.length,
+    suggestions: await priced(
+      store,
+      customerId,
+      suggestOrder(latest, findings ? productsFoundMissing(findings) : []),
+    ),
+  };
+}

@@ -1,0 +1,38 @@
+import { Body, Controller, Get, Param, Post, HttpCode } from '@nestjs/common';
+import {
+  ATTENTION_KINDS,
+  id,
+  OFFICE,
+  rulingSchema,
+  type AttentionItem,
+  type AttentionKind,
+  type Ruling,
+} from '@shelfround/domain';
+import { z } from 'zod';
+import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
+import type { Caller } from '../auth/caller.ts';
+import { AttentionService } from './attention.service.ts';
+
+@Controller('attention')
+@Allow(...OFFICE)
+export class AttentionController {
+  constructor(private readonly attention: AttentionService) {}
+
+  @Get()
+  list(@CurrentCaller() caller: Caller): Promise<AttentionItem[]> {
+    return this.attention.list(caller);
+  }
+
+  /** Gives what still waits. */
+  @Post(':kind/:id')
+  @HttpCode(200)
+  async decide(
+    @CurrentCaller() caller: Caller,
+    @Param('kind', { schema: z.enum(ATTENTION_KINDS) }) kind: AttentionKind,
+    @Param('id', { schema: id }) itemId: string,
+    @Body({ schema: rulingSchema }) ruling: Ruling,
+  ): Promise<AttentionItem[]> {
+    await this.attention.decide(caller, kind, itemId, ruling);
+    return this.attention.list(caller);
+  }
+}

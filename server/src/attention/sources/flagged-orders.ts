@@ -1,0 +1,34 @@
+import { OrderEntity } from '../../orders/order.entity.ts';
+import { ownJob, selectWaiting, type AttentionSource } from '../source.ts';
+
+/** Confirming an order, wherever it is done, is the answer to its flags. */
+const IS_UNSEEN = `r.flags <> '[]' AND r.status NOT IN ('confirmed', 'cancelled')
+  AND NOT r.history @> '[{"status": "confirmed"}]'
+  AND NOT EXISTS (SELECT FROM decision d WHERE d."recordId" = r.id AND d.reasons @> r.flags)`;
+
+export const flaggedOrders: AttentionSource = {
+  async list(desk, id) {
+    const orders = await selectWaiting(desk, OrderEntity, IS_UNSEEN, id).getMany();
+    return orders.map((order) => ({
+      id: order.id,
+      entity: 'order',
+      recordId: order.id,
+      at: order.orderedAt,
+      userId: order.userId,
+      customerId: order.customerId,
+      label: order.number,
+      amount: order.total,
+      reasons: order.flags.map((code) => ({ code })),
+      actions: order.status === 'submitted' ? ['confirm', 'cancel'] : ['acknowledge'],
+    }));
+  },
+  carryOut(desk, { id }, { action }) {
+    if (action === 'acknowledge') return [];
+    return [
+      ownJob(desk, 'order', 'update', {
+        id,
+        status: action === 'confirm' ? 'confirmed' : 'cancelled',
+      }),
+    ];
+  },
+};
