@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import type { Device } from '@/services/device';
-import { camera } from '@/services/device/camera';
 import { images } from '@/services/device/images';
 import { network } from '@/services/device/network';
 import { preferences } from '@/services/device/preferences';
 import { sqlite } from '@/services/device/sqlite';
 import { bluetooth } from './standIns/bluetooth';
 import { calendar } from './standIns/calendar';
+import { camera } from './standIns/camera';
 import { DayPicker } from './standIns/DayPicker';
 import { openDirections } from './standIns/directions';
 import { pickFile } from './standIns/filePicker';

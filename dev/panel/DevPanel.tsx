@@ -6,6 +6,7 @@ import { PositionControls } from './PositionControls';
 const PERMISSIONS = [
   ['allowsLocation', 'Allow location'],
   ['allowsCalendar', 'Allow calendar'],
+  ['allowsCamera', 'Allow camera'],
 ] as const;
 
 const STYLE = `

@@ -11,6 +11,7 @@ type Conditions = {
   signal: (typeof SIGNALS)[number];
   allowsLocation: boolean;
   allowsCalendar: boolean;
+  allowsCamera: boolean;
   events: CalendarEvent[];
 };
 
@@ -21,6 +22,7 @@ export const useConditions = create<Conditions>(() => ({
   signal: 'good',
   allowsLocation: true,
   allowsCalendar: true,
+  allowsCamera: true,
   events: [],
   ...(JSON.parse(localStorage.getItem(KEY) ?? '{}') as Partial<Conditions>),
 }));

@@ -12,7 +12,7 @@ export type NamedBorder = { name: string; polygon: Polygon };
 
 /** Any GeoJSON object: a collection, a feature or a geometry. */
 const nodeSchema = z.looseObject({
-  type: z.string(),
+  type: z.string().catch(''),
   features: z.array(z.unknown()).optional(),
   geometries: z.array(z.unknown()).optional(),
   properties: z.record(z.string(), z.unknown()).catch({}),
@@ -32,7 +32,7 @@ function parseJson(text: string): unknown {
 
 function polygonsIn(value: unknown, number: number): Polygon[] {
   const node = nodeSchema.safeParse(value).data;
-  if (node?.type === 'Feature') return polygonsIn(node.geometry, number);
+  if (node?.geometry) return polygonsIn(node.geometry, number);
   if (node?.geometries) return node.geometries.flatMap((part) => polygonsIn(part, number));
   if (!node || !/polygon/i.test(node.type)) return [];
   const polygon = polygonSchema.safeParse(node).data;

@@ -42,7 +42,7 @@ export function PlannerScreen(): ReactNode {
   const [prefersHere, setPrefersHere] = useState<boolean>();
   const planner = usePlanner({ userId, day });
   const guard = useDiscardGuard(planner.unsavedDays > 0);
-  const optimiser = useOptimiser();
+  const optimise = useOptimiser();
   usePositionWatch();
   const position = usePosition();
 
@@ -51,11 +51,6 @@ export function PlannerScreen(): ReactNode {
   const start = (prefersHere ?? day === today) ? here : null;
   const editing = { userId, stops, onAdd: planner.add, onRemove: planner.remove };
   const isWide = width > height;
-
-  async function optimise(): Promise<void> {
-    const ordered = await optimiser(stops, start);
-    if (ordered) planner.reorder(ordered);
-  }
 
   async function save(): Promise<void> {
     await planner.save();
@@ -76,7 +71,7 @@ export function PlannerScreen(): ReactNode {
             icon="route"
             label={t('routes.optimise')}
             disabled={stops.length < 2}
-            onPress={optimise}
+            onPress={() => optimise(stops, start).then(planner.reorder)}
           />
           <Button
             flex={1}

@@ -1,10 +1,11 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { isVisitOpen, type Visit } from '@shelfround/domain';
+import { hasPin, isVisitOpen, type Visit } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/buttons/IconButton';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Attachments } from '@/components/media/Attachments';
+import { DirectionsButton } from '@/components/map/DirectionsButton';
 import { CustomerOrders } from '@/components/orders/CustomerOrders';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { GiveUpButton } from '@/components/visits/GiveUpButton';
@@ -16,22 +17,23 @@ import { VisitActions } from '@/components/visits/VisitActions';
 import { VisitSummary } from '@/components/visits/VisitSummary';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { findStop, removeVisit } from '@/services/entities/visits';
+import { findStopWithSteps, removeVisit } from '@/services/entities/visits';
 
 export function VisitScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
   const { id } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();
-  const query = useLocalQuery(findStop, id);
+  const query = useLocalQuery(findStopWithSteps, id);
   const visit = query.data;
   if (!visit) return <PendingScreen title={t('visits.title')} query={query} />;
 
-  const { customerId, status } = visit;
+  const { customerId, status, steps } = visit;
   const isOwn = visit.userId === store.userId;
   const isPlanned = status === 'planned';
   const isOpen = isOwn && isVisitOpen(visit);
   const isActive = isOwn && status === 'in_progress';
+  const awaitsOrder = steps.some((step) => step.type === 'order' && step.status === 'todo');
 
   async function remove(planned: Visit): Promise<void> {
     await removeVisit(store, planned);
@@ -51,14 +53,15 @@ export function VisitScreen({ route }: StaticScreenProps<{ id: string }>): React
           />
         )
       }
-      footer={(isOpen || (isOwn && isPlanned)) && <VisitActions visit={visit} />}
+      footer={(isOpen || (isOwn && isPlanned)) && <VisitActions visit={visit} steps={steps} />}
     >
       <RefusalBanner recordId={id} />
       <StopCard stop={visit} onPress={() => navigation.navigate('Customer', { id: customerId })} />
+      {isPlanned && hasPin(visit) && <DirectionsButton to={visit} />}
       {isOpen && <PinOffer visit={visit} />}
-      <StepList visitId={id} isActive={isActive} />
+      <StepList steps={steps} isActive={isActive} />
       <StoreScoreCard visitId={id} />
-      <CustomerOrders customerId={customerId} visitId={id} mayOrder={isActive} />
+      <CustomerOrders customerId={customerId} visitId={id} mayOrder={isActive && !awaitsOrder} />
       <Attachments
         owner={{ type: 'visit', id, label: visit.customerName ?? '' }}
         readOnly={!isOpen}

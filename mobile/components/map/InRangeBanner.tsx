@@ -1,10 +1,11 @@
-import { distanceM, isVisitClosed, pinsInRange, SELLERS } from '@shelfround/domain';
+import { distanceM, hasPin, isVisitClosed, pinsInRange, SELLERS } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '@/context/session';
 import { usePosition } from '@/hooks/map/usePosition';
 import { useTodayPins } from '@/hooks/map/useTodayPins';
+import { currentPlace } from '@/services/core/position';
 import type { Pin } from '@/services/entities/pins';
 import { radius, space, themedStyles, TOUCH_SIZE } from '@/styles/theme';
 import { formatDistance } from '@/utils/distance';
@@ -22,7 +23,8 @@ export function InRangeBanner({ pins, onShow }: Props): ReactNode {
   const { company, user } = useProfile();
   const position = usePosition();
   const awaited = useTodayPins().filter((pin) => !isVisitClosed(pin));
-  if (!position) return null;
+  // An old fix may place the dot, but says nothing of where the user is now.
+  if (!position || !hasPin(currentPlace())) return null;
   const [first, ...others] = pinsInRange(pins, position, company.proximityRadiusM, (pin) =>
     awaited.some(({ id }) => id === pin.id),
   );

@@ -1,5 +1,13 @@
 import { boundsAround, centreOf, withoutStrays, type Point } from '@shelfround/domain';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { CLOSEST_SPAN, PinIndex } from '@/hooks/map/PinIndex';
@@ -13,11 +21,16 @@ import { IconButton } from '../buttons/IconButton';
 import { Borders } from './Borders';
 import { ClusterMarker, PinMarker, PositionMarker, type MarkedPin } from './markers';
 
+/** About five kilometres, so that a lone stop shows among its neighbours. */
+const FRAMED_SPAN = 0.05;
+
 type Props = {
   MapView: MapComponent;
   pins: Pin[];
   /** Those of the pins that stand out, such as a day's stops. They are never hidden in a cluster. */
   marked: MarkedPin[];
+  /** If given, the view opens on the marked pins, and returns to them whenever this changes. */
+  framing?: string;
   selectedIds?: string[];
   /** One pin, all those at one address, or none. */
   onSelect(pins: Pin[]): void;
@@ -49,6 +62,7 @@ function OpenedMap({
   MapView,
   pins,
   marked,
+  framing,
   selectedIds,
   onSelect,
   header,
@@ -60,9 +74,15 @@ function OpenedMap({
   const styles = useStyles();
   const [width, setWidth] = useState(useWindowDimensions().width);
   const camera = useRef<MapCamera>(null);
-  const [initialBounds] = useState(() =>
-    boundsAround(pins.length > 0 ? withoutStrays(pins) : ownPosition()),
-  );
+  const isFramed = framing !== undefined && marked.length > 0;
+  const [initialBounds] = useState(() => {
+    if (isFramed) return boundsAround(marked, FRAMED_SPAN);
+    return boundsAround(pins.length > 0 ? withoutStrays(pins) : ownPosition());
+  });
+  const frame = useEffectEvent(() => {
+    if (isFramed) camera.current?.show(boundsAround(marked, FRAMED_SPAN));
+  });
+  useEffect(() => frame(), [framing]);
   const [bounds, setBounds] = useState(initialBounds);
   const index = useMemo(() => new PinIndex(pins), [pins]);
   const { Marker, Area } = MapView;

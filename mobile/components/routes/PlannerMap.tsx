@@ -27,7 +27,18 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
   const colors = usePalette();
   const pins = useLocalQuery(listPins, userId).data;
   const [choices, setChoices] = useState<Pin[]>([]);
+  const [tappedIds, setTappedIds] = useState<string[]>([]);
   if (!pins) return null;
+
+  function add(tapped: Pin[]): void {
+    setTappedIds([...tappedIds, ...tapped.map(({ id }) => id)]);
+    onAdd(tapped);
+  }
+  // The map follows stops that come from the list, and holds still under a finger.
+  const framing = stops
+    .flatMap(({ id }) => (tappedIds.includes(id) ? [] : id))
+    .sort()
+    .join();
 
   const isStop = (pin: Pin): boolean => stops.some(({ id }) => id === pin.id);
   const marked = stops.flatMap((stop, index): MarkedPin[] =>
@@ -48,8 +59,9 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
         MapView={MapView}
         pins={pins}
         marked={marked}
+        framing={framing}
         onSelect={(chosen) =>
-          chosen.length === 1 && !chosen.some(isStop) ? onAdd(chosen) : setChoices(chosen)
+          chosen.length === 1 && !chosen.some(isStop) ? add(chosen) : setChoices(chosen)
         }
       >
         {marked.length > 0 && (
@@ -65,7 +77,7 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
                 title={pin.name}
                 subtitle={pin.address}
                 checked={isStop(pin)}
-                onPress={() => (isStop(pin) ? onRemove(pin.id) : onAdd([pin]))}
+                onPress={() => (isStop(pin) ? onRemove(pin.id) : add([pin]))}
               />
             ))}
           </Panel>

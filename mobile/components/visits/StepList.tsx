@@ -3,8 +3,7 @@ import { isExcusable, type ActivityStep } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { excuseStep, listSteps, stepName } from '@/services/entities/steps';
+import { excuseStep, stepName } from '@/services/entities/steps';
 import { completeTaskStep } from '@/services/entities/tasks';
 import { Item } from '../data/Item';
 import { ReasonSheet } from '../dialogs/ReasonSheet';
@@ -15,12 +14,11 @@ import { Chip } from '../ui/Chips';
 import { STEP_ICONS } from './stepIcons';
 import { STEP_SCREENS } from './stepScreens';
 
-type Props = { visitId: string; /** Its steps can be worked on. */ isActive: boolean };
+type Props = { steps: ActivityStep[]; /** Its steps can be worked on. */ isActive: boolean };
 
-export function StepList({ visitId, isActive }: Props): ReactNode {
+export function StepList({ steps, isActive }: Props): ReactNode {
   const { t } = useTranslation();
-  const steps = useLocalQuery(listSteps, visitId).data;
-  if (!steps?.length) return null;
+  if (steps.length === 0) return null;
   const done = steps.filter(({ status }) => status === 'done').length;
   return (
     <Section title={t('steps.progress', { done, total: steps.length })}>

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { missingSteps, type Visit } from '@shelfround/domain';
+import { missingSteps, Refusal, type ActivityStep, type Visit } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useProfile, useSession } from '@/context/session';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { listSteps } from '@/services/entities/steps';
 import { checkOut, describeMissing, pauseVisit, resumeVisit } from '@/services/entities/visits';
 import { formatDuration } from '@/utils/duration';
 import { Button } from '../buttons/Button';
@@ -15,20 +13,22 @@ import { CheckInButton } from './CheckInButton';
 import { GiveUpButton } from './GiveUpButton';
 
 /** What moves the user's own unfinished visit on. */
-export function VisitActions({ visit }: { visit: Visit }): ReactNode {
+export function VisitActions({ visit, steps }: { visit: Visit; steps: ActivityStep[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();
   const { notify } = useNotices();
   const { allowPause } = useProfile().company;
   const { id, status, customerId } = visit;
-  const steps = useLocalQuery(listSteps, id).data ?? [];
   const missing = missingSteps(steps);
   const [wasBlocked, setWasBlocked] = useState(false);
 
-  async function finish(): Promise<void> {
-    if (missing.length > 0) return setWasBlocked(true);
-    const { checkInAt, checkOutAt } = await checkOut(store, id);
+  function showBlock(error: unknown): void {
+    if (!(error instanceof Refusal && error.code === 'steps_missing')) throw error;
+    setWasBlocked(true);
+  }
+
+  function leave({ checkInAt, checkOutAt }: Visit): void {
     const count = steps.filter((step) => step.status === 'done').length;
     notify(t('visits.checkedOut', { count, duration: formatDuration(checkInAt, checkOutAt) }));
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
@@ -59,7 +59,12 @@ export function VisitActions({ visit }: { visit: Visit }): ReactNode {
             onPress={() => pauseVisit(store, id)}
           />
         )}
-        <Button flex={2} icon="logout" label={t('visits.checkOut')} onPress={finish} />
+        <Button
+          flex={2}
+          icon="logout"
+          label={t('visits.checkOut')}
+          onPress={() => checkOut(store, id).then(leave, showBlock)}
+        />
       </Row>
     </>
   );

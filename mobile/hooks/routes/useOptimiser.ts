@@ -1,4 +1,4 @@
-import type { Place, Point } from '@shelfround/domain';
+import { Refusal, type Place, type Point } from '@shelfround/domain';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
@@ -6,9 +6,9 @@ import { Unreachable } from '@/services/core/http';
 import { optimiseStops } from '@/services/entities/routes';
 import { formatDistance } from '@/utils/distance';
 
-type Optimise = <T extends Place>(stops: readonly T[], start: Point | null) => Promise<T[] | null>;
+type Optimise = <T extends Place>(stops: readonly T[], start: Point | null) => Promise<T[]>;
 
-/** Gives the stops in a shorter order and says what that saved. With no reply it says so and gives null. */
+/** Gives the stops in a shorter order and says what that saved. With no reply it refuses. */
 export function useOptimiser(): Optimise {
   const { t } = useTranslation();
   const { api } = useSession();
@@ -23,9 +23,7 @@ export function useOptimiser(): Optimise {
       );
       return ordered;
     } catch (error) {
-      if (!(error instanceof Unreachable)) throw error;
-      notify(t('routes.noReply'));
-      return null;
+      throw error instanceof Unreachable ? new Refusal('no_route', t('routes.noReply')) : error;
     }
   };
 }

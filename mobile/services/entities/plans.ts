@@ -113,13 +113,17 @@ export function proposeStops(
       .flatMap(({ day, stops }) => stops.map((stop) => ({ id: stop.id, day }))),
     (stop) => stop.id,
   );
+  // Thousands of stores share a few schedules, and date arithmetic is the slow part.
+  const verdicts = new Map<string, number | null>();
   return scheduled
     .flatMap((customer) => {
       const lastDay = (earlier.get(customer.id) ?? []).reduce(
         (last, { day }) => (last && last > day ? last : day),
         customer.lastDay,
       );
-      const overdue = daysOverdue(customer, { ...days, lastDay });
+      const key = `${customer.visitWeekdays.join()} ${customer.visitEveryWeeks} ${lastDay}`;
+      if (!verdicts.has(key)) verdicts.set(key, daysOverdue(customer, { ...days, lastDay }));
+      const overdue = verdicts.get(key) ?? null;
       return overdue === null ? [] : { ...customer, daysOverdue: overdue };
     })
     .sort((a, b) => b.daysOverdue - a.daysOverdue);

@@ -4,10 +4,10 @@ import {
   Refusal,
   VISIT_STATUSES,
   type ActivityStep,
+  type Place,
   type Visit,
   type VisitStatus,
 } from '@shelfround/domain';
-import dayjs from 'dayjs';
 import { and, between, eq, getTableColumns, inArray, ne, or, type SQL } from 'drizzle-orm';
 import { t } from '@/locales';
 import { dayBounds, dayOf } from '@/utils/days';
@@ -23,7 +23,7 @@ import { buildSteps } from './stepSources';
 import { scoreVisit } from './storeScores';
 
 /** The customer's fields are null once it has left this user's territories. */
-export type Stop = Visit & { customerName: string | null; address: string | null };
+export type Stop = Visit & Place & { customerName: string | null; address: string | null };
 
 /** A visit that is only planned is hidden once its customer has been deleted or moved away. */
 function listStops({ db }: Store, which: SQL | undefined): Promise<Stop[]> {
@@ -32,6 +32,8 @@ function listStops({ db }: Store, which: SQL | undefined): Promise<Stop[]> {
       ...getTableColumns(visits),
       customerName: customers.name,
       address: customers.address,
+      lat: customers.lat,
+      lng: customers.lng,
     })
     .from(visits)
     .leftJoin(customers, eq(customers.id, visits.customerId))
@@ -47,8 +49,12 @@ export function listDayStops(store: Store, day: string, userId = store.userId): 
   );
 }
 
-export async function findStop(store: Store, id: string): Promise<Stop | undefined> {
-  return (await listStops(store, eq(visits.id, id)))[0];
+export async function findStopWithSteps(
+  store: Store,
+  id: string,
+): Promise<(Stop & { steps: ActivityStep[] }) | undefined> {
+  const [stop] = await listStops(store, eq(visits.id, id));
+  return stop && { ...stop, steps: await listSteps(store, id) };
 }
 
 export async function findVisitInProgress(store: Store): Promise<Stop | undefined> {

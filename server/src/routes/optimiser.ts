@@ -4,7 +4,7 @@ import { LEAST_GAIN_M, LocalSearch } from './local-search.ts';
 import { Path } from './path.ts';
 
 /** Effort is counted in shakes, never in time, so that the same input gives the same answer. */
-const SHAKES_PER_STOP = 25;
+const SHAKES_PER_STOP = 16;
 const LONGEST_SHAKEN_STRETCH = 30;
 /** How long other requests wait for their turn. */
 const SLICE_MS = 1;

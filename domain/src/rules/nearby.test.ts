@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+import { pinsInRange, withoutStrays } from './nearby.ts';
+
+const north = (metres) => ({ metres, lat: 41.6 + metres / 111_195, lng: -93.6 });
+
+test('of the customers in range, one planned today comes first, then the nearest', () => {
+  const pins = [199, 201, 150, 20].map(north);
+  const found = (isPlanned) =>
+    pinsInRange(pins, north(0), 200, isPlanned).map(({ metres }) => metres);
+  expect(found(() => false)).toEqual([20, 150, 199]);
+  expect(found(({ metres }) => metres > 190)).toEqual([199, 20, 150]);
+});
+
+test('one far-off pin is a stray, and a second town is not', () => {
+  const town = Array.from({ length: 40 }, (_, n) => north(n * 100));
+  const otherTown = Array.from({ length: 8 }, (_, n) => north(300_000 + n * 100));
+  expect(withoutStrays([north(900_000), ...town])).toEqual(town);
+  expect(withoutStrays([north(900_000), ...town.slice(0, 2)])).toHaveLength(2);
+  expect(withoutStrays([...town, ...otherTown])).toHaveLength(48);
+});

@@ -1,0 +1,120 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import {
+  listPlannedStops,
+  listScheduled,
+  proposeStops,
+  savePlans,
+} from '@/services/entities/plans';
+import { optimiseStops } from '@/services/entities/routes';
+import { listDayStops, visitNow } from '@/services/entities/visits';
+import { addDays, dayOf } from '@/utils/days';
+import { minutesAgo } from '../support/records.ts';
+import { phoneOf, serverForSuite } from '../support/suite.ts';
+
+const server = await serverForSuite();
+const namesOf = (stops) => stops.map((stop) => stop.name ?? stop.customerName).join('');
+
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.restoreAllMocks();
+});
+
+async function setUp(fields = {}) {
+  const team = await server.addTeam();
+  const stores = {};
+  for (const name of 'ABCD')
+    stores[name] = await server.admin.create('customer', {
+      name,
+      territoryId: team.territory.id,
+      ...fields[name],
+    });
+  const planDay = { userId: team.rep.id, day: dayOf(new Date()) };
+  const plan = (names, startedWith = '') => ({
+    ...planDay,
+    stops: [...names].map((name) => stores[name]),
+    startedWith: [...startedWith].map((name) => stores[name].id),
+  });
+  return { ...team, stores, planDay, plan, phone: await phoneOf(team.rep) };
+}
+
+test.each([
+  ['America/Lima', '2040-05-10T21:00:00-05:00', '2040-05-11T17:00:00.000Z'],
+  ['Pacific/Auckland', '2040-05-10T07:00:00+12:00', '2040-05-11T00:00:00.000Z'],
+  ['Europe/Madrid', '2040-03-24T23:30:00+01:00', '2040-03-25T10:00:00.000Z'],
+])('a plan for tomorrow made in %s at %s is on the local day', async (zone, now, plannedAt) => {
+  const { phone, plan } = await setUp();
+  vi.stubEnv('TZ', zone);
+  vi.spyOn(Date, 'now').mockReturnValue(Date.parse(now));
+  const today = dayOf(phone.store.clock.now());
+  await savePlans(phone.store, [{ ...plan('A'), day: addDays(today, 1) }]);
+
+  const days = await Promise.all(
+    [0, 1, 2].map((n) => listDayStops(phone.store, addDays(today, n))),
+  );
+  expect(days).toMatchObject([[], [{ plannedAt }], []]);
+});
+
+test('a rep and a supervisor who plan the same stop offline make one visit', async () => {
+  const { rep, supervisor, phone, plan } = await setUp();
+  const office = await phoneOf(supervisor);
+  await savePlans(phone.store, [plan('AB')]);
+  await savePlans(office.store, [plan('BC')]);
+  await phone.sync();
+  await office.sync();
+
+  expect(await rep.records('visit')).toHaveLength(3);
+});
+
+test('saving again keeps a stop added meanwhile, and does not double one that has begun', async () => {
+  const { rep, phone, plan, planDay, stores } = await setUp();
+  await savePlans(phone.store, [plan('ABCD')]);
+  await visitNow(phone.store, stores.A.id, null);
+  await savePlans(phone.store, [plan('CA', 'ABC')]);
+  await phone.sync();
+  expect(namesOf(await listDayStops(phone.store, planDay.day))).toBe('ACD');
+
+  await savePlans(phone.store, [plan('BDC', 'CD')]);
+  await phone.sync();
+  expect(namesOf(await listPlannedStops(phone.store, planDay))).toBe('BDC');
+  expect(await rep.records('visit')).toHaveLength(4);
+});
+
+test('due stores are proposed with the most overdue first, and a missed or skipped visit does not count', async () => {
+  const weekly = { visitEveryWeeks: 1 };
+  const { rep, phone, planDay, stores } = await setUp({
+    A: weekly,
+    B: weekly,
+    C: weekly,
+    D: weekly,
+  });
+  const history = [
+    ['B', 9, 'completed'],
+    ['B', 2, 'planned'],
+    ['C', 12, 'completed'],
+    ['C', 2, 'skipped'],
+    ['D', 3, 'completed'],
+  ];
+  for (const [name, daysAgo, status] of history)
+    await rep.create('visit', {
+      customerId: stores[name].id,
+      status,
+      plannedAt: minutesAgo(daysAgo * 1440),
+    });
+  await phone.sync();
+
+  const { day } = planDay;
+  expect(
+    namesOf(proposeStops(await listScheduled(phone.store, planDay, day), { day, today: day })),
+  ).toBe('CBA');
+});
+
+test('optimising puts stops with no pin last, and says what it saved', async () => {
+  const { phone } = await setUp();
+  const at = (name, lat) => ({ name, lat, lng: lat && 2 });
+  const stops = [at('X', null), at('B', 41.02), at('A', 41.01), at('C', 41.03)];
+
+  const result = await optimiseStops(phone.session.api, stops, { lat: 41, lng: 2 });
+
+  expect(namesOf(result.stops)).toBe('ABCX');
+  expect(result.savedM).toBe(2224);
+});
