@@ -1,4 +1,4 @@
-import { OFFICE, ROLES, SELLERS, type Role } from '@shelfround/domain';
+import { OFFICE, ROLES, SELLERS, STOCK_KEEPERS, type Role } from '@shelfround/domain';
 import type { ParseKeys } from 'i18next';
 import type { IconName } from '@/components/ui/Icon';
 import type { menu } from '@/locales/en';
@@ -31,7 +31,7 @@ export const MENU: readonly MenuEntry[] = [
     label: 'orders.title',
     icon: 'receipt-long',
     roles: ROLES,
-    onTodayFor: SELLERS,
+    onTodayFor: ['rep', ...OFFICE],
   },
   {
     section: 'sales',
@@ -67,7 +67,61 @@ export const MENU: readonly MenuEntry[] = [
     label: 'products.title',
     icon: 'inventory-2',
     roles: ROLES,
-    onTodayFor: ['rep', 'warehouse'],
+    onTodayFor: ['warehouse'],
+  },
+  {
+    section: 'logistics',
+    screen: 'Dispatch',
+    label: 'dispatch.title',
+    icon: 'local-shipping',
+    roles: OFFICE,
+    onTodayFor: ['supervisor'],
+  },
+  {
+    section: 'logistics',
+    screen: 'PickLists',
+    label: 'picking.title',
+    icon: 'checklist',
+    roles: STOCK_KEEPERS,
+    onTodayFor: ['warehouse'],
+  },
+  {
+    section: 'logistics',
+    screen: 'Round',
+    label: 'deliveries.title',
+    icon: 'local-shipping',
+    roles: ['driver'],
+  },
+  {
+    section: 'logistics',
+    screen: 'Stock',
+    label: 'stock.title',
+    icon: 'warehouse',
+    roles: ['rep', 'driver', ...STOCK_KEEPERS],
+    onTodayFor: ['warehouse'],
+  },
+  {
+    section: 'logistics',
+    screen: 'DriverLog',
+    label: 'driverLog.title',
+    icon: 'speed',
+    roles: SELLERS,
+    onTodayFor: ['driver'],
+  },
+  {
+    section: 'logistics',
+    screen: 'DayCloses',
+    label: 'dayClose.title',
+    icon: 'task-alt',
+    roles: ROLES,
+    onTodayFor: ['rep', 'driver', 'warehouse'],
+  },
+  {
+    section: 'logistics',
+    screen: 'Locations',
+    label: 'locations.title',
+    icon: 'garage',
+    roles: ['admin'],
   },
   {
     section: 'stores',

@@ -26,6 +26,10 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+export function formatSigned(value: number): string {
+  return `${value > 0 ? '+' : ''}${formatNumber(value)}`;
+}
+
 export function formatTime(instant: string): string {
   return timeFormat.format(new Date(instant));
 }

@@ -10,6 +10,8 @@ import { CampaignsModule } from './campaigns/campaigns.module.ts';
 import { CONFIG, type Config } from './config.ts';
 import { CreditModule } from './credit/credit.module.ts';
 import { CustomersModule } from './customers/customers.module.ts';
+import { DayCloseModule } from './day-close/day-close.module.ts';
+import { DeliveriesModule } from './deliveries/deliveries.module.ts';
 import { DriverLogModule } from './driver-log/driver-log.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
@@ -40,6 +42,8 @@ import { VisitsModule } from './visits/visits.module.ts';
     CampaignsModule,
     CreditModule,
     CustomersModule,
+    DayCloseModule,
+    DeliveriesModule,
     DriverLogModule,
     HealthModule,
     ImportsModule,

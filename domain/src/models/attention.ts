@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { id, maybe, money, recordFields, text } from './fields.ts';
 
-export const ATTENTION_KINDS = ['refused', 'order', 'return', 'invoice', 'visit'] as const;
+export const ATTENTION_KINDS = [
+  'refused',
+  'order',
+  'return',
+  'invoice',
+  'visit',
+  'delivery',
+] as const;
 export type AttentionKind = (typeof ATTENTION_KINDS)[number];
 
 const action = z.enum([

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, instant, maybe, money, placeFields, quantity, recordFields, text } from './fields.ts';
+import { handoverSchema } from './handover.ts';
 
 export const MAX_LINES = 1000;
 
@@ -19,6 +20,8 @@ const status = z.enum([
 export const orderSchema = z.object({
   ...recordFields,
   ...placeFields,
+  // With a van, the order is a van sale.
+  ...handoverSchema.shape,
   number: maybe(text(64)),
   customerId: id,
   visitId: maybe(id),
@@ -26,6 +29,8 @@ export const orderSchema = z.object({
   orderedAt: instant,
   lines: z.array(orderLineSchema).min(1).max(MAX_LINES),
   total: money,
+  /** The value of what was handed over, once it has been. */
+  deliveredTotal: maybe(money),
   note: text(1000).default(''),
   status,
   /** What the server found on arrival that a supervisor should see. */

@@ -15,6 +15,8 @@ export const returnSchema = z.object({
   invoiceId: maybe(id),
   orderId: maybe(id),
   visitId: maybe(id),
+  /** The van that carried the goods away. */
+  vanId: maybe(id),
   /** The credit that approval gives. The server works it out. */
   amount: money,
   status: z.enum(['pending', 'approved', 'rejected']),

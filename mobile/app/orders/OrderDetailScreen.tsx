@@ -6,7 +6,8 @@ import { Button } from '@/components/buttons/Button';
 import { CustomerFact } from '@/components/customers/CustomerFact';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
-import { InvoiceCard } from '@/components/invoices/InvoiceCard';
+import { OrderDeliveries } from '@/components/deliveries/DeliverySections';
+import { HandoverInvoice } from '@/components/deliveries/HandoverInvoice';
 import { Panel } from '@/components/layout/Panel';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -20,8 +21,6 @@ import { Banner } from '@/components/ui/Banner';
 import { useNotices } from '@/context/notices';
 import { useProfile, useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { useToday } from '@/hooks/core/useToday';
-import { listInvoices } from '@/services/entities/invoices';
 import { cancelOrder, findOrderDetail } from '@/services/entities/orders';
 import { orderReceipt } from '@/services/receipts/documents';
 
@@ -33,9 +32,7 @@ export function OrderDetailScreen({
   const { store } = useSession();
   const { user, formatMoney } = useProfile();
   const { confirm } = useNotices();
-  const today = useToday();
   const query = useLocalQuery(findOrderDetail, id);
-  const invoice = useLocalQuery(listInvoices, { orderId: id }).data?.[0];
   const order = query.data;
   if (!order) return <PendingScreen title={t('orders.one')} query={query} />;
 
@@ -69,6 +66,7 @@ export function OrderDetailScreen({
       {flags.length > 0 && (
         <Banner tone="warning" message={flags.map((flag) => t(`orders.flags.${flag}`)).join(' ')} />
       )}
+      <HandoverInvoice orderId={id} />
       <Panel>
         <CustomerFact of={order} />
         {order.note && <Fact label={t('orders.note')} value={order.note} />}
@@ -76,11 +74,7 @@ export function OrderDetailScreen({
       <Section title={t('orders.lines', { count: order.lines.length })}>
         <PricedLines lines={order.lines} showsListPrice={flags.includes('off_list_price')} />
       </Section>
-      {invoice && (
-        <Section title={t('invoices.one')}>
-          <InvoiceCard invoice={invoice} today={today} />
-        </Section>
-      )}
+      <OrderDeliveries orderId={id} />
       <OrderHistory order={order} />
       <Attachments owner={{ type: 'order', id, label: title }} readOnly />
       {mayCancel && <Button kind="danger" label={t('orders.cancel')} onPress={cancel} />}

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { MAX_QUANTITY } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/buttons/IconButton';
@@ -15,6 +16,7 @@ import { useFaults } from '@/hooks/core/useFaults';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
 import { useOrderPad } from '@/hooks/orders/useOrderPad';
+import { useVanSale } from '@/hooks/orders/useVanSale';
 import { getDraft } from '@/services/entities/orderDrafts';
 import { hasAssortment } from '@/services/entities/orderProducts';
 import type { OrderDraft } from '@/services/tables/orders';
@@ -34,13 +36,14 @@ function OrderForm({ saved, isAssorted }: { saved: OrderDraft; isAssorted: boole
   const { formatMoney } = useProfile();
   const { confirm } = useNotices();
   const draft = useOrderDraft(saved);
-  const pad = useOrderPad(draft, isAssorted ? 'assortment' : 'all');
+  const vanSale = useVanSale();
+  const pad = useOrderPad(draft, isAssorted ? 'assortment' : 'all', vanSale.productIds);
   const { hasFaults, onFault } = useFaults();
   const [isNoting, setIsNoting] = useState(false);
   const hasAids = Boolean(pad.aids?.lastOrder.length || pad.aids?.suggestions.length);
 
   async function submit(): Promise<void> {
-    const { id } = await draft.submit();
+    const { id } = await draft.submit(vanSale.isOn);
     navigation.dispatch(StackActions.replace('OrderDetail', { id, isNew: true }));
   }
 
@@ -79,6 +82,7 @@ function OrderForm({ saved, isAssorted }: { saved: OrderDraft; isAssorted: boole
         }
         footer={
           <DraftActions
+            vanSale={vanSale}
             draft={draft}
             scanner={pad.scanner}
             hasFaults={hasFaults}
@@ -111,11 +115,15 @@ function OrderForm({ saved, isAssorted }: { saved: OrderDraft; isAssorted: boole
             price: formatMoney(line?.price ?? product.price),
             unit: product.unit,
           });
+          const free = vanSale.freeOf(product.id);
           return (
             <QuantityRow
+              max={free === undefined ? undefined : Math.min(free, MAX_QUANTITY)}
               product={product}
               detail={`${price} · ${product.sku}`}
-              remark={pad.reasonFor(product.id)}
+              remark={
+                free === undefined ? pad.reasonFor(product.id) : t('vanSales.free', { qty: free })
+              }
               qty={line?.qty ?? 0}
               onChange={draft.setQuantity}
               onFault={onFault}

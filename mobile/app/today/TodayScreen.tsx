@@ -8,6 +8,7 @@ import { DaySwitcher } from '@/components/dashboard/DaySwitcher';
 import { Shortcuts } from '@/components/dashboard/Shortcuts';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
+import { RoundSection } from '@/components/deliveries/DeliverySections';
 import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
 import { OpenVisits } from '@/components/today/OpenVisits';
@@ -18,6 +19,7 @@ import { useProfile } from '@/context/session';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { useDayEvents } from '@/hooks/today/useCalendar';
 import { useShownDay } from '@/hooks/today/useShownDay';
+import { listRound } from '@/services/entities/deliveries';
 import { listDayStops } from '@/services/entities/visits';
 
 export function TodayScreen(): ReactNode {
@@ -26,6 +28,7 @@ export function TodayScreen(): ReactNode {
   const maySell = SELLERS.includes(useProfile().user.role);
   const { day, today, setDay } = useShownDay();
   const stops = useSteadyQuery(listDayStops, day);
+  const round = useSteadyQuery(listRound, day).data ?? [];
   const { events, isDenied, allow } = useDayEvents(day);
 
   return (
@@ -58,8 +61,9 @@ export function TodayScreen(): ReactNode {
         <Shortcuts />
         <OpenVisits />
       </Stack>
+      <RoundSection stops={round} />
       {stops.data ? <Timeline stops={stops.data} events={events} /> : <QueryState query={stops} />}
-      {stops.data?.length === 0 && (
+      {stops.data?.length === 0 && round.length === 0 && (
         <EmptyState
           icon="event-available"
           title={t('today.emptyTitle')}

@@ -24,5 +24,10 @@ export const ATTENTION_LOOKS: Record<AttentionKind, KindLook> = {
     reasons: 'attention.reasons',
     open: (go, id) => go('Invoice', { id }),
   },
+  delivery: {
+    tone: 'warning',
+    reasons: 'deliveries.flags',
+    open: (go, id) => go('Delivery', { id }),
+  },
   visit: { tone: 'warning', reasons: 'visits.flags', open: (go, id) => go('Visit', { id }) },
 };

@@ -1,10 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useToday } from '@/hooks/core/useToday';
 import { useTodayPins } from '@/hooks/map/useTodayPins';
 import type { MapComponent } from '@/services/device/MapView';
+import { listRound } from '@/services/entities/deliveries';
 import type { Pin } from '@/services/entities/pins';
 import { space } from '@/styles/theme';
+import { DELIVERY_LOOKS } from '../deliveries/DeliveryCard';
 import { Banner } from '../ui/Banner';
 import { VISIT_LOOKS } from '../visits/VisitPill';
 import { InRangeBanner } from './InRangeBanner';
@@ -15,11 +19,19 @@ import { PinMap } from './PinMap';
 export function CustomerMap({ MapView, pins }: { MapView: MapComponent; pins: Pin[] }): ReactNode {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const marked = useTodayPins().map((pin) => ({
+  const visited = useTodayPins().map((pin) => ({
     ...pin,
     ...VISIT_LOOKS[pin.status],
     status: t(`visits.statuses.${pin.status}`),
   }));
+  const round = useLocalQuery(listRound, useToday()).data ?? [];
+  const served = round.flatMap(({ customerId, status }) => {
+    const pin = pins.find(({ id }) => id === customerId);
+    return pin
+      ? [{ ...pin, ...DELIVERY_LOOKS[status], status: t(`deliveries.statuses.${status}`) }]
+      : [];
+  });
+  const marked = [...new Map([...visited, ...served].map((pin) => [pin.id, pin])).values()];
   const select = (chosen: Pin[]): void => setSelectedIds(chosen.map(({ id }) => id));
   const selected = selectedIds.flatMap((id) => pins.find((pin) => pin.id === id) ?? []);
 

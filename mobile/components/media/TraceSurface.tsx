@@ -3,7 +3,8 @@ import { useRef, useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 type Props = {
-  uri: string;
+  /** Without a picture it is a blank sheet. */
+  uri?: string;
   size: Size;
   label: string;
   onTraced(spots: Spot[]): void;
@@ -49,7 +50,7 @@ export function TraceSurface({ uri, size, label, onTraced, children }: Props): R
       onResponderTerminate={end}
     >
       <View style={styles.layers}>
-        <Image source={{ uri }} style={size} />
+        {uri ? <Image source={{ uri }} style={size} /> : null}
         {children(shown)}
       </View>
     </View>

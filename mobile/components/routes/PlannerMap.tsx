@@ -1,4 +1,4 @@
-import { hasPin, type Point } from '@shelfround/domain';
+import type { Point } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
@@ -9,8 +9,8 @@ import { usePalette } from '@/styles/theme';
 import { Item } from '../data/Item';
 import { Sheet } from '../dialogs/Sheet';
 import { Panel } from '../layout/Panel';
-import type { MarkedPin } from '../map/markers';
 import { PinMap } from '../map/PinMap';
+import { numberedPins } from './numberedPins';
 
 type Props = {
   MapView: MapComponent;
@@ -41,18 +41,7 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
     .join();
 
   const isStop = (pin: Pin): boolean => stops.some(({ id }) => id === pin.id);
-  const marked = stops.flatMap((stop, index): MarkedPin[] =>
-    hasPin(stop)
-      ? [
-          {
-            ...stop,
-            number: index + 1,
-            status: t('routes.stop', { number: index + 1 }),
-            tone: 'info',
-          },
-        ]
-      : [],
-  );
+  const marked = numberedPins(stops);
   return (
     <>
       <PinMap

@@ -30,7 +30,7 @@ export type OrderPad = {
 };
 
 /** Which products the Order screen shows, and the quick ways to fill it. */
-export function useOrderPad(draft: DraftEditor, firstView: PadView): OrderPad {
+export function useOrderPad(draft: DraftEditor, firstView: PadView, onlyIds?: string[]): OrderPad {
   const { t } = useTranslation();
   const { store } = useSession();
   const { customerId } = draft;
@@ -44,7 +44,7 @@ export function useOrderPad(draft: DraftEditor, firstView: PadView): OrderPad {
   const list = useList(listOrderProducts, {
     customerId,
     onlyAssortment: view === 'assortment',
-    ids,
+    ids: ids ?? onlyIds,
   });
 
   function show(next: PadView, lines: readonly Pick<OrderLine, 'productId'>[] = draft.lines): void {

@@ -8,6 +8,7 @@ export const attention = {
     order: { name: 'Orders', state: 'Flagged' },
     return: { name: 'Returns', state: 'To approve' },
     invoice: { name: 'Invoices', state: 'Differs' },
+    delivery: { name: 'Deliveries', state: 'Flagged' },
     visit: { name: 'Visits', state: 'Flagged' },
   },
   counted: '{{name}} ({{total, number}})',

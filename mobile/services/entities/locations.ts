@@ -1,5 +1,5 @@
 import { Refusal, type StockLocation } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
 import { createRecord, deleteRecord, findRecord, updateRecord } from '../core/outbox/records';
 import { matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
@@ -9,16 +9,24 @@ import { users } from '../tables/users';
 export type LocationValues = Omit<StockLocation, 'id' | 'updatedAt'>;
 export type LocationSummary = StockLocation & { holderName: string | null };
 
+export type LocationFilter = { kind?: StockLocation['kind']; exceptId?: string };
+
 /** Warehouses first. */
 export function listLocations(
   { db }: Store,
-  { search = '', limit = -1, kind }: Partial<ListRequest & Pick<StockLocation, 'kind'>> = {},
+  { search = '', limit = -1, kind, exceptId = '' }: Partial<ListRequest> & LocationFilter = {},
 ): Promise<LocationSummary[]> {
   return db
     .select({ ...getTableColumns(locations), holderName: users.name })
     .from(locations)
     .leftJoin(users, eq(users.id, locations.userId))
-    .where(and(matches(locations.search, search), kind && eq(locations.kind, kind)))
+    .where(
+      and(
+        matches(locations.search, search),
+        kind && eq(locations.kind, kind),
+        ne(locations.id, exceptId),
+      ),
+    )
     .orderBy(desc(locations.kind), locations.search)
     .limit(limit);
 }

@@ -8,6 +8,7 @@ import { checkListed } from './orderProducts';
 import { originOf } from './origin';
 import { getCompany } from './settings';
 import { completeStepOfType } from './steps';
+import { prepareVanSale } from './vanSales';
 
 export function listDrafts({ db }: Store): Promise<OrderDraft[]> {
   return db.select().from(orderDrafts).orderBy(orderDrafts.customerName);
@@ -38,7 +39,11 @@ export function saveDraft(store: Store, draft: OrderDraft): Promise<void> {
 }
 
 /** Turns the draft into an order. It is used up in the same transaction, so it can go only once. */
-export function submitDraft(store: Store, customerId: string): Promise<Order> {
+export function submitDraft(
+  store: Store,
+  customerId: string,
+  { fromVan = false } = {},
+): Promise<Order> {
   return store.transaction(async (tx) => {
     const [draft] = await tx.db
       .delete(orderDrafts)
@@ -50,19 +55,21 @@ export function submitDraft(store: Store, customerId: string): Promise<Order> {
     await checkListed(tx, customerId, lines);
     const number = await nextNumber(tx, 'O');
     await completeStepOfType(tx, customerId, 'order');
+    const sale = { id: tx.newId(), customerId, lines, orderedAt: tx.clock.now() };
+    const handover = fromVan ? await prepareVanSale(tx, sale) : undefined;
     return createRecord(
       tx,
       orderType,
       {
         ...(await originOf(tx, customerId)),
         number,
-        lines,
         note,
-        orderedAt: tx.clock.now(),
+        ...sale,
+        ...handover?.fields,
         total: linesTotal(lines, (await getCompany(tx)).digits),
         status: 'queued',
       },
-      { label: `${number} · ${customerName}` },
+      { label: `${number} · ${customerName}`, expected: handover?.expected },
     );
   });
 }

@@ -1,4 +1,10 @@
-import { returnableQty, returnValue, type Return, type Sale } from '@shelfround/domain';
+import {
+  returnableQty,
+  returnMoves,
+  returnValue,
+  type Return,
+  type Sale,
+} from '@shelfround/domain';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FileContent } from '../core/media/heldFiles';
 import { createRecord, findRecord, getRecord } from '../core/outbox/records';
@@ -12,7 +18,9 @@ import { returns, returnType } from '../tables/returns';
 import { users } from '../tables/users';
 import { attachFile } from './attachments';
 import { workLabel } from './customers';
+import { expectMoves } from './handover';
 import { listInvoices, type InvoiceSummary } from './invoices';
+import { findVan } from './locations';
 import { originOf } from './origin';
 import { getCompany } from './settings';
 import { completeStepOfType } from './steps';
@@ -115,19 +123,25 @@ export function takeReturn(
     const sale = await findSale(tx, invoiceId);
     const number = await nextNumber(tx, 'T');
     const label = await workLabel(tx, customerId, number);
+    const taken = {
+      ...values,
+      id: tx.newId(),
+      userId: tx.userId,
+      vanId: (await findVan(tx))?.id ?? null,
+      returnedAt: tx.clock.now(),
+    };
     const goods = await createRecord(
       tx,
       returnType,
       {
-        ...values,
+        ...taken,
         ...(await originOf(tx, customerId)),
         number,
         orderId: sale?.orderId,
         amount: returnValue(product, qty, sale, (await getCompany(tx)).digits),
         status: 'pending',
-        returnedAt: tx.clock.now(),
       },
-      { label },
+      { label, expected: expectMoves(returnMoves(taken)) },
     );
     for (const photo of photos)
       await attachFile(tx, { type: returnType.name, id: goods.id, label }, photo);

@@ -13,3 +13,9 @@ export const visitWorkColumns = {
   userId: text().notNull(),
   createdAt: text().notNull(),
 };
+export const handoverColumns = {
+  vanId: text(),
+  invoiceId: text(),
+  invoiceNumber: text(),
+  invoiceDate: text(),
+};

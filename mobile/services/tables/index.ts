@@ -5,7 +5,9 @@ import { assetAuditType, locationAuditType, tradeAssetType } from './audits';
 import { campaignType } from './campaigns';
 import { creditType, creditUseType } from './credit';
 import { customerType } from './customers';
+import { dayCloseType } from './dayCloses';
 import { decisionType } from './decisions';
+import { deliveryType } from './deliveries';
 import { driverLogEntryType } from './driverLog';
 import { invoiceType } from './invoices';
 import { answerType, monitoringType } from './monitorings';
@@ -33,7 +35,9 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   creditType,
   creditUseType,
   customerType,
+  dayCloseType,
   decisionType,
+  deliveryType,
   driverLogEntryType,
   invoiceType,
   locationAuditType,

@@ -8,13 +8,14 @@ import {
 import { inArray } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import { placeColumns, recordColumns } from './columns';
+import { handoverColumns, placeColumns, recordColumns } from './columns';
 
 export const orders = sqliteTable(
   'order',
   {
     ...recordColumns,
     ...placeColumns,
+    ...handoverColumns,
     number: text(),
     customerId: text().notNull(),
     visitId: text(),
@@ -22,6 +23,7 @@ export const orders = sqliteTable(
     orderedAt: text().notNull(),
     lines: text({ mode: 'json' }).$type<OrderLine[]>().notNull(),
     total: real().notNull(),
+    deliveredTotal: real(),
     note: text().notNull(),
     status: text().$type<OrderStatus>().notNull(),
     flags: text({ mode: 'json' }).$type<OrderFlag[]>().notNull().default([]),

@@ -18,6 +18,7 @@ export const returns = sqliteTable(
     invoiceId: text(),
     orderId: text(),
     visitId: text(),
+    vanId: text(),
     amount: real().notNull(),
     status: text().$type<ReturnStatus>().notNull(),
     returnedAt: text().notNull(),

@@ -5,15 +5,15 @@ import {
   CoordinateColumn,
   InstantColumn,
   MoneyColumn,
-  RecordEntity,
   ReferenceColumn,
 } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
+import { HandoverColumns } from '../deliveries/handover-columns.ts';
 
 @Entity('order')
 @Index(['userId', 'orderedAt'])
 @Index(['orderedAt'], { where: `flags <> '[]'` })
-export class OrderEntity extends RecordEntity implements Order {
+export class OrderEntity extends HandoverColumns implements Order {
   @Column('text', { nullable: true }) number!: string | null;
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
   /** Not a reference: an order stands even if its visit was refused. */
@@ -22,6 +22,7 @@ export class OrderEntity extends RecordEntity implements Order {
   @InstantColumn() orderedAt!: string;
   @Column('jsonb') lines!: OrderLine[];
   @MoneyColumn() total!: number;
+  @MoneyColumn({ nullable: true }) deliveredTotal!: number | null;
   @Column('text') note!: string;
   @Column('text') status!: OrderStatus;
   @Column('jsonb', { default: [] }) flags!: OrderFlag[];

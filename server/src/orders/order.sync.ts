@@ -1,4 +1,5 @@
 import {
+  handoverSchema,
   isOffice,
   linesTotal,
   mayCancelOrder,
@@ -17,6 +18,8 @@ import type { OpContext, RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
 import { checkListed, flagsOf } from './order-review.ts';
 import { OrderEntity } from './order.entity.ts';
+import { callOffDeliveries } from '../deliveries/dispatch.ts';
+import { sellFromVan } from '../deliveries/hand-over.ts';
 
 async function receive(order: Order, op: OpContext): Promise<void> {
   if (op.payload.status === 'draft')
@@ -26,9 +29,12 @@ async function receive(order: Order, op: OpContext): Promise<void> {
   order.total = linesTotal(order.lines, (await companyOf(op)).digits);
   order.flags = await flagsOf(order, customer, op);
   order.history = [{ status: 'submitted', at: new Date().toISOString(), userId: order.userId }];
+  if (order.vanId) await sellFromVan(order, op);
+  else Object.assign(order, handoverSchema.parse({}));
 }
 
-function changeStatus(order: Order, stored: Order, { caller, payload }: OpContext): void {
+async function changeStatus(order: Order, stored: Order, op: OpContext): Promise<void> {
+  const { caller, payload } = op;
   const { status } = order;
   if (status === stored.status) return;
   if (status === 'cancelled' && !mayCancelOrder(caller, stored.status))
@@ -38,6 +44,7 @@ function changeStatus(order: Order, stored: Order, { caller, payload }: OpContex
       409,
     );
   Object.assign(order, withStatus(stored, { status, at: payload.updatedAt, userId: caller.id }));
+  if (stored.status === 'confirmed') await callOffDeliveries(await op.database(), order.id);
 }
 
 export const orderSync: RecordType<Order> = {
@@ -59,6 +66,7 @@ export const orderSync: RecordType<Order> = {
           userId: caller.id,
           status: 'submitted',
           total: 0,
+          deliveredTotal: null,
           flags: [],
           history: [],
           orderedAt,

@@ -12,6 +12,7 @@ import { InvoiceEntity } from '../invoices/invoice.entity.ts';
 import { OrderEntity } from '../orders/order.entity.ts';
 import { ProductEntity } from '../products/product.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
+import { LocationEntity } from '../stock/location.entity.ts';
 
 @Entity('return')
 @Index(['userId', 'returnedAt'])
@@ -26,6 +27,7 @@ export class ReturnEntity extends RecordEntity implements Return {
   @ReferenceColumn(() => OrderEntity, { nullable: true }) orderId!: string | null;
   /** Not a reference: a return stands even if its visit was refused. */
   @Column('uuid', { nullable: true }) visitId!: string | null;
+  @ReferenceColumn(() => LocationEntity, { nullable: true }) vanId!: string | null;
   @MoneyColumn() amount!: number;
   @Index({ where: `status = 'pending'` }) @Column('text') status!: ReturnStatus;
   @InstantColumn() returnedAt!: string;

@@ -2,6 +2,7 @@ import {
   OFFICE,
   Refusal,
   RETURN_STATUSES,
+  returnMoves,
   returnSchema,
   returnValue,
   SELLERS,
@@ -18,6 +19,7 @@ import { timeOfWork } from '../sync/push/decide.ts';
 import type { OpContext, RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
 import { ReturnEntity } from './return.entity.ts';
+import { moveStock, vanOf } from '../stock/move-stock.ts';
 
 /** Locks the invoice, so that two returns cannot both take its last units. */
 async function saleOf(op: OpContext, invoiceId: string): Promise<Sale> {
@@ -38,6 +40,8 @@ async function takeBack(goods: Return, op: OpContext): Promise<void> {
     invoiceId ? await saleOf(op, invoiceId) : null,
     (await companyOf(op)).digits,
   );
+  goods.vanId = await vanOf(op, goods.vanId);
+  await moveStock(op, returnMoves(goods));
 }
 
 export const returnSync: RecordType<Return> = {

@@ -1,12 +1,9 @@
 import { VisitEntity } from '../../visits/visit.entity.ts';
-import { selectWaiting, type AttentionSource } from '../source.ts';
-
-const IS_UNSEEN = `r.flags <> '[]'
-  AND NOT EXISTS (SELECT FROM decision d WHERE d."recordId" = r.id AND d.reasons @> r.flags)`;
+import { HAS_UNSEEN_FLAGS, selectWaiting, type AttentionSource } from '../source.ts';
 
 export const flaggedVisits: AttentionSource = {
   async list(desk, id) {
-    const visits = await selectWaiting(desk, VisitEntity, IS_UNSEEN, id).getMany();
+    const visits = await selectWaiting(desk, VisitEntity, HAS_UNSEEN_FLAGS, id).getMany();
     return visits.map((visit) => ({
       id: visit.id,
       entity: 'visit',

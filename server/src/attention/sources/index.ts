@@ -5,6 +5,7 @@ import { flaggedOrders } from './flagged-orders.ts';
 import { flaggedVisits } from './flagged-visits.ts';
 import { pendingReturns } from './pending-returns.ts';
 import { refusedWork } from './refused-work.ts';
+import { flaggedDeliveries } from './flagged-deliveries.ts';
 
 export const SOURCES: Record<AttentionKind, AttentionSource> = {
   refused: refusedWork,
@@ -12,4 +13,5 @@ export const SOURCES: Record<AttentionKind, AttentionSource> = {
   return: pendingReturns,
   invoice: disputedInvoices,
   visit: flaggedVisits,
+  delivery: flaggedDeliveries,
 };

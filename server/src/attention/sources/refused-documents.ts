@@ -14,6 +14,7 @@ const withAmount: Document = { amountOf: ({ amount }) => amount };
  */
 export const REFUSED_DOCUMENTS = new Map<string, Document>([
   ['creditUse', withAmount],
+  ['delivery', { amountOf: () => null, outlivesWithdrawal: true }],
   ['invoice', withAmount],
   [
     'order',

@@ -1,0 +1,163 @@
+import {
+  checkHandIn,
+  DECLARED_ENTITIES,
+  takings,
+  type DayClose,
+  type DayReview,
+  type DeclaredDocument,
+  type HandIn,
+} from '@shelfround/domain';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNull,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import { dayBounds, dayOf } from '@/utils/days';
+import { formatDate } from '@/utils/format';
+import { stateValue } from '../core/localState';
+import { createRecord, updateRecord } from '../core/outbox/records';
+import { currentPlace } from '../core/position';
+import { isIn, matches, type ListRequest } from '../core/queries';
+import type { Store } from '../core/store';
+import { dayCloses, dayCloseType } from '../tables/dayCloses';
+import { deliveries } from '../tables/deliveries';
+import { paymentReversals, payments } from '../tables/payments';
+import { outbox, type OutboxOp } from '../tables/sync';
+import { users } from '../tables/users';
+
+export type OwnDocument = DeclaredDocument & Pick<OutboxOp, 'status' | 'label'>;
+
+/** The work since the user last closed a day, by this phone's books. */
+export type OpenDay = Pick<DayClose, 'openedAt' | 'cash' | 'cheques'> & {
+  documents: OwnDocument[];
+};
+
+export type DayCloseSummary = DayClose & { userName: string; checkerName: string | null };
+
+/** Outlives the close itself, which leaves the phone two weeks after its check. */
+const lastClosedAt = stateValue<string | null>('lastClosedAt', null);
+
+function listOwnDocuments({ db }: Store, which: SQL): Promise<OwnDocument[]> {
+  const isOutcome = sql`${outbox.payload} ->> 'deliveredAt' is not null`;
+  const isMade = and(
+    eq(outbox.op, 'create'),
+    inArray(
+      outbox.entity,
+      DECLARED_ENTITIES.filter((entity) => entity !== 'delivery'),
+    ),
+  );
+  return db
+    .select({
+      opId: outbox.id,
+      entity: sql<DeclaredDocument['entity']>`${outbox.entity}`,
+      number: sql<string>`coalesce(${outbox.payload} ->> 'number', ${deliveries.orderNumber}, '')`,
+      status: outbox.status,
+      label: outbox.label,
+    })
+    .from(outbox)
+    .leftJoin(deliveries, eq(deliveries.id, outbox.recordId))
+    .where(and(which, or(isMade, and(eq(outbox.entity, 'delivery'), isOutcome))))
+    .orderBy(outbox.position);
+}
+
+export async function getOpenDay(store: Store): Promise<OpenDay> {
+  const { db, userId } = store;
+  const [last] = await db
+    .select({ closedAt: dayCloses.closedAt })
+    .from(dayCloses)
+    .where(eq(dayCloses.userId, userId))
+    .orderBy(desc(dayCloses.closedAt))
+    .limit(1);
+  const openedAt =
+    last?.closedAt ?? (await lastClosedAt.get(db)) ?? dayBounds(dayOf(store.clock.now()))[0];
+  const collected = await db
+    .select({ amount: payments.amount, method: payments.method })
+    .from(payments)
+    .leftJoin(
+      paymentReversals,
+      and(eq(paymentReversals.paymentId, payments.id), eq(paymentReversals.refunded, false)),
+    )
+    .where(
+      and(
+        eq(payments.userId, userId),
+        gt(payments.receivedAt, openedAt),
+        isNull(paymentReversals.id),
+      ),
+    );
+  return {
+    openedAt,
+    ...takings(collected),
+    documents: await listOwnDocuments(store, gt(outbox.createdAt, openedAt)),
+  };
+}
+
+/** A close's documents as they stand on the phone that made them. */
+export function listDeclared(store: Store, opIds: string[]): Promise<OwnDocument[]> {
+  return listOwnDocuments(store, isIn(outbox.id, opIds));
+}
+
+export function closeDay(
+  store: Store,
+  declared: Pick<DayClose, 'cash' | 'cheques'>,
+): Promise<DayClose> {
+  return store.transaction(async (tx) => {
+    const closedAt = tx.clock.now();
+    const close = {
+      ...(await getOpenDay(tx)),
+      ...declared,
+      ...currentPlace(),
+      userId: tx.userId,
+      closedAt,
+      date: dayOf(closedAt),
+    };
+    await lastClosedAt.set(tx.db, closedAt);
+    return createRecord(tx, dayCloseType, close, { label: formatDate(closedAt) });
+  });
+}
+
+/** Those that wait to be checked come first. */
+export function listDayCloses(
+  { db }: Store,
+  { search = '', limit = -1, id }: Partial<ListRequest> & { id?: string },
+): Promise<DayCloseSummary[]> {
+  const checker = alias(users, 'checker');
+  return db
+    .select({ ...getTableColumns(dayCloses), userName: users.name, checkerName: checker.name })
+    .from(dayCloses)
+    .innerJoin(users, eq(users.id, dayCloses.userId))
+    .leftJoin(checker, eq(checker.id, dayCloses.checkerId))
+    .where(and(matches(users.search, search), id ? eq(dayCloses.id, id) : undefined))
+    .orderBy(desc(dayCloses.status), desc(dayCloses.closedAt))
+    .limit(limit);
+}
+
+export async function findDayClose(store: Store, id: string): Promise<DayCloseSummary | undefined> {
+  return (await listDayCloses(store, { id }))[0];
+}
+
+export async function checkDay(
+  store: Store,
+  close: DayCloseSummary,
+  handIn: HandIn,
+  review: DayReview,
+): Promise<DayClose> {
+  checkHandIn(close, store.userId, handIn, review);
+  const checked = {
+    ...handIn,
+    review,
+    status: 'checked' as const,
+    checkerId: store.userId,
+    checkedAt: store.clock.now(),
+  };
+  return updateRecord(store, dayCloseType, close.id, checked, {
+    label: `${formatDate(close.date)} · ${close.userName}`,
+  });
+}

@@ -1,0 +1,117 @@
+import {
+  instant,
+  paymentSchema,
+  sumByProduct,
+  takings,
+  vanLines,
+  type DayClose,
+  type DayReview,
+  type Payment,
+  type Quantity,
+} from '@shelfround/domain';
+import { Any, MoreThan, type EntityManager } from 'typeorm';
+import { PaymentEntity } from '../payments/payment.entity.ts';
+import { LocationEntity } from '../stock/location.entity.ts';
+import { StockItemEntity } from '../stock/stock-item.entity.ts';
+import { StockMoveEntity } from '../stock/stock-move.entity.ts';
+import { AppliedOpEntity } from '../sync/push/applied-op.entity.ts';
+import { RefusedOpEntity } from '../sync/push/refused-op.entity.ts';
+import { DayCloseEntity } from './day-close.entity.ts';
+
+const refusedPayment = paymentSchema
+  .pick({ id: true, amount: true, method: true, updatedAt: true })
+  .extend({ receivedAt: instant.optional() });
+
+async function findProblems(
+  manager: EntityManager,
+  { documents, userId }: DayClose,
+): Promise<DayReview['problems']> {
+  const id = Any(documents.map(({ opId }) => opId));
+  const applied = new Set(
+    (await manager.find(AppliedOpEntity, { where: { id }, select: { id: true } })).map(
+      (op) => op.id,
+    ),
+  );
+  const refused = new Map(
+    (await manager.findBy(RefusedOpEntity, { id, userId })).map((op) => [
+      op.id,
+      op.outcome ?? op.message,
+    ]),
+  );
+  return documents
+    .filter(({ opId }) => !applied.has(opId))
+    .map((document) => ({
+      ...document,
+      state: refused.has(document.opId) ? 'refused' : 'missing',
+      message: refused.get(document.opId) ?? '',
+    }));
+}
+
+/** The money is in the collector's pocket whether or not the server took its payment. */
+async function findRefusedPayments(
+  manager: EntityManager,
+  { userId, openedAt, closedAt }: DayClose,
+): Promise<Pick<Payment, 'amount' | 'method'>[]> {
+  const ops = await manager.findBy(RefusedOpEntity, { userId, entity: 'payment', status: 'open' });
+  const payments = ops
+    .flatMap(({ payload }) => refusedPayment.safeParse(JSON.parse(payload)).data ?? [])
+    .filter(
+      ({ updatedAt, receivedAt = updatedAt }) => receivedAt > openedAt && receivedAt <= closedAt,
+    );
+  const byId = new Map(payments.map((payment) => [payment.id, payment]));
+  for (const { id } of await manager.findBy(PaymentEntity, { id: Any([...byId.keys()]) }))
+    byId.delete(id);
+  return [...byId.values()];
+}
+
+/** A van's account runs from its last check, since it is unloaded and counted after its driver has closed. */
+async function reviewVan(
+  manager: EntityManager,
+  { userId, openedAt, checkedAt }: DayClose,
+): Promise<Pick<DayReview, 'vanId' | 'van'>> {
+  const van = await manager.findOneBy(LocationEntity, { kind: 'van', userId });
+  if (!van) return { vanId: null, van: [] };
+
+  const lastCheck = await manager.findOne(DayCloseEntity, {
+    where: { userId, status: 'checked' },
+    order: { checkedAt: 'DESC' },
+  });
+  const movedAt = MoreThan(lastCheck?.checkedAt ?? openedAt);
+  // The lock keeps the levels and their moves of one moment.
+  const levels = await manager.find(StockItemEntity, {
+    where: { locationId: van.id },
+    order: { id: 'ASC' },
+    lock: { mode: 'for_no_key_update' },
+  });
+  const moves = await manager.findBy(StockMoveEntity, [
+    { from: van.id, movedAt },
+    { to: van.id, movedAt },
+  ]);
+  return {
+    vanId: van.id,
+    van: vanLines(van.id, sumByProduct(levels), moves, checkedAt ?? new Date().toISOString()),
+  };
+}
+
+/** What the server holds, at this moment, of the day that a user declared. Call it in a transaction. */
+export async function reviewDay(manager: EntityManager, close: DayClose): Promise<DayReview> {
+  const period = [close.userId, close.openedAt, close.closedAt];
+  const payments = await manager.query<Pick<Payment, 'amount' | 'method'>[]>(
+    `SELECT to_json(amount) AS amount, method FROM payment p
+     WHERE "userId" = $1 AND "receivedAt" > $2 AND "receivedAt" <= $3
+       AND NOT EXISTS (SELECT FROM payment_reversal WHERE "paymentId" = p.id AND NOT refunded)`,
+    period,
+  );
+  const unsaleable = await manager.query<Quantity[]>(
+    `SELECT "productId", sum(qty)::int AS qty FROM "return"
+     WHERE "userId" = $1 AND "returnedAt" > $2 AND "returnedAt" <= $3 AND "vanId" IS NOT NULL AND reason <> 'wrong_item'
+     GROUP BY "productId"`,
+    period,
+  );
+  return {
+    problems: await findProblems(manager, close),
+    ...takings([...payments, ...(await findRefusedPayments(manager, close))]),
+    ...(await reviewVan(manager, close)),
+    unsaleable,
+  };
+}

@@ -1,0 +1,90 @@
+import {
+  deliveryOutcomeSchema,
+  id,
+  parseOrRefuse,
+  Refusal,
+  wrongDriver,
+  type Fields,
+} from '@shelfround/domain';
+import { Not, type EntityManager } from 'typeorm';
+import { z } from 'zod';
+import { coversTerritory, loadCaller } from '../auth/caller.ts';
+import { CustomerEntity } from '../customers/customer.entity.ts';
+import { OrderEntity } from '../orders/order.entity.ts';
+import type { OpContext } from '../sync/record-type.ts';
+import { UserEntity } from '../users/user.entity.ts';
+import { DeliveryEntity } from './delivery.entity.ts';
+
+const withOrder = z.object({ orderId: id });
+
+/** Everything that dispatches, delivers or cancels an order holds this lock, so it goes out once. */
+export function lockOrder(manager: EntityManager, orderId: string): Promise<OrderEntity> {
+  return manager.findOneOrFail(OrderEntity, {
+    where: { id: orderId },
+    lock: { mode: 'for_no_key_update' },
+  });
+}
+
+/** A new delivery has no outcome, and takes the rest from its order. */
+export async function fieldsFromOrder(op: OpContext): Promise<Fields> {
+  const { customerId, number, lines } = await op.need(
+    OrderEntity,
+    parseOrRefuse(withOrder, op.payload).orderId,
+  );
+  const date = op.payload.date ?? op.payload.updatedAt.slice(0, 10);
+  return {
+    ...deliveryOutcomeSchema.parse({}),
+    customerId,
+    orderNumber: number,
+    lines,
+    date,
+    calledOff: false,
+    flags: [],
+  };
+}
+
+async function checkDriver({ driverId, customerId }: DeliveryEntity, op: OpContext): Promise<void> {
+  const { territoryId } = await op.need(CustomerEntity, customerId);
+  const driver =
+    (await op.need(UserEntity, driverId)).active &&
+    (await loadCaller(await op.database(), driverId));
+  if (!driver || driver.role !== 'driver' || !coversTerritory(driver, territoryId)) {
+    throw wrongDriver();
+  }
+}
+
+export async function dispatch(delivery: DeliveryEntity, op: OpContext): Promise<void> {
+  const manager = await op.database();
+  const { orderId } = delivery;
+  if ((await lockOrder(manager, orderId)).status !== 'confirmed') {
+    throw new Refusal('not_confirmed', 'Only a confirmed order can be given to a driver.', 409);
+  }
+  if (await manager.existsBy(DeliveryEntity, { orderId, status: 'assigned' })) {
+    throw new Refusal('already_dispatched', 'This order already has a driver.', 409);
+  }
+  await checkDriver(delivery, op);
+  delivery.formerDriverIds = [];
+}
+
+export async function reassign(
+  delivery: DeliveryEntity,
+  stored: DeliveryEntity,
+  op: OpContext,
+): Promise<void> {
+  await checkDriver(delivery, op);
+  delivery.formerDriverIds = [...stored.formerDriverIds, stored.driverId];
+}
+
+/** Takes an order off its driver's round. The record stays, as they may have delivered it offline. */
+export async function callOffDeliveries(
+  manager: EntityManager,
+  orderId: string,
+  exceptId?: string,
+): Promise<boolean> {
+  const { affected } = await manager.update(
+    DeliveryEntity,
+    { orderId, status: 'assigned', ...(exceptId && { id: Not(exceptId) }) },
+    { status: 'failed', calledOff: true, updatedAt: new Date().toISOString() },
+  );
+  return Boolean(affected);
+}
