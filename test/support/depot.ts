@@ -39,6 +39,17 @@ export async function addDepot(server) {
         qty,
       }),
 
+    /** The rep's order for these lines, confirmed and given to the driver, already due in any time zone. */
+    async dispatched(lines, customer = team.customer) {
+      const { id: orderId } = await team.rep.create('order', { customerId: customer.id, lines });
+      await team.supervisor.update('order', orderId, { status: 'confirmed' });
+      return team.supervisor.create('delivery', {
+        orderId,
+        driverId: driver.id,
+        date: minutesAgo(24 * 60).slice(0, 10),
+      });
+    },
+
     async levelOf(location, product) {
       const rows = await server.sql(
         'SELECT qty FROM stock_item WHERE "locationId" = $1 AND "productId" = $2',

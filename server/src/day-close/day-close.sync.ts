@@ -28,7 +28,8 @@ async function declare(close: DayClose, op: OpContext): Promise<void> {
     order: { closedAt: 'DESC' },
   });
   close.openedAt = previous?.closedAt ?? close.openedAt;
-  close.review = await reviewDay(manager, close);
+  const documents = close.documents.filter(({ opId }) => !op.takenOpIds.has(opId));
+  close.review = await reviewDay(manager, { ...close, documents });
 }
 
 async function check(close: DayClose, op: OpContext): Promise<void> {

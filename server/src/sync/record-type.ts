@@ -62,6 +62,8 @@ export type OpContext<T = unknown> = {
   /** As sent, but with `updatedAt` capped at now. */
   readonly payload: Fields & { updatedAt: string };
   readonly stored: T | undefined;
+  /** The earlier ops of this batch that were taken. The ledger does not have them yet. */
+  readonly takenOpIds: ReadonlySet<string>;
   /** A record by id, read together with the others that the push names. */
   find<R extends ObjectLiteral>(entity: ObjectType<R>, id: string): Promise<R | undefined>;
   /** Like `find`, but refuses the op until the record arrives. */

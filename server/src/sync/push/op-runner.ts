@@ -51,6 +51,7 @@ function refusalFor(error: unknown): Refusal | undefined {
  */
 export class OpRunner {
   private readonly rows: RowBuffer;
+  private readonly takenOpIds = new Set<string>();
   /** While an op has a savepoint: the last change note written before it. */
   private noteMark: string | undefined;
   /** The records whose create was left waiting in this run. */
@@ -111,6 +112,8 @@ export class OpRunner {
       const others = (await this.closeSavepoint()).filter(
         (ref) => ref[0] !== type.name || ref[1] !== id,
       );
+      provided.push(...others.map(([, otherId]) => otherId));
+      this.takenOpIds.add(job.op.id);
       return { touched: [[type.name, id], ...others], provided };
     } catch (error) {
       const refusal = refusalFor(error);
@@ -171,6 +174,7 @@ export class OpRunner {
         if (this.rows.hasUnwritten(this.types.get('entity', entity))) await this.rows.flush();
         return this.manager;
       },
+      takenOpIds: this.takenOpIds,
       database: () => this.openSavepoint(),
       provides: (key) => provided.push(key),
     };
