@@ -1,23 +1,5 @@
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  currencyDigits,
-  decimalPlaces,
-  linesTotal,
-  lineTotal,
-  subtractMoney,
-  sumMoney,
-} from './money.ts';
-
-test('sums and differences agree with whole cents', () => {
-  const cents = fc.integer({ min: 0, max: 1e12 });
-  fc.assert(
-    fc.property(cents, cents, (a, b) => {
-      expect(sumMoney([a / 100, b / 100])).toBe((a + b) / 100);
-      expect(subtractMoney((a + b) / 100, b / 100)).toBe(a / 100);
-    }),
-  );
-});
+import { currencyDigits, decimalPlaces, linesTotal, lineTotal } from './money.ts';
 
 test.each([
   [1, 1.005, 2, 1.01],

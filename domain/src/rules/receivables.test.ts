@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { checkCustomerDeletable, checkInvoice, creditExcess, openBalance } from './receivables.ts';
+import {
+  ageing,
+  checkCustomerDeletable,
+  checkInvoice,
+  creditExcess,
+  openBalance,
+} from './receivables.ts';
 
 const closed = { amount: 100, paid: 100 };
 
@@ -26,4 +32,17 @@ test('one open cent keeps a customer from being deleted', () => {
 test('an invoice cannot be paid past its amount', () => {
   expect(() => checkInvoice(closed)).not.toThrow();
   expect(() => checkInvoice({ amount: 100, paid: 100.01 })).toThrow('below what has been paid');
+});
+
+test('an invoice ages from the day after it is due, 30 days to a band', () => {
+  const dueDates = [
+    '2027-04-01',
+    '2027-03-31',
+    '2027-03-02',
+    '2027-03-01',
+    '2027-01-01',
+    '2026-12-31',
+  ];
+  const invoices = dueDates.map((dueDate) => ({ amount: 10, paid: 9, dueDate }));
+  expect(ageing(invoices, '2027-04-01').map(({ amount }) => amount)).toEqual([1, 2, 1, 1, 1]);
 });

@@ -65,15 +65,18 @@ export async function listOpenRefusals(desk: Desk): Promise<OpenRefusal[]> {
     ...new Set(ops.map(({ userId }) => userId)),
   ]);
   const territoriesOf = new Map(authors.map(({ id, territoryIds }) => [id, territoryIds]));
+  const awaited = new Set(ops.flatMap(({ op, recordId }) => (op === 'create' && recordId) || []));
 
   return ops.flatMap((op) => {
+    const isDocument = REFUSED_DOCUMENTS.has(op.entity);
+    // What only waits for another refused op shares that op's fate.
+    if (!isDocument && awaited.has(op.waitsFor ?? '')) return [];
     const home = op.links.map((id) => homes.get(id)).find(Boolean);
     const territoryIds = home ? [home.territoryId] : territoriesOf.get(op.userId);
     const isTheirs =
       caller.role === 'admin' || territoryIds?.some((id) => coversTerritory(caller, id));
     // The same document has since been taken under another op id.
-    const isTaken =
-      op.op === 'create' && REFUSED_DOCUMENTS.has(op.entity) && home?.id === op.recordId;
+    const isTaken = op.op === 'create' && isDocument && home?.id === op.recordId;
     return isTheirs && !isTaken ? [{ ...op, customerId: home?.customerId ?? null }] : [];
   });
 }

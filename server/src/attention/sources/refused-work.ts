@@ -81,14 +81,7 @@ export const refusedWork: AttentionSource<Item> = {
   async list(desk) {
     const refusals = await listOpenRefusals(desk);
     const { digits } = readCompany(await desk.manager.find(SettingEntity));
-    const awaited = new Set(
-      refusals.flatMap(({ op, recordId }) => (op === 'create' && recordId) || []),
-    );
-    // What only waits for another refused op shares that op's fate.
-    const own = refusals.filter(
-      ({ entity, waitsFor }) => REFUSED_DOCUMENTS.has(entity) || !awaited.has(waitsFor ?? ''),
-    );
-    return [...groupBy(own, groupOf).values()].map((ops) => {
+    return [...groupBy(refusals, groupOf).values()].map((ops) => {
       const first = ops[0] as OpenRefusal;
       const { id, entity, recordId, userId, customerId, payload, code, message } = first;
       const count = new Set(ops.map((op) => op.recordId ?? op.id)).size;
