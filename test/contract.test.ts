@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startFakeServer } from '../dev/scripts/fakeServer/server.ts';
 import { TEST_PASSWORD } from '../dev/scripts/testLogins.ts';
+import { download, makePng, upload } from './support/media.ts';
 import { lineOf, makeRecord } from './support/records.ts';
 import { makeOp, PASSWORD, startServer, TestUser } from './support/server.ts';
 
@@ -51,6 +52,16 @@ describe.each([
       status: 200,
       records: { order: [{ status: 'submitted', total: 10, lines }] },
     });
+  });
+
+  test('keeps the first file sent for an attachment, and gives it back unchanged', async () => {
+    const owner = { ownerType: 'product', ownerId: (await user.create('product')).id };
+    const { id } = await user.create('attachment', { ...owner, mime: 'image/png' });
+    const { body } = await upload(user, id, makePng(2, 2));
+
+    expect(await upload(user, id, makePng(3, 3))).toEqual({ status: 200, body });
+    expect(await download(user, body.storageKey)).toEqual(makePng(2, 2));
+    expect(await user.record('attachment', id)).toMatchObject({ ...body, uploaded: true });
   });
 
   test('changes nothing on a replay, and answers with the record as it is now', async () => {

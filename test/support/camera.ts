@@ -61,3 +61,8 @@ export const FAKE_CAMERA = {
 };
 
 export const CAMERA_ALLOWED = { permissions: ['geolocation', 'camera'] };
+
+/** In a browser the camera says that it is ready before it has a frame to give. */
+export async function untilCameraShows({ page }) {
+  await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+}

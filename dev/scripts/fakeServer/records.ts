@@ -28,9 +28,13 @@ export class FakeRecords {
     this.entries.set(`${entity} ${key}`, { entity, key, record, stamp: this.lastStamp });
   }
 
+  find(entity: string, key: string): Fields | null {
+    return this.entries.get(`${entity} ${key}`)?.record ?? null;
+  }
+
   push({ id, entity, op, payload }: Op, isRefusing: boolean): OpResult {
     const key = keyOf(payload);
-    let record = this.entries.get(`${entity} ${key}`)?.record ?? null;
+    let record = this.find(entity, key);
     if (!this.appliedOps.has(id)) {
       if (isRefusing)
         return {

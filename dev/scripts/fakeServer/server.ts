@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { basename } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
@@ -18,11 +19,13 @@ import {
 import { z } from 'zod';
 import { TEST_TERRITORY } from '../testLogins.ts';
 import { FAKE_USERS, FakeAccounts } from './accounts.ts';
+import { FakeMedia } from './media.ts';
 import { FakeRecords } from './records.ts';
 
 const HEADERS = {
   'content-type': 'application/json',
   'access-control-allow-origin': '*',
+  'access-control-expose-headers': '*',
   'access-control-allow-methods': '*',
   'access-control-allow-headers': 'authorization, content-type',
 };
@@ -41,11 +44,12 @@ function toErrorBody(error: unknown): ErrorBody {
   return { statusCode: status, code, message };
 }
 
-/** Sign-in and sync in memory, with no scopes and no business rules. */
+/** Sign-in, sync and media in memory, with no scopes and no business rules. */
 export async function startFakeServer(port: number): Promise<{ url: string; stop(): void }> {
   const switches = { delayMs: 0, offline: false, refuse: false };
   const accounts = new FakeAccounts();
   const records = new FakeRecords();
+  const media = new FakeMedia(records);
   const updatedAt = new Date().toISOString();
   records.save('territory', TEST_TERRITORY.id, { ...TEST_TERRITORY, updatedAt });
   for (const { login, ...user } of FAKE_USERS)
@@ -78,14 +82,24 @@ export async function startFakeServer(port: number): Promise<{ url: string; stop
     accounts.check(request.headers.authorization);
     if (route === 'GET /sync') return records.pull(parseOrRefuse(pullSchema, query));
     if (route === 'POST /sync/ops') return push(await body(pushSchema));
+    if (route === 'POST /media') return media.upload(request, switches.refuse);
+    if (route.startsWith('GET /media/')) return media.download(basename(pathname));
     throw new Refusal('not_found', 'This needs the real server.', 404);
   }
 
   const server = createServer((request, response) => {
     const reply = (status: number, body: unknown): unknown =>
       response.writeHead(status, HEADERS).end(JSON.stringify(body));
+    const replyFile = async (file: Blob): Promise<unknown> =>
+      response
+        .writeHead(200, {
+          ...HEADERS,
+          'content-type': file.type,
+          'content-disposition': 'attachment',
+        })
+        .end(Buffer.from(await file.arrayBuffer()));
     answer(request).then(
-      (body) => reply(200, body),
+      (body) => (body instanceof Blob ? replyFile(body) : reply(200, body)),
       (error: unknown) => {
         const body = toErrorBody(error);
         reply(body.statusCode, body);

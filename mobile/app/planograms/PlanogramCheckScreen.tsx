@@ -13,6 +13,7 @@ import { SlotBox } from '@/components/planograms/SlotBox';
 import { SlotVerdict } from '@/components/planograms/SlotVerdict';
 import { Text } from '@/components/ui/Text';
 import { StepProgress, StepToolbar } from '@/components/visits/StepToolbar';
+import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import {
@@ -35,6 +36,7 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();
+  const { notifyError } = useNotices();
   const [slotId, setSlotId] = useState<string | null>(null);
   const [camera, setCamera] = useState<{ slotId: string | null }>();
   const results = new Map(slotResults.map((result) => [result.slotId, result]));
@@ -54,7 +56,10 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
           <SlotVerdict
             name={chosen.product?.name ?? t('planograms.noProduct')}
             result={results.get(chosen.id)}
-            onMark={(compliant) => markSlot(store, step.id, chosen.id, compliant)}
+            // Not awaited: the same button must take the next slot's mark at once.
+            onMark={(compliant) =>
+              void markSlot(store, step.id, chosen.id, compliant).catch(notifyError)
+            }
             onCamera={() => setCamera({ slotId })}
           />
         ) : (

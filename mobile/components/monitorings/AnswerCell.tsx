@@ -25,6 +25,9 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
   const name = [label, product?.name ?? topic.category].filter(Boolean).join(', ');
   const last = lastAnswers?.[cell.key];
 
+  /** The camera is when a phone most often kills an app, so everything is on disk first. */
+  const shoot = (): Promise<void> => sheet.save().then(() => openCamera(cell));
+
   /** Tapping the chosen one again clears it. */
   function chips(choices: Choice<string>[]): ReactNode {
     return (
@@ -38,7 +41,8 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
   }
 
   function control(): ReactNode {
-    if (type === 'choice') return null;
+    if (type === 'choice')
+      return chips(options?.map((option) => ({ value: option, label: option })) ?? []);
     if (type === 'bool')
       return chips([
         { value: 'true', label: t('monitorings.yes') },
@@ -50,7 +54,7 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
           kind="secondary"
           icon="add-a-photo"
           label={t('media.addPhoto')}
-          onPress={() => openCamera(cell)}
+          onPress={shoot}
         />
       );
     return (
@@ -66,11 +70,7 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
           onBlur={() => sheet.saveNow()}
           end={
             type === 'number' ? (
-              <IconButton
-                icon="document-scanner"
-                label={t('ocr.scan', { name })}
-                onPress={() => openCamera(cell)}
-              />
+              <IconButton icon="document-scanner" label={t('ocr.scan', { name })} onPress={shoot} />
             ) : (
               <Text color="muted" style={styles.unit}>
                 {t('monitorings.cm')}
@@ -84,7 +84,7 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
 
   return (
     <View role="group" aria-label={name} style={styles.cell}>
-      <Row>
+      <Row style={styles.line}>
         <View style={styles.label}>
           <Text>{label}</Text>
           {cell.totalKey ? <ShareNote cell={cell} /> : null}
@@ -95,10 +95,8 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
           )}
           {last && type !== 'photo' && <LastAnswerNote type={type} answer={last} />}
         </View>
-        {control()}
+        <View style={styles.control}>{control()}</View>
       </Row>
-      {type === 'choice' &&
-        chips(options?.map((option) => ({ value: option, label: option })) ?? [])}
       {fault ? (
         <Text role="alert" variant="small" color="danger" align="right">
           {fault}
@@ -118,7 +116,10 @@ export function AnswerCell({ cell }: { cell: Cell }): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { gap: space.xs },
-  label: { flex: 1 },
+  // Choices that do not fit beside their question go under it.
+  line: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: 100 },
+  control: { maxWidth: '100%' },
   number: { width: 136 },
   unit: { paddingRight: space.md },
 });

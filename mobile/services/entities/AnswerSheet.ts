@@ -7,6 +7,7 @@ import {
   topicKey,
   type ActivityStep,
 } from '@shelfround/domain';
+import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { t } from '@/locales';
 import { describeError } from '../core/errors';
@@ -19,7 +20,7 @@ import {
   getLastLengths,
   listVisitAnswers,
   removeAnswerPhoto,
-  saveAnswer,
+  saveAnswers,
   type AnswerContent,
 } from './answers';
 import { listStoreProducts } from './assortments';
@@ -38,6 +39,7 @@ type Entries = Record<string, AnswerContent | undefined>;
 export class AnswerSheet {
   readonly entries: StoreApi<Entries>;
   private readonly unsaved = new Set<Cell>();
+  private readonly saving = new Mutex();
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   private constructor(
@@ -119,12 +121,33 @@ export class AnswerSheet {
     this.save().catch(this.onError);
   }
 
+  /** Answers given during one save go together in the next. So do those that failed to save. */
+  save(): Promise<void> {
+    clearTimeout(this.timer);
+    return this.saving.runExclusive(async () => {
+      const cells = [...this.unsaved];
+      const given = cells.map((cell) => ({
+        topic: cell.topic,
+        content: { value: this.read(cell).value, source: this.entryOf(cell.key).source },
+      }));
+      this.unsaved.clear();
+      try {
+        if (given.length > 0) await saveAnswers(this.store, this.step, given);
+      } catch (error) {
+        cells.forEach((cell) => this.unsaved.add(cell));
+        throw error;
+      }
+    });
+  }
+
   async addPhoto({ key, topic }: Cell, photo: FileContent): Promise<void> {
-    this.entries.setState({ [key]: await addAnswerPhoto(this.store, this.step, topic, photo) });
+    const photoIds = await addAnswerPhoto(this.store, this.step, topic, photo);
+    this.entries.setState({ [key]: { ...BLANK, photoIds } });
   }
 
   async removePhoto({ key, topic }: Cell, id: string): Promise<void> {
-    this.entries.setState({ [key]: await removeAnswerPhoto(this.store, this.step, topic, id) });
+    const photoIds = await removeAnswerPhoto(this.store, this.step, topic, id);
+    this.entries.setState({ [key]: { ...BLANK, photoIds } });
   }
 
   /** Refuses while an entry is at fault, or nothing has been answered. */
@@ -161,25 +184,6 @@ export class AnswerSheet {
       };
     } catch (error) {
       return { value: '', fault: describeError(error) };
-    }
-  }
-
-  /** What fails to save is tried again with the next answer. */
-  private async save(): Promise<void> {
-    const cells = [...this.unsaved];
-    clearTimeout(this.timer);
-    this.unsaved.clear();
-    if (cells.length === 0) return;
-    try {
-      await this.store.transaction(async (tx) => {
-        for (const cell of cells) {
-          const content = { value: this.read(cell).value, source: this.entryOf(cell.key).source };
-          await saveAnswer(tx, this.step, cell.topic, content);
-        }
-      });
-    } catch (error) {
-      cells.forEach((cell) => this.unsaved.add(cell));
-      throw error;
     }
   }
 }

@@ -7,16 +7,18 @@ import {
   type Answer,
   type AnswerTopic,
 } from '@shelfround/domain';
-import { and, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
 import { t } from '@/locales';
 import type { FileContent } from '../core/media/heldFiles';
-import { findRecord } from '../core/outbox/records';
+import { createRecords, findRecord, updateRecord } from '../core/outbox/records';
 import { currentPlace } from '../core/position';
 import { isIn } from '../core/queries';
 import type { Store } from '../core/store';
+import { readRows } from '../core/syncedTable';
 import { answers, answerType } from '../tables/monitorings';
 import { attachFile, removeAttachment } from './attachments';
-import { saveWork, workId, workOwner } from './visitWork';
+import { workLabel } from './customers';
+import { workId, workOwner } from './visitWork';
 
 export type AnswerContent = Pick<Answer, 'value' | 'photoIds' | 'source'>;
 export type LastAnswer = Pick<Answer, 'value' | 'photoIds' | 'createdAt'>;
@@ -103,43 +105,76 @@ function findAnswer(
   return findRecord(store, answerType, workId(step, topicKey(topic)));
 }
 
-/** What only the first save of an answer sets. */
-async function originOf(
+type Given = { topic: AnswerTopic; content: Partial<AnswerContent> };
+
+async function createAnswers(
   tx: Store,
   step: ActivityStep,
-  topic: AnswerTopic,
-): Promise<Partial<Answer>> {
-  const own = and(
-    eq(answers.userId, tx.userId),
-    eq(questionId, topic.questionId),
-    sql`${productId} is ${topic.productId}`,
+  given: (Given & { id: string })[],
+  label: string,
+): Promise<void> {
+  const { visitId, customerId } = step;
+  const { userId } = tx;
+  const last = await readLast(
+    tx,
+    step,
+    and(
+      eq(answers.userId, userId),
+      isIn(
+        questionId,
+        given.map(({ topic }) => topic.questionId),
+      ),
+      or(
+        isNull(productId),
+        isIn(
+          productId,
+          given.map(({ topic }) => topic.productId ?? ''),
+        ),
+      ),
+    ),
   );
-  const previous = (await readLast(tx, step, own))[topicKey(topic)];
-  return { ...currentPlace(), previousValue: previous?.value, previousAt: previous?.createdAt };
+  const origin = {
+    ...currentPlace(),
+    visitId,
+    customerId,
+    userId,
+    monitoringId: step.monitoringId ?? '',
+    createdAt: tx.clock.now(),
+  };
+  await createRecords(
+    tx,
+    answerType,
+    given.map(({ id, topic, content }) => {
+      const { value: previousValue, createdAt: previousAt } = last[topicKey(topic)] ?? {};
+      return { label, fields: { id, ...origin, ...topic, ...content, previousValue, previousAt } };
+    }),
+  );
 }
 
-export function saveAnswer(
-  store: Store,
-  step: ActivityStep,
-  topic: AnswerTopic,
-  content: Partial<AnswerContent>,
-): Promise<Answer> {
+export function saveAnswers(store: Store, step: ActivityStep, given: Given[]): Promise<void> {
   return store.transaction(async (tx) => {
-    const base = (await findAnswer(tx, step, topic)) ?? {
-      ...(await originOf(tx, step, topic)),
-      ...topic,
-      monitoringId: step.monitoringId ?? '',
-    };
-    return saveWork(tx, answerType, { step, subject: topicKey(topic) }, { ...base, ...content });
+    const label = await workLabel(tx, step.customerId, step.title);
+    const all = given.map((one) => ({ ...one, id: workId(step, topicKey(one.topic)) }));
+    const stored = await readRows(
+      tx.db,
+      answerType,
+      all.map(({ id }) => id),
+    );
+    const storedIds = new Set(stored.map(({ id }) => id));
+    for (const { id, content } of all.filter((one) => storedIds.has(one.id)))
+      await updateRecord(tx, answerType, id, content, { label });
+    const fresh = all.filter(({ id }) => !storedIds.has(id));
+    if (fresh.length > 0) await createAnswers(tx, step, fresh, label);
   });
 }
 
+/** Gives the answer's photos as they then are. */
 export function addAnswerPhoto(
   store: Store,
   step: ActivityStep,
   topic: AnswerTopic,
   photo: FileContent,
-): Promise<Answer> {
+): Promise<string[]> {
   return store.transaction(async (tx) => {
     const id = tx.newId();
     const before = (await findAnswer(tx, step, topic))?.photoIds ?? [];
@@ -148,9 +183,10 @@ export function addAnswerPhoto(
         'too_many_photos',
         t('monitorings.photoLimit', { count: MAX_ANSWER_PHOTOS }),
       );
-    const answer = await saveAnswer(tx, step, topic, { photoIds: [...before, id] });
+    const after = [...before, id];
+    await saveAnswers(tx, step, [{ topic, content: { photoIds: after } }]);
     await attachFile(tx, workOwner(step, answerType, topicKey(topic)), { ...photo, id });
-    return answer;
+    return after;
   });
 }
 
@@ -159,10 +195,12 @@ export function removeAnswerPhoto(
   step: ActivityStep,
   topic: AnswerTopic,
   id: string,
-): Promise<Answer> {
+): Promise<string[]> {
   return store.transaction(async (tx) => {
     const before = (await findAnswer(tx, step, topic))?.photoIds ?? [];
     await removeAttachment(tx, id, step.title);
-    return saveAnswer(tx, step, topic, { photoIds: before.filter((other) => other !== id) });
+    const after = before.filter((other) => other !== id);
+    await saveAnswers(tx, step, [{ topic, content: { photoIds: after } }]);
+    return after;
   });
 }

@@ -8,7 +8,7 @@ import {
 import { and, count, eq, getTableColumns, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import { t } from '@/locales';
 import {
-  createRecord,
+  createRecords,
   deleteRecord,
   findRecord,
   getRecord,
@@ -131,18 +131,23 @@ export async function deleteAssortment(store: Store, { id, name }: Assortment): 
 export function setAssortmentStatus(
   store: Store,
   assortmentId: string,
-  chosen: readonly Pick<Product, 'id' | 'name'>[],
+  chosen: readonly ListedProduct[],
   status: AssortmentStatus | null,
 ): Promise<void> {
   return store.transaction(async (tx) => {
     const assortment = await getRecord(tx, assortmentType, assortmentId);
-    for (const { id: productId, name } of chosen) {
-      const id = assortmentItemId(assortmentId, productId);
-      const details = { label: `${assortment.name} · ${name}` };
-      if (((await findRecord(tx, assortmentItemType, id))?.status ?? null) === status) continue;
-      await (status
-        ? createRecord(tx, assortmentItemType, { id, assortmentId, productId, status }, details)
-        : deleteRecord(tx, assortmentItemType, id, details));
+    const items = chosen
+      .filter((product) => product.status !== status)
+      .map(({ id: productId, name }) => ({
+        pair: { id: assortmentItemId(assortmentId, productId), assortmentId, productId },
+        label: `${assortment.name} · ${name}`,
+      }));
+    if (status) {
+      const wanted = items.map(({ pair, label }) => ({ fields: { ...pair, status }, label }));
+      await createRecords(tx, assortmentItemType, wanted);
+    } else {
+      for (const { pair, label } of items)
+        await deleteRecord(tx, assortmentItemType, pair.id, { label });
     }
   });
 }

@@ -9,7 +9,7 @@ import { UserEntity } from '../users/user.entity.ts';
 const DAYS_TO_FIX = 7;
 
 function titleOf({ finding, condition, barcode }: AssetAudit, asset?: TradeAsset): string | null {
-  const name = `${asset?.type ?? 'asset'} ${barcode}`;
+  const name = `${asset?.type ?? 'asset'} ${asset?.barcode ?? barcode}`;
   if (finding === 'unknown') return `Identify unknown ${name}`;
   if (finding === 'misplaced') return condition === 'missing' ? null : `Return misplaced ${name}`;
   if (condition === 'missing') return `Find missing ${name}`;

@@ -9,14 +9,15 @@ export async function readForm(
 ): Promise<{ fields: Fields; bytes: Buffer }> {
   const fields: Fields = {};
   let bytes: Buffer | undefined;
-  for await (const part of request.parts({ limits: { files: 1, fields: 20, fileSize } })) {
-    if (part.type === 'file') {
-      bytes = await part.toBuffer().catch((error: unknown) => {
-        throw part.file.truncated ? tooLarge() : error;
-      });
-    } else if (part.value !== '') {
-      fields[part.fieldname] = part.value;
+  try {
+    for await (const part of request.parts({ limits: { files: 1, fields: 20, fileSize } })) {
+      if (part.type === 'file') bytes = await part.toBuffer();
+      else if (part.value !== '') fields[part.fieldname] = part.value;
     }
+  } catch (error) {
+    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
+      ? tooLarge()
+      : error;
   }
   if (!bytes) throw new Refusal('invalid', 'Attach the file as the part named "file".', 400);
   return { fields, bytes };

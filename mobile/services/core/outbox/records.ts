@@ -1,5 +1,5 @@
-import { parseOrRefuse, Refusal, type Fields, type OpKind } from '@shelfround/domain';
-import { eq } from 'drizzle-orm';
+import { chunks, parseOrRefuse, Refusal, type Fields, type OpKind } from '@shelfround/domain';
+import { eq, sql } from 'drizzle-orm';
 import { localChanges, outbox, serverCopies } from '../../tables/sync';
 import type { Store } from '../store';
 import { deleteRows, keyOf, readRows, writeRows, type SyncedTable } from '../syncedTable';
@@ -22,6 +22,11 @@ export type OpDetails = {
 
 export type NewRecord<Input> = Omit<Input, 'id' | 'updatedAt'> & { id?: string };
 
+type Change = { opId: string; recordId: string; patch: Fields | null };
+type Write = OpDetails & { payload: Fields; patch: Fields | null };
+
+const OPS_PER_INSERT = 100;
+
 export async function findRecord<T extends Fields>(
   { db }: Store,
   type: SyncedTable<T>,
@@ -41,45 +46,64 @@ export async function getRecord<T extends Fields>(
   return record;
 }
 
-async function changeRow(tx: Store, opId: string, { type, id, patch }: Expected): Promise<void> {
-  const row = await findRecord(tx, type, id);
-  const key = { entity: type.name, recordId: id };
-  await tx.db
+/** No two of the changes are to the same row. */
+async function changeRows({ db }: Store, type: SyncedTable, changes: Change[]): Promise<void> {
+  const entity = type.name;
+  const ids = changes.map(({ recordId }) => recordId);
+  const rows = new Map((await readRows(db, type, ids)).map((row) => [keyOf(type, row), row]));
+  await db
     .insert(serverCopies)
-    .values({ ...key, record: row })
+    .values(ids.map((recordId) => ({ entity, recordId, record: rows.get(recordId) })))
     .onConflictDoNothing();
-  await tx.db
+  await db
     .insert(localChanges)
-    .values({ ...key, opId, patch })
+    .values(changes.map((change) => ({ entity, ...change })))
     .onConflictDoUpdate({
       target: [localChanges.opId, localChanges.entity, localChanges.recordId],
-      set: { patch },
+      set: { patch: sql`excluded.patch` },
     });
-  const shown = patched(row ?? null, patch);
-  await (shown ? writeRows(tx.db, type, [shown]) : deleteRows(tx.db, type, [id]));
+  const shown = changes.map(({ recordId, patch }) => patched(rows.get(recordId) ?? null, patch));
+  await writeRows(
+    db,
+    type,
+    shown.filter((row) => row !== null),
+  );
+  await deleteRows(
+    db,
+    type,
+    ids.filter((_, index) => !shown[index]),
+  );
 }
 
-async function enqueue(
-  tx: Store,
-  type: SyncedTable,
-  op: OpKind,
-  payload: Fields,
-  patch: Fields | null,
-  { label, expected = [] }: OpDetails,
-): Promise<void> {
-  const [id, recordId] = [tx.newId(), keyOf(type, payload)];
-  await tx.db.insert(outbox).values({
-    id,
-    entity: type.name,
-    op,
-    recordId,
-    payload,
-    label,
-    status: 'queued',
-    createdAt: tx.clock.now(),
-  });
-  for (const change of [{ type, id: recordId, patch }, ...expected])
-    await changeRow(tx, id, change);
+async function enqueue(tx: Store, type: SyncedTable, op: OpKind, writes: Write[]): Promise<void> {
+  const common = { entity: type.name, op, status: 'queued', createdAt: tx.clock.now() } as const;
+  for (const chunk of chunks(writes, OPS_PER_INSERT)) {
+    const ops = chunk.map((write) => ({
+      ...write,
+      opId: tx.newId(),
+      recordId: keyOf(type, write.payload),
+    }));
+    await tx.db
+      .insert(outbox)
+      .values(
+        ops.map(({ opId: id, recordId, payload, label }) => ({
+          ...common,
+          id,
+          recordId,
+          payload,
+          label,
+        })),
+      );
+    await changeRows(
+      tx,
+      type,
+      ops.map(({ opId, recordId, patch }) => ({ opId, recordId, patch })),
+    );
+    for (const { opId, expected = [] } of ops) {
+      for (const other of expected)
+        await changeRows(tx, other.type, [{ opId, recordId: other.id, patch: other.patch }]);
+    }
+  }
 }
 
 /** An edit is later than the version that it was made on, whatever this phone's clock says. */
@@ -88,21 +112,30 @@ function timeAfter(tx: Store, record: Fields): string {
   return now > last ? now : last;
 }
 
-export function createRecord<T extends Fields, Input>(
+/** One op each, in a few statements for all of them. */
+export function createRecords<T extends Fields, Input>(
+  store: Store,
+  type: SyncedTable<T, Input>,
+  wanted: (OpDetails & { fields: NoInfer<NewRecord<Input>> })[],
+): Promise<T[]> {
+  return store.transaction(async (tx) => {
+    const writes = wanted.map(({ fields, ...details }) => {
+      const id = fields.id ?? tx.newId();
+      const record = parseOrRefuse(type.schema, { ...fields, id, updatedAt: tx.clock.now() });
+      return { ...details, payload: record, patch: record };
+    });
+    await enqueue(tx, type, 'create', writes);
+    return writes.map(({ payload }) => payload);
+  });
+}
+
+export async function createRecord<T extends Fields, Input>(
   store: Store,
   type: SyncedTable<T, Input>,
   fields: NoInfer<NewRecord<Input>>,
   details: OpDetails,
 ): Promise<T> {
-  return store.transaction(async (tx) => {
-    const record = parseOrRefuse(type.schema, {
-      ...fields,
-      id: fields.id ?? tx.newId(),
-      updatedAt: tx.clock.now(),
-    });
-    await enqueue(tx, type, 'create', record, record, details);
-    return record;
-  });
+  return (await createRecords(store, type, [{ fields, ...details }]))[0] as T;
 }
 
 /** The server has nothing to update if it refused the create, so a new create takes that op's place. */
@@ -121,7 +154,7 @@ async function correctRefusedCreate(
     .set({ id, payload: record, status: 'queued', attempts: 0 })
     .where(eq(outbox.id, refused.id));
   await tx.db.update(localChanges).set({ opId: id }).where(eq(localChanges.opId, refused.id));
-  await changeRow(tx, id, { type, id: recordId, patch: record });
+  await changeRows(tx, type, [{ opId: id, recordId, patch: record }]);
   await withdraw(tx, refused);
   return true;
 }
@@ -156,7 +189,7 @@ export function updateRecord<T extends Fields>(
       updatedAt: record.updatedAt,
       ...Object.fromEntries(changed),
     };
-    await enqueue(tx, type, 'update', payload, payload, details);
+    await enqueue(tx, type, 'update', [{ ...details, payload, patch: payload }]);
     return record;
   });
 }
@@ -185,13 +218,7 @@ export function deleteRecord<T extends Fields>(
   return store.transaction(async (tx) => {
     const record = await getRecord(tx, type, id);
     const payload = { [type.key.name]: id, updatedAt: timeAfter(tx, record) };
-    await enqueue(
-      tx,
-      type,
-      'delete',
-      payload,
-      'deleted' in record ? { deleted: true } : null,
-      details,
-    );
+    const patch = 'deleted' in record ? { deleted: true } : null;
+    await enqueue(tx, type, 'delete', [{ ...details, payload, patch }]);
   });
 }

@@ -1,0 +1,101 @@
+import { deflateSync, crc32 } from 'node:zlib';
+
+function chunk(type, data) {
+  const body = Buffer.concat([Buffer.from(type), data]);
+  const [length, sum] = [Buffer.alloc(4), Buffer.alloc(4)];
+  length.writeUInt32BE(data.length);
+  sum.writeUInt32BE(crc32(body));
+  return Buffer.concat([length, body, sum]);
+}
+
+/** A PNG whose colour at each point is `[red, green, blue]`. */
+export function makePng(width = 2, height = 2, colourAt = (_x, _y) => [0, 0, 0]) {
+  const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 2, 0, 0, 0]);
+  header.writeUInt32BE(width, 0);
+  header.writeUInt32BE(height, 4);
+  const rows = Buffer.alloc(height * (1 + width * 3));
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) rows.set(colourAt(x, y), y * (1 + width * 3) + 1 + x * 3);
+  }
+  return Buffer.concat([
+    Buffer.from('89504e470d0a1a0a', 'hex'),
+    chunk('IHDR', header),
+    chunk('IDAT', deflateSync(rows)),
+    chunk('IEND', Buffer.alloc(0)),
+  ]);
+}
+
+export function upload(user, attachmentId, bytes) {
+  const form = new FormData();
+  form.append('attachmentId', attachmentId);
+  form.append('file', new Blob([bytes]), 'file');
+  return user.send('POST', '/media', form);
+}
+
+/** The file, or the status if it is refused. */
+export async function download(user, storageKey) {
+  const response = await user.fetch(`/media/${storageKey}`);
+  const bytes = Buffer.from(await response.arrayBuffer());
+  return response.ok ? bytes : response.status;
+}
+
+/** Attaches a PNG to a record through the API, and gives the attachment's id. */
+export async function attachPng(
+  user,
+  ownerType,
+  ownerId,
+  { id = crypto.randomUUID(), bytes = makePng() } = {},
+) {
+  await user.create('attachment', { id, ownerType, ownerId, mime: 'image/png' });
+  const { status, body } = await upload(user, id, bytes);
+  if (status !== 200) throw new Error(body.message);
+  return id;
+}
+
+/** An 1800 × 1200 JPEG with EXIF orientation 6. Upright, it is white with a blue top left quarter. */
+export async function sidewaysPortrait(page) {
+  const url = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1800, height: 1200 });
+    const pen = canvas.getContext('2d');
+    pen.fillStyle = 'white';
+    pen.fillRect(0, 0, 1800, 1200);
+    pen.fillStyle = 'blue';
+    pen.fillRect(0, 600, 900, 600);
+    return canvas.toDataURL('image/jpeg');
+  });
+  const jpeg = Buffer.from(url.split(',')[1], 'base64');
+  const exif = 'ffe10022 457869660000 4d4d002a00000008 0001 011200030000000100060000 00000000';
+  const segment = Buffer.from(exif.replaceAll(' ', ''), 'hex');
+  const buffer = Buffer.concat([jpeg.subarray(0, 2), segment, jpeg.subarray(2)]);
+  return { name: 'portrait.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+/** A picture's size, and the nearest plain colour at each spot, given from 0 to 1. */
+export function lookAt(page, bytes, spots = []) {
+  return page.evaluate(
+    async ([base64, spots]) => {
+      const picture = await createImageBitmap(await (await fetch(`data:;base64,${base64}`)).blob());
+      const { width, height } = picture;
+      const pen = new OffscreenCanvas(width, height).getContext('2d');
+      pen.drawImage(picture, 0, 0);
+      const names = ['black', 'blue', 'green', 'cyan', 'red', 'magenta', 'yellow', 'white'];
+      const colours = spots.map(([x, y]) => {
+        const [r, g, b] = pen.getImageData(x * width, y * height, 1, 1).data;
+        return names[(r >> 7) * 4 + (g >> 7) * 2 + (b >> 7)];
+      });
+      return { width, height, colours };
+    },
+    [bytes.toString('base64'), spots],
+  );
+}
+
+/** Drags a finger over the drawing area, between spots given from 0 to 1. */
+export async function trace({ page }, from, to) {
+  const area = page.getByRole('img', { name: 'Drawing area' });
+  await area.hover();
+  const { x, y, width, height } = await area.boundingBox();
+  await page.mouse.move(x + from[0] * width, y + from[1] * height);
+  await page.mouse.down();
+  await page.mouse.move(x + to[0] * width, y + to[1] * height, { steps: 4 });
+  await page.mouse.up();
+}
