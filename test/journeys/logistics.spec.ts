@@ -70,7 +70,7 @@ test('an order goes from rep to supervisor, clerk and driver, and the day closes
   await driver.tap('Collect 25.00', 'Done', 'Done', 'Day close', 'Close my day');
   await driver.picture('close-day');
   await driver.tap('Close the day');
-  await driver.sees('0 of 2 received', /^Payment .*-R1$/, /^Delivery .*-O1$/);
+  await driver.sees('Queued', '0 of 2 received', /^Payment .*-R1$/, /^Delivery .*-O1$/);
   await driver.restoreServer();
   await sync(driver);
 
