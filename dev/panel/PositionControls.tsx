@@ -33,7 +33,7 @@ export function PositionControls(): ReactNode {
           key={shown}
           name="position"
           aria-label="Latitude, longitude"
-          placeholder="lat, lng (empty: the browser’s)"
+          placeholder="lat, lng"
           pattern=" *-?[\d.]+ *, *-?[\d.]+ *"
           defaultValue={shown}
         />

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useProfile, useSession } from '@/context/session';
+import { listSteps } from '@/services/entities/steps';
 import { checkOut, describeMissing, pauseVisit, resumeVisit } from '@/services/entities/visits';
 import { formatDuration } from '@/utils/duration';
 import { Button } from '../buttons/Button';
@@ -28,8 +29,9 @@ export function VisitActions({ visit, steps }: { visit: Visit; steps: ActivitySt
     setWasBlocked(true);
   }
 
-  function leave({ checkInAt, checkOutAt }: Visit): void {
-    const count = steps.filter((step) => step.status === 'done').length;
+  async function leave({ checkInAt, checkOutAt }: Visit): Promise<void> {
+    // Read afresh: a step ticked a moment ago may not be on screen yet.
+    const count = (await listSteps(store, id)).filter((step) => step.status === 'done').length;
     notify(t('visits.checkedOut', { count, duration: formatDuration(checkInAt, checkOutAt) }));
     navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
   }
