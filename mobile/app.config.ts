@@ -31,7 +31,6 @@ const config: ExpoConfig = {
     [
       'react-native-ble-plx',
       {
-        neverForLocation: true,
         bluetoothAlwaysPermission:
           'Shelfround connects to your receipt printer and barcode scanner.',
       },

@@ -194,11 +194,10 @@ test('a return with a photo is held to its invoice, and approval pays that invoi
   await phone.tap('Customers', /Corner Market/, 'Take return', /^Product:/, /^Cola/, 'Damaged');
   await phone.sees('A-100', 'The invoice has 10 left to return.');
   await phone.fill({ Quantity: '11' });
-  await phone.tap('Save');
-  await phone.sees(/only 10 of this product/);
+  await expect(phone.control('Save')).toBeDisabled();
   await phone.fill({ Quantity: '3' });
   await phone.tap('Add photo', 'Take photo');
-  await phone.sees('1 photo added');
+  await expect(phone.control('Photo 1').locator('img')).toBeAttached();
   await phone.picture('return-form');
   await phone.tap('Save return of 30.00');
   await phone.sees('Awaiting approval');

@@ -66,7 +66,7 @@ test.each([
     await print();
 
     expect(original).toMatch(
-      /Café Müller 12,50 €.*-R1.*Żabka Łódź Продукты.*Total INR +1,500\.00/s,
+      /Café Müller 12,50 €.*-R1.*Żabka Łódź Продукты.*─{32}.*─{32}\s+Total INR +1,500\.00/s,
     );
     expect(Math.max(...original.split('\n').map(({ length }) => length))).toBe(columns);
     expect([original, paper()].map((text) => text.includes('COPY'))).toEqual([false, true]);

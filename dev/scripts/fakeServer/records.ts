@@ -47,10 +47,18 @@ export class FakeRecords {
         return { id, status: 404, code: 'not_found', message: 'There is no such record.' };
       record = op === 'delete' ? null : { ...(record ?? defaultsOf(entity)), ...payload };
       if (entity === 'order' && record?.status === 'queued') record.status = 'submitted';
+      if (entity === 'payment') this.pay(payload);
       this.save(entity, key, record);
       this.appliedOps.add(id);
     }
     return { id, status: 200, records: record ? { [entity]: [record] } : {} };
+  }
+
+  private pay({ invoiceId, amount }: Fields): void {
+    const invoice = this.entries.get(`invoice ${String(invoiceId)}`)?.record;
+    if (!invoice) return;
+    const paid = domain.sumMoney([invoice.paid, amount].map(Number));
+    this.save('invoice', keyOf(invoice), { ...invoice, paid });
   }
 
   pull({ since, limit = 2000 }: PullRequest): PullPage {

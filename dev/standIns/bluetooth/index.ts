@@ -1,6 +1,6 @@
 import type { Bluetooth, BluetoothAccess, Channel } from '@/services/device/bluetooth';
 import { decodeEscPos } from './decodeEscPos';
-import { showPaper } from './desk';
+import { showPaper } from './paper';
 
 const MTU = 23;
 const PRINTER = { id: 'printer', name: 'Pocket printer' };

@@ -7,7 +7,8 @@ export function paymentFault(amount: number, open: number | null, digits: number
   if (!(amount > 0)) return new Refusal('no_amount', 'Enter an amount above 0.');
   if (open !== null && amount > open) {
     const left = open.toFixed(Math.max(digits, decimalPlaces(open)));
-    return new Refusal('exceeds_open_amount', `This exceeds open amount ${left}.`, 409);
+    const rest = open > 0 ? ` ${left}` : ': nothing is left to pay';
+    return new Refusal('exceeds_open_amount', `This exceeds open amount${rest}.`, 409);
   }
   // An imported invoice may itself end in part of a coin, and must still close.
   if (amount !== open && decimalPlaces(amount) > digits)

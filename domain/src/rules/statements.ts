@@ -76,7 +76,7 @@ export function statementOf(account: Account): Statement {
         number,
         amount: -amount,
       })),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at) || b.amount - a.amount);
 
   const balance = openBalance(account.invoices, account.unusedCredit);
   const broughtForward = subtractMoney(balance, sumMoney(entries.map(({ amount }) => amount)));

@@ -9,12 +9,12 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';
 import { PickerField, RecordSelect } from '@/components/form/PickerField';
 import { TextField } from '@/components/form/TextField';
-import { NewPhotos } from '@/components/returns/NewPhotos';
+import { NewPhotos, type NewPhoto } from '@/components/returns/NewPhotos';
 import { ProductScanner, ScanButton } from '@/components/scanning/ProductScanner';
+import { Banner } from '@/components/ui/Banner';
 import { useProfile, useSession } from '@/context/session';
 import { useReturnForm } from '@/hooks/returns/useReturnForm';
 import { useProductScanner } from '@/hooks/scanning/useProductScanner';
-import type { FileContent } from '@/services/core/media/heldFiles';
 import { findInvoice, type InvoiceSummary } from '@/services/entities/invoices';
 import { listReturnInvoices, takeReturn } from '@/services/entities/returns';
 import { formatDate } from '@/utils/format';
@@ -34,17 +34,21 @@ export function ReturnScreen({
   const navigation = useNavigation();
   const { store } = useSession();
   const { formatMoney } = useProfile();
-  const { form, productId, returnable, value, chooseProduct } = useReturnForm(route.params);
-  const [photos, setPhotos] = useState<FileContent[]>([]);
+  const { form, productId, returnable, isTooMany, value, chooseProduct } = useReturnForm(
+    route.params,
+  );
+  const [photos, setPhotos] = useState<NewPhoto[]>([]);
   const scanner = useProductScanner(({ id }) => chooseProduct(id));
   const { control } = form;
   const { errors } = useFormState({ control });
+  const limit = returnable === null ? undefined : t('returns.returnable', { count: returnable });
 
   return (
     <ProductScanner scanner={scanner}>
       <FormScreen
         title={t('returns.take')}
         form={form}
+        canSave={!isTooMany}
         saveLabel={
           value === null ? undefined : t('returns.saveFor', { amount: formatMoney(value) })
         }
@@ -66,8 +70,9 @@ export function ReturnScreen({
           name="qty"
           keypad="whole"
           label={t('returns.quantity')}
-          hint={returnable === null ? undefined : t('returns.returnable', { count: returnable })}
+          hint={isTooMany ? undefined : limit}
         />
+        {isTooMany && limit ? <Banner tone="danger" message={limit} /> : null}
         <ChoiceField
           control={control}
           name="reason"
@@ -84,11 +89,7 @@ export function ReturnScreen({
           label={t('invoices.one')}
           source={{ ...INVOICES, filter: { customerId: route.params.customerId, productId } }}
         />
-        <NewPhotos
-          count={photos.length}
-          onAdd={(photo) => setPhotos((all) => [...all, photo])}
-          onClear={() => setPhotos([])}
-        />
+        <NewPhotos photos={photos} onChange={setPhotos} />
         <TextField control={control} name="note" optional multiline label={t('orders.note')} />
       </FormScreen>
     </ProductScanner>

@@ -7,7 +7,8 @@ import { Banner } from '../ui/Banner';
 
 export function BluetoothFault({ fault }: { fault: unknown }): ReactNode {
   const { t } = useTranslation();
-  const isDenied = fault instanceof Refusal && fault.code === 'bluetooth_denied';
+  const isDenied =
+    fault instanceof Refusal && ['bluetooth_denied', 'bluetooth_noLocation'].includes(fault.code);
   const allow = { label: t('bluetooth.allow'), onPress: async () => Linking.openSettings() };
   return (
     <Banner

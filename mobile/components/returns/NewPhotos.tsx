@@ -1,26 +1,40 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FileContent } from '@/services/core/media/heldFiles';
+import { useSession } from '@/context/session';
+import { holdFile, type FileContent } from '@/services/core/media/heldFiles';
 import { Button } from '../buttons/Button';
+import { IconButton } from '../buttons/IconButton';
 import { PhotoCamera } from '../camera/PhotoCamera';
 import { Stack } from '../layout/Stack';
-import { Banner } from '../ui/Banner';
+import { PhotoRow } from '../media/PhotoRow';
 
-type Props = { count: number; onAdd(photo: FileContent): void; onClear(): void };
+export type NewPhoto = FileContent & { id: string };
+
+type Props = { photos: NewPhoto[]; onChange(change: (photos: NewPhoto[]) => NewPhoto[]): void };
 
 /** The photos of a return that is not saved yet. */
-export function NewPhotos({ count, onAdd, onClear }: Props): ReactNode {
+export function NewPhotos({ photos, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { store } = useSession();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+
+  async function add(photo: FileContent): Promise<void> {
+    const id = store.newId();
+    // Held like a downloaded copy: it can be shown, is never sent, and is pruned if the form is left.
+    await holdFile(store, photo, { id, status: 'downloaded', label: '' });
+    onChange((all) => [...all, { ...photo, id }]);
+  }
+
   return (
     <Stack>
-      {count > 0 && (
-        <Banner
-          tone="success"
-          icon="photo"
-          message={t('returns.photos', { count })}
-          action={{ label: t('common.remove'), onPress: onClear }}
-        />
+      {photos.length > 0 && (
+        <PhotoRow ids={photos.map(({ id }) => id)}>
+          <IconButton
+            icon="delete-outline"
+            label={t('returns.removePhoto')}
+            onPress={() => onChange((all) => all.slice(0, -1))}
+          />
+        </PhotoRow>
       )}
       <Button
         kind="secondary"
@@ -31,7 +45,7 @@ export function NewPhotos({ count, onAdd, onClear }: Props): ReactNode {
       {isCameraOpen && (
         <PhotoCamera
           title={t('returns.addPhoto')}
-          onPhoto={onAdd}
+          onPhoto={add}
           onClose={() => setIsCameraOpen(false)}
         />
       )}

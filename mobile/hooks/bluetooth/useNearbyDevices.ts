@@ -16,7 +16,7 @@ export function useNearbyDevices(): Search {
   useEffect(() => {
     const search = new AbortController();
     async function run(): Promise<void> {
-      await requireAccess(bluetooth);
+      await requireAccess(bluetooth, 'scan');
       setTimeout(() => search.abort(), SEARCH_MS);
       await bluetooth.scan(
         (one) => setFound((all) => (all.some(({ id }) => id === one.id) ? all : [...all, one])),

@@ -1,4 +1,4 @@
-import { MAX_QUANTITY, returnableQty, returnSchema, returnValue } from '@shelfround/domain';
+import { quantity, returnableQty, returnSchema, returnValue } from '@shelfround/domain';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useProfile, useSession } from '@/context/session';
@@ -21,6 +21,7 @@ type ReturnForm = {
   productId: string | undefined;
   /** How many the chosen invoice has left. Null is no limit. */
   returnable: number | null;
+  isTooMany: boolean;
   value: number | null;
   chooseProduct(productId: string): Promise<void>;
 };
@@ -39,12 +40,14 @@ export function useReturnForm(start: { customerId: string; invoiceId?: string })
   const product = useSteadyQuery(findProduct, productId ?? '').data;
   const sale = useSteadyQuery(findSale, invoiceId).data ?? null;
   const returnable = product ? returnableQty(product.id, sale) : null;
-  const isAllowed = Number.isInteger(qty) && qty > 0 && qty <= (returnable ?? MAX_QUANTITY);
+  const isTooMany = returnable !== null && qty > returnable;
+  const isAllowed = quantity.safeParse(qty).success && !isTooMany;
 
   return {
     form,
     productId,
     returnable,
+    isTooMany,
     value: product && isAllowed ? returnValue(product, qty, sale, company.digits) : null,
     async chooseProduct(id) {
       form.setValue('productId', id, { shouldDirty: true, shouldValidate: true });

@@ -22,6 +22,7 @@ export const bluetooth = {
   access: {
     off: 'Bluetooth is off.',
     denied: 'Shelfround is not allowed to use Bluetooth.',
+    noLocation: 'This phone finds Bluetooth devices only if Shelfround may use its location.',
     unsupported: 'This phone has no Bluetooth Low Energy.',
   },
   allow: 'Open settings',

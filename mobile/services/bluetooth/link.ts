@@ -13,8 +13,11 @@ export function pause(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms));
 }
 
-export async function requireAccess(bluetooth: Bluetooth): Promise<void> {
-  const access = await bluetooth.access();
+export async function requireAccess(
+  bluetooth: Bluetooth,
+  purpose: 'scan' | 'connect',
+): Promise<void> {
+  const access = await bluetooth.access(purpose);
   if (access !== 'ready') throw new Refusal(`bluetooth_${access}`, t(`bluetooth.access.${access}`));
 }
 
@@ -36,7 +39,7 @@ export async function withLink(
   { id, name }: Peripheral,
   work?: (link: Link) => Promise<void>,
 ): Promise<void> {
-  await requireAccess(bluetooth);
+  await requireAccess(bluetooth, 'connect');
   let link: Link | undefined;
   try {
     link = await bluetooth.connect(id);

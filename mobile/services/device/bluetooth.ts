@@ -1,7 +1,7 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { BleManager, State, type Characteristic } from 'react-native-ble-plx';
 
-export type BluetoothAccess = 'ready' | 'off' | 'denied' | 'unsupported';
+export type BluetoothAccess = 'ready' | 'off' | 'denied' | 'noLocation' | 'unsupported';
 export type Peripheral = { id: string; name: string };
 
 /** One characteristic of a connected device. It has the methods that the device allows. */
@@ -22,8 +22,8 @@ export type Link = {
 
 /** Bluetooth Low Energy. */
 export type Bluetooth = {
-  /** Asks for the permission if it has not been given. */
-  access(): Promise<BluetoothAccess>;
+  /** Asks for any permission that it lacks. Android scans only for an app that may use location. */
+  access(purpose: 'scan' | 'connect'): Promise<BluetoothAccess>;
   /** Reports named devices, some many times, until `signal` aborts. */
   scan(onFound: (peripheral: Peripheral) => void, signal: AbortSignal): Promise<void>;
   connect(id: string): Promise<Link>;
@@ -46,12 +46,8 @@ function manager(): BleManager {
   return (instance ??= new BleManager());
 }
 
-async function isAllowedOnAndroid(): Promise<boolean> {
-  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
-    PermissionsAndroid.PERMISSIONS;
-  const answers = await PermissionsAndroid.requestMultiple(
-    Number(Platform.Version) >= 31 ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : [ACCESS_FINE_LOCATION],
-  );
+async function areGranted(...permissions: Permission[]): Promise<boolean> {
+  const answers = await PermissionsAndroid.requestMultiple(permissions);
   return Object.values(answers).every((answer) => answer === PermissionsAndroid.RESULTS.GRANTED);
 }
 
@@ -74,8 +70,15 @@ function channelOf(characteristic: Characteristic): Channel {
 }
 
 export const bluetooth: Bluetooth = {
-  async access() {
-    if (Platform.OS === 'android' && !(await isAllowedOnAndroid())) return 'denied';
+  async access(purpose) {
+    if (Platform.OS === 'android') {
+      const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } =
+        PermissionsAndroid.PERMISSIONS;
+      if (Platform.Version >= 31 && !(await areGranted(BLUETOOTH_SCAN, BLUETOOTH_CONNECT)))
+        return 'denied';
+      if (purpose === 'scan' && !(await areGranted(ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION)))
+        return 'noLocation';
+    }
     return new Promise((resolve) => {
       const watch = manager().onStateChange((state) => {
         const access = ACCESS[state];

@@ -6,7 +6,6 @@ import {
   type Sale,
 } from '@shelfround/domain';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
-import type { FileContent } from '../core/media/heldFiles';
 import { createRecord, findRecord, getRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
 import { matches, type ListRequest } from '../core/queries';
@@ -16,7 +15,7 @@ import { invoices, invoiceType } from '../tables/invoices';
 import { products, productType } from '../tables/products';
 import { returns, returnType } from '../tables/returns';
 import { users } from '../tables/users';
-import { attachFile } from './attachments';
+import { attachFile, type NewFile } from './attachments';
 import { workLabel } from './customers';
 import { expectMoves } from './handover';
 import { listInvoices, type InvoiceSummary } from './invoices';
@@ -115,7 +114,7 @@ export async function listReturnInvoices(
 export function takeReturn(
   store: Store,
   values: ReturnValues,
-  photos: readonly FileContent[] = [],
+  photos: readonly NewFile[] = [],
 ): Promise<Return> {
   return store.transaction(async (tx) => {
     const { customerId, productId, invoiceId, qty } = values;

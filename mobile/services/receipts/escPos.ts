@@ -18,6 +18,11 @@ function printable(text: string): string {
     .replace(/[\p{Cc}\s]/gu, ' ');
 }
 
+/** Searching for a code page is twenty times slower, and most lines need none. */
+function codePageFor(text: string): 'cp437' | 'auto' {
+  return /^[ -~\s]*$/.test(text) ? 'cp437' : 'auto';
+}
+
 export function encodeEscPos({ heading, sections, footer }: Page, width: PaperWidth): Uint8Array {
   const columns = COLUMNS[width];
   const paper = new ReceiptPrinterEncoder({
@@ -33,6 +38,7 @@ export function encodeEscPos({ heading, sections, footer }: Page, width: PaperWi
   for (const lines of sections) {
     paper.rule();
     for (const { text, value = '', strong = false } of lines) {
+      paper.codepage(codePageFor(text + value));
       const cells = [text, value].map(
         (part) => (cell: ReceiptPrinterEncoder) =>
           cell.bold(strong).text(printable(part)).bold(false),

@@ -70,7 +70,7 @@ export async function listOpenRefusals(desk: Desk): Promise<OpenRefusal[]> {
   return ops.flatMap((op) => {
     const isDocument = REFUSED_DOCUMENTS.has(op.entity);
     // What only waits for another refused op shares that op's fate.
-    if (!isDocument && awaited.has(op.waitsFor ?? '')) return [];
+    if ((!isDocument || op.waitsFor === op.recordId) && awaited.has(op.waitsFor ?? '')) return [];
     const home = op.links.map((id) => homes.get(id)).find(Boolean);
     const territoryIds = home ? [home.territoryId] : territoriesOf.get(op.userId);
     const isTheirs =
