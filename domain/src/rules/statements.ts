@@ -76,7 +76,12 @@ export function statementOf(account: Account): Statement {
         number,
         amount: -amount,
       })),
-  ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at) || b.amount - a.amount);
+  ];
+  // Ties keep the order above, which not every engine's sort does by itself.
+  const places = new Map(entries.map((entry, place) => [entry, place]));
+  entries.sort(
+    (a, b) => Date.parse(a.at) - Date.parse(b.at) || Number(places.get(a)) - Number(places.get(b)),
+  );
 
   const balance = openBalance(account.invoices, account.unusedCredit);
   const broughtForward = subtractMoney(balance, sumMoney(entries.map(({ amount }) => amount)));
