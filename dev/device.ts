@@ -7,6 +7,7 @@ import { sqlite } from '@/services/device/sqlite';
 import { bluetooth } from './standIns/bluetooth';
 import { calendar } from './standIns/calendar';
 import { camera } from './standIns/camera';
+import { watchCrashes } from './standIns/crashes';
 import { DayPicker } from './standIns/DayPicker';
 import { openDirections } from './standIns/directions';
 import { pickFile } from './standIns/filePicker';
@@ -30,6 +31,7 @@ export const device: Device = {
   locator,
   makePdf,
   MapView,
+  name: 'Browser',
   network,
   newId: randomUUID,
   openDirections,
@@ -39,4 +41,5 @@ export const device: Device = {
   secrets,
   share,
   sqlite,
+  watchCrashes,
 };

@@ -2,7 +2,7 @@ import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from '@/app/auth/SignInScreen';
@@ -10,8 +10,10 @@ import { QueryState } from '@/components/data/QueryState';
 import { NoticesProvider } from '@/components/dialogs/NoticesProvider';
 import { DeviceContext } from '@/context/device';
 import { SessionContext } from '@/context/session';
+import { TelemetryContext } from '@/context/telemetry';
 import { useAccount } from '@/hooks/core/useAccount';
 import { SignedIn } from '@/navigation/SignedIn';
+import { Telemetry } from '@/services/core/Telemetry';
 import type { Device } from '@/services/device';
 import { themedStyles } from '@/styles/theme';
 import '@/locales';
@@ -21,14 +23,18 @@ void SplashScreen.preventAutoHideAsync();
 type Props = { device: Device; /** Offered at the first sign-in. */ serverUrl?: string };
 
 export function App({ device, serverUrl = '' }: Props): ReactNode {
+  const [telemetry] = useState(() => new Telemetry(device.preferences));
+  useEffect(() => device.watchCrashes((error) => telemetry.noteCrash(error)), [device, telemetry]);
   return (
     <GestureHandlerRootView style={useStyles().root}>
       <SafeAreaProvider>
         <DeviceContext value={device}>
-          <NoticesProvider>
-            <StatusBar style="auto" />
-            <Entrance serverUrl={serverUrl} />
-          </NoticesProvider>
+          <TelemetryContext value={telemetry}>
+            <NoticesProvider>
+              <StatusBar style="auto" />
+              <Entrance serverUrl={serverUrl} />
+            </NoticesProvider>
+          </TelemetryContext>
         </DeviceContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

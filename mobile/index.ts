@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { createElement } from 'react';
 import { App } from './App';
@@ -6,6 +7,7 @@ import type { Device } from './services/device';
 import { bluetooth } from './services/device/bluetooth';
 import { camera } from './services/device/camera';
 import { calendar } from './services/device/calendar';
+import { watchCrashes } from './services/device/crashes';
 import { DayPicker } from './services/device/DayPicker';
 import { openDirections } from './services/device/directions';
 import { pickFile } from './services/device/filePicker';
@@ -32,6 +34,7 @@ const device: Device = {
   locator,
   makePdf,
   MapView,
+  name: Constants.deviceName,
   network,
   newId: randomUUID,
   openDirections,
@@ -41,6 +44,7 @@ const device: Device = {
   secrets,
   share,
   sqlite,
+  watchCrashes,
 };
 
 registerRootComponent(() =>

@@ -1,3 +1,4 @@
+export * from './models/administration.ts';
 export * from './models/assortment.ts';
 export * from './models/attachment.ts';
 export * from './models/attention.ts';
@@ -25,6 +26,7 @@ export * from './models/step.ts';
 export * from './models/stock.ts';
 export * from './models/sync.ts';
 export * from './models/task.ts';
+export * from './models/telemetry.ts';
 export * from './models/territory.ts';
 export * from './models/tradeAsset.ts';
 export * from './models/user.ts';

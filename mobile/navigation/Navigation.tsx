@@ -1,6 +1,12 @@
-import { createStaticNavigation, DefaultTheme, type Theme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { useTelemetry } from '@/context/telemetry';
 import { useIsDark, usePalette } from '@/styles/theme';
 import * as screens from './screens';
 import { Tabs } from './Tabs';
@@ -19,6 +25,9 @@ const Container = createStaticNavigation(RootStack);
 
 /** With a visit in progress, the app reopens in it. */
 export function Navigation({ openVisitId }: { openVisitId: string | undefined }): ReactNode {
+  const telemetry = useTelemetry();
+  const container = useNavigationContainerRef();
+  const noteScreen = (): void => void telemetry.noteScreen(container.getCurrentRoute()?.name ?? '');
   const dark = useIsDark();
   const palette = usePalette();
   const theme = useMemo<Theme>(() => {
@@ -34,5 +43,13 @@ export function Navigation({ openVisitId }: { openVisitId: string | undefined })
     { name: 'Tabs' },
     ...(openVisitId ? [{ name: 'Visit', params: { id: openVisitId } }] : []),
   ];
-  return <Container theme={theme} initialState={{ routes }} />;
+  return (
+    <Container
+      ref={container}
+      onReady={noteScreen}
+      onStateChange={noteScreen}
+      theme={theme}
+      initialState={{ routes }}
+    />
+  );
 }

@@ -2,9 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { FirstSyncScreen } from '@/app/auth/FirstSyncScreen';
 import { QueryState } from '@/components/data/QueryState';
+import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { ProfileContext, useSession, type Profile } from '@/context/session';
+import { useTelemetry } from '@/context/telemetry';
 import { useForeground } from '@/hooks/core/useForeground';
 import { useLiveQueryClient, useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useTelemetryUpload } from '@/hooks/core/useTelemetryUpload';
 import type { Store } from '@/services/core/store';
 import { getLastSync } from '@/services/core/sync/position';
 import { getCompany } from '@/services/entities/settings';
@@ -30,15 +33,19 @@ async function readStart(store: Store): Promise<Start> {
 
 export function SignedIn(): ReactNode {
   const { database, sync } = useSession();
+  const telemetry = useTelemetry();
+  useTelemetryUpload();
   useForeground(() => sync.wake());
   return (
     <QueryClientProvider client={useLiveQueryClient(database)}>
-      <WithProfile />
+      <CrashBoundary onCrash={(error) => telemetry.noteCrash(error)}>
+        {(isRecovering) => <WithProfile reopensVisit={!isRecovering} />}
+      </CrashBoundary>
     </QueryClientProvider>
   );
 }
 
-function WithProfile(): ReactNode {
+function WithProfile({ reopensVisit }: { reopensVisit: boolean }): ReactNode {
   const { account } = useSession();
   const query = useLocalQuery(readStart);
   const { user, company, hasSynced, openVisitId } = query.data ?? {};
@@ -60,7 +67,11 @@ function WithProfile(): ReactNode {
   if (!profile) return <QueryState query={query} />;
   return (
     <ProfileContext value={profile}>
-      {hasSynced ? <Navigation openVisitId={openVisitId} /> : <FirstSyncScreen />}
+      {hasSynced ? (
+        <Navigation openVisitId={reopensVisit ? openVisitId : undefined} />
+      ) : (
+        <FirstSyncScreen />
+      )}
     </ProfileContext>
   );
 }

@@ -181,4 +181,27 @@ export const MENU: readonly MenuEntry[] = [
     icon: 'business',
     roles: ['admin'],
   },
+  {
+    section: 'company',
+    screen: 'Users',
+    label: 'users.title',
+    icon: 'group',
+    roles: ['admin'],
+    onTodayFor: ['admin'],
+  },
+  { section: 'company', screen: 'Keys', label: 'keys.title', icon: 'vpn-key', roles: ['admin'] },
+  {
+    section: 'company',
+    screen: 'ChangeHistory',
+    label: 'history.title',
+    icon: 'history',
+    roles: ['admin'],
+  },
+  {
+    section: 'company',
+    screen: 'Telemetry',
+    label: 'telemetry.title',
+    icon: 'monitor-heart',
+    roles: ['admin'],
+  },
 ];

@@ -1,4 +1,7 @@
 // Every screen of the stack, exported under its route's name. Its props type its parameters.
+export { ChangeHistoryScreen as ChangeHistory } from '@/app/administration/ChangeHistoryScreen';
+export { KeysScreen as Keys } from '@/app/administration/KeysScreen';
+export { TelemetryScreen as Telemetry } from '@/app/administration/TelemetryScreen';
 export { AssetAuditScreen as AssetAudit } from '@/app/audits/AssetAuditScreen';
 export { AssetFormScreen as AssetForm } from '@/app/assets/AssetFormScreen';
 export { AssetsScreen as Assets } from '@/app/assets/AssetsScreen';
@@ -15,6 +18,7 @@ export { DispatchScreen as Dispatch } from '@/app/deliveries/DispatchScreen';
 export { RoundScreen as Round } from '@/app/deliveries/RoundScreen';
 export { DriverLogScreen as DriverLog } from '@/app/driverLog/DriverLogScreen';
 export { LogEntryScreen as LogEntry } from '@/app/driverLog/LogEntryScreen';
+export { PasswordScreen as Password } from '@/app/settings/PasswordScreen';
 export { LocationFormScreen as LocationForm } from '@/app/stock/LocationFormScreen';
 export { LocationsScreen as Locations } from '@/app/stock/LocationsScreen';
 export { PickListScreen as PickList } from '@/app/stock/PickListScreen';
@@ -53,6 +57,9 @@ export { ReturnScreen as Return } from '@/app/returns/ReturnScreen';
 export { ReturnsScreen as Returns } from '@/app/returns/ReturnsScreen';
 export { StatementScreen as Statement } from '@/app/invoices/StatementScreen';
 export { SyncStatusScreen as SyncStatus } from '@/app/settings/SyncStatusScreen';
+export { UserFormScreen as UserForm } from '@/app/users/UserFormScreen';
+export { UserScreen as User } from '@/app/users/UserScreen';
+export { UsersScreen as Users } from '@/app/users/UsersScreen';
 export { TemplateFormScreen as TemplateForm } from '@/app/visits/TemplateFormScreen';
 export { TemplatesScreen as Templates } from '@/app/visits/TemplatesScreen';
 export { TerritoriesScreen as Territories } from '@/app/territories/TerritoriesScreen';

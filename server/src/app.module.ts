@@ -14,7 +14,9 @@ import { DayCloseModule } from './day-close/day-close.module.ts';
 import { DeliveriesModule } from './deliveries/deliveries.module.ts';
 import { DriverLogModule } from './driver-log/driver-log.module.ts';
 import { HealthModule } from './health/health.module.ts';
+import { HistoryModule } from './history/history.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
+import { IntegrationKeysModule } from './integration-keys/integration-keys.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MonitoringsModule } from './monitorings/monitorings.module.ts';
@@ -28,6 +30,7 @@ import { SettingsModule } from './settings/settings.module.ts';
 import { StockModule } from './stock/stock.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
 import { TasksModule } from './tasks/tasks.module.ts';
+import { TelemetryModule } from './telemetry/telemetry.module.ts';
 import { TerritoriesModule } from './territories/territories.module.ts';
 import { UsersModule } from './users/users.module.ts';
 import { VisitsModule } from './visits/visits.module.ts';
@@ -46,7 +49,9 @@ import { VisitsModule } from './visits/visits.module.ts';
     DeliveriesModule,
     DriverLogModule,
     HealthModule,
+    HistoryModule,
     ImportsModule,
+    IntegrationKeysModule,
     InvoicesModule,
     MediaModule,
     MonitoringsModule,
@@ -60,6 +65,7 @@ import { VisitsModule } from './visits/visits.module.ts';
     StockModule,
     SyncModule,
     TasksModule,
+    TelemetryModule,
     TerritoriesModule,
     UsersModule,
     VisitsModule,

@@ -1,7 +1,8 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import { StandardSchemaValidationPipe } from '@nestjs/common';
+import rateLimit from '@fastify/rate-limit';
+import { HttpException, StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
@@ -28,6 +29,10 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
 
   await app.register(helmet);
   await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: () => new HttpException('Too many requests. Try again in a minute.', 429),
+  });
   await app.register(multipart);
   // Callers prove themselves by bearer token and never by cookie, so any origin may ask.
   app.enableCors({ methods: '*', exposedHeaders: '*', maxAge: 7200 });

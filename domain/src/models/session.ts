@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { requiredText } from './fields.ts';
+import { requiredText, text } from './fields.ts';
 import { loginName, type Role } from './user.ts';
 
 export const credentialsSchema = z.object({
   login: loginName,
   password: z.string().min(1).max(200),
   installationId: requiredText(100).optional(),
+  deviceName: text(100).optional(),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 

@@ -45,6 +45,7 @@ export function SettingsScreen(): ReactNode {
           <Fact label={t('settings.name')} value={user.name} />
           <Fact label={t('settings.role')} value={t(`roles.${user.role}`)} />
           <Fact label={t('settings.server')} value={account.serverUrl} />
+          <Item title={t('passwords.title')} onPress={() => navigation.navigate('Password')} />
         </Panel>
         <Button kind="danger" icon="logout" label={t('auth.signOut')} onPress={signOut} />
       </Section>

@@ -13,6 +13,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
 import { OpenVisits } from '@/components/today/OpenVisits';
 import { OwnTasks } from '@/components/today/OwnTasks';
+import { SetupChecklist } from '@/components/today/SetupChecklist';
 import { Timeline } from '@/components/today/Timeline';
 import { Banner } from '@/components/ui/Banner';
 import { useProfile } from '@/context/session';
@@ -25,7 +26,8 @@ import { listDayStops } from '@/services/entities/visits';
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const maySell = SELLERS.includes(useProfile().user.role);
+  const { role } = useProfile().user;
+  const maySell = SELLERS.includes(role);
   const { day, today, setDay } = useShownDay();
   const stops = useSteadyQuery(listDayStops, day);
   const round = useSteadyQuery(listRound, day).data ?? [];
@@ -61,6 +63,7 @@ export function TodayScreen(): ReactNode {
         <Shortcuts />
         <OpenVisits />
       </Stack>
+      {role === 'admin' && <SetupChecklist />}
       <RoundSection stops={round} />
       {stops.data ? <Timeline stops={stops.data} events={events} /> : <QueryState query={stops} />}
       {stops.data?.length === 0 && round.length === 0 && (

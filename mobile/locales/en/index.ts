@@ -1,3 +1,4 @@
+export * from './administration';
 export * from './assortments';
 export * from './attention';
 export * from './auth';

@@ -46,7 +46,12 @@ export async function signIn(
   device: Device,
   { serverUrl, login, password }: SignInValues,
 ): Promise<Account> {
-  const credentials = { login, password, installationId: await installationIdOf(device) };
+  const credentials = {
+    login,
+    password,
+    installationId: await installationIdOf(device),
+    deviceName: device.name?.slice(0, 100),
+  };
   const tokens = await requestTokens(new Http(device.fetch, serverUrl), '/auth/login', credentials);
   const { sub: userId, name, role } = jwtDecode<AccessClaims>(tokens.accessToken);
   await device.secrets.setItem(TOKENS_KEY, JSON.stringify(tokens));

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { Bluetooth } from './bluetooth';
 import type { Calendar } from './calendar';
 import type { Camera } from './camera';
+import type { WatchCrashes } from './crashes';
 import type { DayPickerProps } from './DayPicker';
 import type { DirectionsOpener } from './directions';
 import type { FilePicker } from './filePicker';
@@ -29,6 +30,8 @@ export type Device = {
   makePdf: PdfMaker;
   /** Null where the phone cannot show a map. */
   MapView: MapComponent | null;
+  /** What the phone calls itself. An admin tells a user's phones apart by it. */
+  name: string | undefined;
   network: Network;
   newId(): string;
   openDirections: DirectionsOpener;
@@ -38,4 +41,5 @@ export type Device = {
   secrets: KeyValueStore;
   share: Share;
   sqlite: Sqlite;
+  watchCrashes: WatchCrashes;
 };

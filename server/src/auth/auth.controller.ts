@@ -27,10 +27,7 @@ export class AuthController {
     @Body({ schema: credentialsSchema }) credentials: Credentials,
     @Ip() address: string,
   ): Promise<Tokens> {
-    return this.sessions.open(
-      await this.signIn.verify(credentials, address),
-      credentials.installationId,
-    );
+    return this.sessions.open(await this.signIn.verify(credentials, address), credentials);
   }
 
   @Post('refresh')

@@ -21,5 +21,6 @@ import { SignInService } from './sign-in.service.ts';
   ],
   controllers: [AuthController],
   providers: [SessionsService, SignInService, { provide: APP_GUARD, useClass: AccessGuard }],
+  exports: [SignInService],
 })
 export class AuthModule {}

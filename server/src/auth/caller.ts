@@ -7,6 +7,8 @@ export type Caller = {
   role: Role;
   /** The user's territories and all below them. */
   territoryIds: string[];
+  /** Absent where the server acts in the user's name. */
+  sessionId?: string;
 };
 
 /** The user as they stand now. With a session's id, only while that session lasts. */

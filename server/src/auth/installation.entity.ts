@@ -10,4 +10,6 @@ export class InstallationEntity {
   @ReferenceColumn(() => UserEntity) userId!: string;
   @Column('text') installationId!: string;
   @InstantColumn() signedInAt!: string;
+  @Column('text', { default: '' }) deviceName!: string;
+  @InstantColumn({ nullable: true }) syncedAt!: string | null;
 }

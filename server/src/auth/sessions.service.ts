@@ -2,7 +2,7 @@ import { createHash, createHmac, randomBytes, randomInt, randomUUID } from 'node
 import { Inject, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { Refusal, type AccessClaims, type Tokens } from '@shelfround/domain';
+import { Refusal, type AccessClaims, type Credentials, type Tokens } from '@shelfround/domain';
 import dayjs from 'dayjs';
 import { DataSource, LessThan, type FindOptionsWhere } from 'typeorm';
 import { CONFIG, type Config } from '../config.ts';
@@ -42,13 +42,21 @@ export class SessionsService {
     @Inject(CONFIG) private readonly config: Config,
   ) {}
 
-  async open(userId: string, installationId: string = randomUUID()): Promise<Tokens> {
+  async open(
+    userId: string,
+    { installationId = randomUUID(), deviceName }: Credentials,
+  ): Promise<Tokens> {
     const refreshToken = randomBytes(32).toString('base64url');
     const session = {
       id: randomUUID(),
       userId,
       prefix: await this.prefixOf(userId, installationId),
     };
+    await this.database.manager.update(
+      InstallationEntity,
+      { prefix: session.prefix },
+      { deviceName, signedInAt: dayjs().toISOString() },
+    );
     await this.database.manager.insert(SessionEntity, { ...session, ...renewedWith(refreshToken) });
     return this.tokensOf(session, refreshToken);
   }
@@ -77,7 +85,7 @@ export class SessionsService {
     const claims = await this.jwt.verifyAsync<AccessClaims>(accessToken).catch(() => undefined);
     const caller = claims?.sid && (await loadCaller(this.database.manager, claims.sub, claims.sid));
     if (!caller) throw sessionEnded();
-    return caller;
+    return { ...caller, sessionId: claims.sid };
   }
 
   @Cron(CronExpression.EVERY_HOUR)

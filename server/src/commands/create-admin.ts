@@ -27,7 +27,7 @@ await runCommand(async () => {
     role: 'admin',
     password: await readPassword(),
   });
-  await new UsersService(database).create(admin).catch((error: unknown) => {
+  await new UsersService(database).create(null, admin).catch((error: unknown) => {
     throw asRefusal(error) ?? error;
   });
   await database.destroy();

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { HISTORY_DAYS, type PullPage, type PullRequest } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
 import type { Caller } from '../auth/caller.ts';
+import { noteSync } from '../auth/note-sync.ts';
 import { cursorToStamp, stampToCursor } from './log/cursor.ts';
 import { PublisherService } from './log/publisher.service.ts';
 import { RecordTypes } from './record-types.ts';
@@ -36,7 +37,10 @@ export class PullService {
       .map(({ name }) => name);
     const audience = [heldScopes(caller), withheld, ownScope(caller)];
 
-    const caughtUp = await this.publisher.publish(limit);
+    const [caughtUp] = await Promise.all([
+      this.publisher.publish(limit),
+      noteSync(this.database.manager, caller),
+    ]);
     const { head, epoch, last, groups } = await this.readLog(audience, request.since, limit);
     const isFull = groups?.reduce((sum, { count }) => sum + count, 0) === limit;
     const loaded = await Promise.all((groups ?? []).map((entries) => this.load(caller, entries)));

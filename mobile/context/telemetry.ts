@@ -1,0 +1,4 @@
+import type { Telemetry } from '@/services/core/Telemetry';
+import { requiredContext } from './required';
+
+export const [TelemetryContext, useTelemetry] = requiredContext<Telemetry>('telemetry');

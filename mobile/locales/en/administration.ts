@@ -1,0 +1,126 @@
+export const users = {
+  title: 'Users',
+  add: 'Add user',
+  new: 'New user',
+  edit: 'Edit user',
+  search: 'Search by name, login or role',
+  emptyTitle: 'No users yet',
+  name: 'Name',
+  role: 'Role',
+  territories: 'Territories',
+  territoriesHint: 'They see the customers of these, and of those inside them.',
+  addTerritory: 'Add territory',
+  noTerritory: 'No territory',
+  firstPassword: 'At least 8 characters. They can change it under Settings.',
+  inactive: 'Deactivated',
+  resetPassword: 'Reset password',
+  resetHint: 'At least 8 characters. They are signed out everywhere.',
+  resetDone: 'Password reset',
+  deactivate: 'Deactivate',
+  deactivateTitle: 'Deactivate {{name}}?',
+  deactivateMessage:
+    'They are signed out at once. Work that their phone has not sent stays on it until they are reactivated.',
+  reactivate: 'Reactivate',
+  phones: 'Phones',
+  noPhones: 'They have not signed in yet.',
+  phone: 'Phone',
+  phoneDetail: 'Documents {{prefix}}',
+  neverSynced: 'Never synced',
+  signedOut: 'Signed out',
+  signOutPhone: 'Sign out {{phone}}',
+  signOutMessage:
+    'It stops syncing at once. Its unsent work is kept until they sign in on it again.',
+} as const;
+
+export const passwords = {
+  title: 'Change password',
+  current: 'Current password',
+  new: 'New password',
+  hint: 'At least 8 characters. You will sign in again on each phone.',
+  changed: 'Password changed. Sign in with the new one.',
+} as const;
+
+export const keys = {
+  title: 'Integration keys',
+  add: 'Add key',
+  emptyTitle: 'No keys yet',
+  emptyMessage: 'A key lets another system, such as your ERP, exchange data with Shelfround.',
+  name: 'Name',
+  nameHint: 'The system that will use it.',
+  access: 'Access',
+  levels: { read: 'Read only', write: 'Read and write' },
+  create: 'Create key',
+  shownOnce: 'Copy this key now. It will not be shown again.',
+  used: 'Last used {{when}}',
+  unused: 'Never used',
+  revoked: 'Revoked',
+  revoke: 'Revoke',
+  revokeTitle: 'Revoke {{name}}?',
+  revokeMessage: 'The system that uses it is cut off at once. This cannot be undone.',
+} as const;
+
+export const history = {
+  title: 'Change history',
+  search: 'Search by name',
+  emptyTitle: 'No changes yet',
+  commandLine: 'Command line',
+  passwordChanged: 'New password',
+  reactivated: 'Reactivated',
+  yes: 'Yes',
+  no: 'No',
+  actions: {
+    userAdded: '{{subject}} added',
+    userChanged: '{{subject}} changed',
+    phoneSignedOut: '{{subject}} signed out',
+    settingChanged: '{{subject}} changed',
+    keyAdded: 'Key “{{subject}}” created',
+    keyRevoked: 'Key “{{subject}}” revoked',
+  },
+  fields: {
+    name: 'Name',
+    login: 'Login',
+    role: 'Role',
+    territoryIds: 'Territories',
+    phone: 'Phone',
+    access: 'Access',
+    value: 'Now',
+  },
+  settings: {
+    allowPause: 'Pausing visits',
+    proximityRadiusM: 'Check-in radius',
+    companyName: 'Company name',
+    receiptFooter: 'Receipt footer',
+    currency: 'Currency',
+    timeZone: 'Time zone',
+    invoicing: 'Invoicing',
+  },
+} as const;
+
+export const setup = {
+  title: 'Set up Shelfround',
+  steps: {
+    company: { name: 'Company', hint: 'Name, currency and time zone' },
+    territories: { name: 'Territories', hint: 'One is enough to start' },
+    products: { name: 'Products', hint: 'From a spreadsheet' },
+    customers: { name: 'Customers', hint: 'From a spreadsheet' },
+    users: { name: 'Your team', hint: 'A login for each person' },
+  },
+  done: 'Done',
+  shareConnection: 'Share connection settings',
+} as const;
+
+export const telemetry = {
+  title: 'Crashes and usage',
+  about:
+    'Counts from all phones over the last {{days}} days. They hold no user, customer, place or typed text.',
+  crashes: 'Crashes',
+  noCrashes: 'No crashes have been reported.',
+  usage: 'Screens opened',
+  noUsage: 'Phones send their counts about once an hour.',
+  times_one: 'Once',
+  times_other: '{{count, number}} times',
+  platforms: { ios: 'iOS', android: 'Android', other: 'Browser' },
+  crashTitle: 'Something broke',
+  crashMessage: 'Your saved work is safe, and the fault will be reported.',
+  backToToday: 'Back to Today',
+} as const;
