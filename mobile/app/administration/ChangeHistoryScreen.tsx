@@ -32,7 +32,7 @@ function describeChange([field, value]: [string, string]): string {
 
 export function ChangeHistoryScreen(): ReactNode {
   const [request, setRequest] = useState({ search: '', limit: FIRST_ROWS });
-  const query = useServerQuery<HistoryEntry[]>('/audit', request);
+  const query = useServerQuery<HistoryEntry[]>('/history', request);
   const list = {
     query,
     search: request.search,
