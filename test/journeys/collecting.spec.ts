@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { CAMERA_ALLOWED, FAKE_CAMERA } from '../support/camera.ts';
+import { CAMERA_ALLOWED, FAKE_CAMERA, untilCameraShows } from '../support/camera.ts';
 import { expect, test } from '../support/journey.ts';
 
 test.use(FAKE_CAMERA);
@@ -196,7 +196,9 @@ test('a return with a photo is held to its invoice, and approval pays that invoi
   await phone.fill({ Quantity: '11' });
   await expect(phone.control('Save')).toBeDisabled();
   await phone.fill({ Quantity: '3' });
-  await phone.tap('Add photo', 'Take photo');
+  await phone.tap('Add photo');
+  await untilCameraShows(phone);
+  await phone.tap('Take photo');
   await expect(phone.control('Photo 1').locator('img')).toBeAttached();
   await phone.picture('return-form');
   await phone.tap('Save return of 30.00');
