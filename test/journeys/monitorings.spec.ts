@@ -29,7 +29,7 @@ test('a mandatory monitoring blocks check-out, prefills share of shelf, and scor
     question('Price', 'number'),
     question('Poster', 'choice', { perProduct: false, options: ['Up', 'Torn', 'Gone'] }),
   ];
-  const [onShelf, space, price] = questions;
+  const [, space, price] = questions;
   const monitoring = await supervisor.create('monitoring', { name: 'Shelf check', questions });
   await supervisor.create('visitTemplate', {
     name: 'Standard',

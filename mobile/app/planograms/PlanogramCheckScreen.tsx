@@ -7,6 +7,7 @@ import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { PhotoCamera } from '@/components/camera/PhotoCamera';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
+import { Row, Stack } from '@/components/layout/Stack';
 import { PhotoRow } from '@/components/media/PhotoRow';
 import { ShelfPicture } from '@/components/planograms/ShelfPicture';
 import { SlotBox } from '@/components/planograms/SlotBox';
@@ -24,7 +25,6 @@ import {
   type ShelfCheck,
 } from '@/services/entities/planogramChecks';
 import { completeStep } from '@/services/entities/steps';
-import { space } from '@/styles/theme';
 import { formatNumber } from '@/utils/format';
 
 export function PlanogramCheckScreen({ route }: StaticScreenProps<{ stepId: string }>): ReactNode {
@@ -68,15 +68,28 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
           </Text>
         )}
       </View>
-      {done < total ? (
-        <Button
-          icon="done-all"
-          label={t('planograms.markRest')}
-          onPress={() => markRestCompliant(store, step.id)}
-        />
-      ) : (
-        <Button label={t('common.done')} onPress={finish} />
-      )}
+      <Row align="flex-end">
+        {shownPhotoId && (
+          <PhotoRow
+            ids={[shownPhotoId]}
+            onAdd={(photo) =>
+              addShelfPhoto(store, step.id, shownPhotoId === photoId ? null : slotId, photo)
+            }
+          />
+        )}
+        <Stack flex={1}>
+          {' '}
+          {done < total ? (
+            <Button
+              icon="done-all"
+              label={t('planograms.markRest')}
+              onPress={() => markRestCompliant(store, step.id)}
+            />
+          ) : (
+            <Button label={t('common.done')} onPress={finish} />
+          )}
+        </Stack>
+      </Row>{' '}
     </>
   );
   return (
@@ -126,16 +139,6 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
           );
         })}
       </ShelfPicture>
-      {shownPhotoId && (
-        <View style={styles.photo}>
-          <PhotoRow
-            ids={[shownPhotoId]}
-            onAdd={(photo) =>
-              addShelfPhoto(store, step.id, shownPhotoId === photoId ? null : slotId, photo)
-            }
-          />
-        </View>
-      )}
       {camera && (
         <PhotoCamera
           title={t(camera.slotId ? 'planograms.slotPhoto' : 'planograms.shelfPhoto')}
@@ -151,5 +154,4 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
 const styles = StyleSheet.create({
   // As tall empty as filled, so that choosing a slot does not move the picture.
   verdict: { minHeight: 70, justifyContent: 'center' },
-  photo: { position: 'absolute', right: space.sm, bottom: space.sm },
 });
