@@ -12,7 +12,7 @@ export function databaseUrl(name?: string): string {
   return url.href;
 }
 
-async function administer(work: (client: pg.Client) => Promise<unknown>): Promise<void> {
+export async function administer<T>(work: (client: pg.Client) => Promise<T>): Promise<T> {
   const url = new URL(databaseUrl('postgres'));
   const client = new pg.Client({ connectionString: url.href, connectionTimeoutMillis: 10_000 });
   await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
@@ -22,13 +22,13 @@ async function administer(work: (client: pg.Client) => Promise<unknown>): Promis
     );
   });
   try {
-    await work(client);
+    return await work(client);
   } finally {
     await client.end();
   }
 }
 
-function nameIn(url: string): string {
+export function nameIn(url: string): string {
   return decodeURIComponent(new URL(url).pathname.slice(1));
 }
 
@@ -41,8 +41,8 @@ export function ensureDatabase(url: string): Promise<void> {
   });
 }
 
-export function dropDatabase(url: string): Promise<void> {
-  return administer((client) =>
+export async function dropDatabase(url: string): Promise<void> {
+  await administer((client) =>
     client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameIn(url))} WITH (FORCE)`),
   );
 }

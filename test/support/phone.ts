@@ -3,13 +3,13 @@ import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import Database from 'better-sqlite3';
 import { lastAccount, signIn, signOut } from '@/services/core/account';
 import { listUnsent } from '@/services/core/outbox/status';
 import { openSession } from '@/services/core/session';
 import { getDraft, saveDraft, submitDraft } from '@/services/entities/orderDrafts';
 import { SYNCED_TABLES } from '@/services/tables';
 import { filesIn } from '../fakes/files.ts';
+import { memoryStore, sqliteIn } from '../fakes/storage.ts';
 import { PASSWORD } from './server.ts';
 
 // Faults for `phone.intercept`. Each is given a way to really send the request, and its options.
@@ -32,33 +32,6 @@ export function answerHtml(status) {
 export async function hang(_send, { signal }) {
   if (!signal.aborted) await once(signal, 'abort');
   throw signal.reason;
-}
-
-function memoryStore() {
-  const items = new Map();
-  return {
-    items,
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
-  };
-}
-
-function sqliteIn(folder) {
-  return {
-    async open(fileName) {
-      const database = new Database(join(folder, fileName));
-      return {
-        async query(sql, params) {
-          const statement = database.prepare(sql);
-          if (statement.reader) return statement.raw().all(params);
-          statement.run(params);
-          return [];
-        },
-        close: async () => void database.close(),
-      };
-    },
-  };
 }
 
 /** The app's real services, with no screen. It syncs only when told, or after `session.sync.start()`. */
