@@ -1,6 +1,20 @@
 // Every screen of the stack, exported under its route's name. Its props type its parameters.
+export { AnswersScreen as Answers } from '@/app/reports/AnswersScreen';
+export { CampaignFormScreen as CampaignForm } from '@/app/campaigns/CampaignFormScreen';
+export { CampaignScreen as Campaign } from '@/app/campaigns/CampaignScreen';
+export { CampaignsScreen as Campaigns } from '@/app/campaigns/CampaignsScreen';
 export { ChangeHistoryScreen as ChangeHistory } from '@/app/administration/ChangeHistoryScreen';
+export { EmptyShelvesScreen as EmptyShelves } from '@/app/reports/EmptyShelvesScreen';
+export { FiguresScreen as Figures } from '@/app/targets/FiguresScreen';
+export { GalleryScreen as Gallery } from '@/app/reports/GalleryScreen';
 export { KeysScreen as Keys } from '@/app/administration/KeysScreen';
+export { SalesScreen as Sales } from '@/app/reports/SalesScreen';
+export { TargetFormScreen as TargetForm } from '@/app/targets/TargetFormScreen';
+export { TargetsScreen as Targets } from '@/app/targets/TargetsScreen';
+export { TaskFormScreen as TaskForm } from '@/app/tasks/TaskFormScreen';
+export { TaskScreen as Task } from '@/app/tasks/TaskScreen';
+export { TasksScreen as Tasks } from '@/app/tasks/TasksScreen';
+export { TeamBoardScreen as TeamBoard } from '@/app/reports/TeamBoardScreen';
 export { TelemetryScreen as Telemetry } from '@/app/administration/TelemetryScreen';
 export { AssetAuditScreen as AssetAudit } from '@/app/audits/AssetAuditScreen';
 export { AssetFormScreen as AssetForm } from '@/app/assets/AssetFormScreen';
@@ -64,4 +78,6 @@ export { TemplateFormScreen as TemplateForm } from '@/app/visits/TemplateFormScr
 export { TemplatesScreen as Templates } from '@/app/visits/TemplatesScreen';
 export { TerritoriesScreen as Territories } from '@/app/territories/TerritoriesScreen';
 export { TerritoryFormScreen as TerritoryForm } from '@/app/territories/TerritoryFormScreen';
+export { VisitReviewScreen as VisitReview } from '@/app/reports/VisitReviewScreen';
+export { VisitReviewsScreen as VisitReviews } from '@/app/reports/VisitReviewsScreen';
 export { VisitScreen as Visit } from '@/app/visits/VisitScreen';

@@ -15,6 +15,9 @@ const weekdayFormat = new Intl.DateTimeFormat(undefined, {
   day: 'numeric',
   month: 'short',
 });
+const shortDayFormat = new Intl.DateTimeFormat(undefined, { day: 'numeric', month: 'short' });
+const monthFormat = new Intl.DateTimeFormat(undefined, { month: 'long', year: 'numeric' });
+const shortMonthFormat = new Intl.DateTimeFormat(undefined, { month: 'short' });
 const momentFormat = new Intl.DateTimeFormat(undefined, {
   day: 'numeric',
   month: 'short',
@@ -45,6 +48,18 @@ export function formatDate(when: string): string {
 
 export function formatWeekday(day: string): string {
   return weekdayFormat.format(dayjs(day).toDate());
+}
+
+export function formatShortDay(when: string): string {
+  return shortDayFormat.format(dayjs(when).toDate());
+}
+
+export function formatMonth(month: string): string {
+  return monthFormat.format(dayjs(month).toDate());
+}
+
+export function formatShortMonth(month: string): string {
+  return shortMonthFormat.format(dayjs(month).toDate());
 }
 
 export function formatPoint({ lat, lng }: Point): string {

@@ -24,11 +24,13 @@ import { OrdersModule } from './orders/orders.module.ts';
 import { PaymentsModule } from './payments/payments.module.ts';
 import { PlanogramsModule } from './planograms/planograms.module.ts';
 import { ProductsModule } from './products/products.module.ts';
+import { ReportsModule } from './reports/reports.module.ts';
 import { ReturnsModule } from './returns/returns.module.ts';
 import { RoutesModule } from './routes/routes.module.ts';
 import { SettingsModule } from './settings/settings.module.ts';
 import { StockModule } from './stock/stock.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
+import { TargetsModule } from './targets/targets.module.ts';
 import { TasksModule } from './tasks/tasks.module.ts';
 import { TelemetryModule } from './telemetry/telemetry.module.ts';
 import { TerritoriesModule } from './territories/territories.module.ts';
@@ -59,11 +61,13 @@ import { VisitsModule } from './visits/visits.module.ts';
     PaymentsModule,
     PlanogramsModule,
     ProductsModule,
+    ReportsModule,
     ReturnsModule,
     RoutesModule,
     SettingsModule,
     StockModule,
     SyncModule,
+    TargetsModule,
     TasksModule,
     TelemetryModule,
     TerritoriesModule,

@@ -14,6 +14,8 @@ export const returnSchema = z.object({
   note: text(1000).default(''),
   invoiceId: maybe(id),
   orderId: maybe(id),
+  /** Who took that order: the return counts against their sales. The server fills it in. */
+  sellerId: maybe(id),
   visitId: maybe(id),
   /** The van that carried the goods away. */
   vanId: maybe(id),

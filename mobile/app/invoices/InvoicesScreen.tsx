@@ -10,16 +10,17 @@ import { useToday } from '@/hooks/core/useToday';
 import { listInvoices } from '@/services/entities/invoices';
 
 const FILTERS = ['open', 'overdue', 'closed'] as const;
+type Filter = (typeof FILTERS)[number];
 
 export function InvoicesScreen({
   route,
-}: StaticScreenProps<{ customerId: string } | undefined>): ReactNode {
+}: StaticScreenProps<{ customerId?: string; filter?: Filter } | undefined>): ReactNode {
   const customerId = route.params?.customerId;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useProfile();
   const today = useToday();
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
+  const [filter, setFilter] = useState(route.params?.filter ?? 'open');
   const list = useList(listInvoices, {
     customerId,
     state: filter === 'closed' ? 'paid' : 'open',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { DaySwitcher } from '@/components/dashboard/DaySwitcher';
+import { KpiStrip } from '@/components/dashboard/KpiStrip';
 import { Shortcuts } from '@/components/dashboard/Shortcuts';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
@@ -59,6 +60,7 @@ export function TodayScreen(): ReactNode {
       }
     >
       <Stack>
+        <KpiStrip />
         <DaySwitcher day={day} today={today} onChange={setDay} />
         <Shortcuts />
         <OpenVisits />

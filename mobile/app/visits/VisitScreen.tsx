@@ -2,6 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { hasPin, isVisitOpen, type Visit } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Attachments } from '@/components/media/Attachments';
@@ -59,6 +60,14 @@ export function VisitScreen({ route }: StaticScreenProps<{ id: string }>): React
       <StopCard stop={visit} onPress={() => navigation.navigate('Customer', { id: customerId })} />
       {isPlanned && hasPin(visit) && <DirectionsButton to={visit} />}
       {isOpen && <PinOffer visit={visit} />}
+      {!isOpen && visit.checkInAt && (
+        <Button
+          kind="secondary"
+          icon="rate-review"
+          label={t('review.open')}
+          onPress={() => navigation.navigate('VisitReview', { id })}
+        />
+      )}
       <StepList steps={steps} isActive={isActive} />
       <StoreScoreCard visitId={id} />
       <CustomerOrders customerId={customerId} visitId={id} mayOrder={isActive && !awaitsOrder} />

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { List } from '@/hooks/core/useList';
+import type { Rows } from '@/hooks/core/useList';
 import { column, space } from '@/styles/theme';
 import { AddButton } from '../buttons/AddButton';
 import type { Action } from '../buttons/Touchable';
@@ -11,7 +11,7 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { QueryState } from './QueryState';
 
 export type RecordListProps<T> = {
-  list: List<T>;
+  list: Rows<T>;
   renderItem(item: T): ReactElement;
   /** The search box's label. Without one there is no box. */
   searchLabel?: string;
@@ -38,7 +38,7 @@ export function RecordList<T extends { id: string }>({
 }: RecordListProps<T>): ReactNode {
   const { t } = useTranslation();
   const rows = useRef<FlashListRef<T>>(null);
-  const { query, search } = list;
+  const { query, search = '' } = list;
   const isEmpty = query.data?.length === 0 && !header;
 
   useEffect(() => rows.current?.scrollToOffset({ offset: 0, animated: false }), [search, topKey]);
@@ -73,7 +73,7 @@ export function RecordList<T extends { id: string }>({
   return (
     <View style={styles.list}>
       <View style={styles.tools}>
-        {searchLabel ? (
+        {searchLabel && list.setSearch ? (
           <SearchBox label={searchLabel} value={search} onChange={list.setSearch} />
         ) : null}
         {filters}

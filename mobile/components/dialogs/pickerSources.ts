@@ -1,14 +1,16 @@
-import type { Product, Role, User } from '@shelfround/domain';
+import { SELLERS, type Product, type Role, type User } from '@shelfround/domain';
 import type { ListRead } from '@/hooks/core/useList';
 import type { Store } from '@/services/core/store';
 import { findAssortment, listAssortments } from '@/services/entities/assortments';
 import { findCustomer, listCustomers, type CustomerSummary } from '@/services/entities/customers';
+import { findMonitoring, listMonitorings } from '@/services/entities/monitorings';
 import { findProduct, listProducts } from '@/services/entities/products';
 import {
   findTerritory,
   listTerritories,
   type TerritorySummary,
 } from '@/services/entities/territories';
+import { listColleagues } from '@/services/entities/territoryUsers';
 import { findUser, listUsers } from '@/services/entities/users';
 import { t } from '@/locales';
 import type { IconName } from '../ui/Icon';
@@ -37,6 +39,12 @@ export const CUSTOMERS: PickerSource<CustomerSummary> = {
   subtitle: ({ address }) => address,
 };
 
+export const MONITORINGS: PickerSource<Named> = {
+  icon: 'fact-check',
+  list: listMonitorings,
+  find: findMonitoring,
+};
+
 export const PRODUCTS: PickerSource<Product> = {
   icon: 'inventory-2',
   list: listProducts,
@@ -60,3 +68,6 @@ export function usersWith(roles?: readonly Role[]): PickerSource<User> {
     subtitle: ({ role }) => t(`roles.${role}`),
   };
 }
+
+export const COLLEAGUES = { ...usersWith(), list: listColleagues };
+export const SELLING_COLLEAGUES = { ...usersWith(SELLERS), list: listColleagues };

@@ -21,7 +21,7 @@ export type PhotoActions = {
   onRemove?(id: string): Promise<unknown>;
 };
 
-type Props = PhotoActions & { id: string; onEdited(): void; onClose(): void };
+type Props = PhotoActions & { id: string; onEdited?(): void; onClose(): void };
 
 export function PhotoViewer({ id, onAdd, onRemove, onEdited, onClose }: Props): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function PhotoViewer({ id, onAdd, onRemove, onEdited, onClose }: Props): 
   async function saveEdit(photo: FileContent): Promise<void> {
     await onAdd?.(photo);
     setMode('viewing');
-    onEdited();
+    onEdited?.();
   }
 
   async function remove(): Promise<void> {

@@ -18,7 +18,12 @@ export function UploadPill({ state }: Pick<ShownAttachment, 'state'>): ReactNode
   return <Pill label={t(`media.${state}`)} tone={state === 'failed' ? 'danger' : 'warning'} />;
 }
 
-export function Thumbnail({ id, label, onPress }: Action & { id: string }): ReactNode {
+export function Thumbnail({
+  id,
+  label,
+  onPress,
+  size = SIZE,
+}: Action & { id: string; size?: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: uri, isError } = useFileUri(id);
@@ -28,7 +33,7 @@ export function Thumbnail({ id, label, onPress }: Action & { id: string }): Reac
       aria-label={label}
       accessibilityHint={state === 'uploaded' ? undefined : t(`media.${state}`)}
       onPress={onPress}
-      style={styles.tile}
+      style={[styles.tile, { width: size, height: size }]}
     >
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
@@ -44,8 +49,6 @@ export function Thumbnail({ id, label, onPress }: Action & { id: string }): Reac
 
 const useStyles = themedStyles((colors) => ({
   tile: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

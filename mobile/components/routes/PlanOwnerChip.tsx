@@ -1,14 +1,10 @@
-import { SELLERS } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { listColleagues } from '@/services/entities/territoryUsers';
 import { findUser } from '@/services/entities/users';
 import { Picker } from '../dialogs/Picker';
-import { usersWith } from '../dialogs/pickerSources';
+import { SELLING_COLLEAGUES } from '../dialogs/pickerSources';
 import { Chip } from '../ui/Chips';
-
-const COLLEAGUES = { ...usersWith(SELLERS), list: listColleagues };
 
 /** Lets the office choose whose day it plans. */
 export function PlanOwnerChip({
@@ -27,7 +23,7 @@ export function PlanOwnerChip({
       {isOpen && (
         <Picker
           title={t('planner.chooseUser')}
-          source={COLLEAGUES}
+          source={SELLING_COLLEAGUES}
           onPick={({ id }) => onChange(id)}
           onClose={() => setIsOpen(false)}
         />

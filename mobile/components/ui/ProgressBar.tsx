@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { radius, space, themedStyles } from '@/styles/theme';
+import { radius, space, themedStyles, usePalette, type Palette } from '@/styles/theme';
 
-type Props = { label: string; /** From 0 to 1. */ share: number };
+type Props = {
+  label: string;
+  /** From 0 to 1. */
+  share: number;
+  color?: keyof Palette;
+  thin?: boolean;
+};
 
-export function ProgressBar({ label, share }: Props): ReactNode {
+export function ProgressBar({ label, share, color = 'primary', thin }: Props): ReactNode {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
@@ -14,9 +20,9 @@ export function ProgressBar({ label, share }: Props): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={styles.track}
+      style={[styles.track, thin && styles.thin]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: usePalette()[color] }]} />
     </View>
   );
 }
@@ -29,5 +35,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  fill: { height: '100%', borderRadius: radius.round, backgroundColor: colors.primary },
+  thin: { height: space.xs },
+  fill: { height: '100%', borderRadius: radius.round },
 }));

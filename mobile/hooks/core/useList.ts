@@ -18,6 +18,11 @@ export type List<T> = {
   loadMore(): void;
 };
 
+/** The least that the list shell needs, for rows that cannot be searched or are not a query's own. */
+export type Rows<T> = Partial<Omit<List<T>, 'query'>> & {
+  query: { data: T[] | undefined; isPending: boolean; error: unknown; refetch(): unknown };
+};
+
 /** Search as you type and endless scroll, over an entity service's list function. */
 export function useList<T, Filter extends object>(
   read: ListRead<T, Filter>,

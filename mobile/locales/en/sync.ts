@@ -53,6 +53,7 @@ export const entities = {
   return: 'Return',
   setting: 'Setting',
   stockMove: 'Stock move',
+  target: 'Target',
   task: 'Task',
   territory: 'Territory',
   tradeAsset: 'Trade asset',

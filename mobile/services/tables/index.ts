@@ -20,6 +20,7 @@ import { settingType } from './settings';
 import { stepType, visitTemplateType } from './steps';
 import { locationType, stockItemType, stockMoveType } from './stock';
 import { refusedOpType } from './sync';
+import { targetType } from './targets';
 import { taskType } from './tasks';
 import { territoryType } from './territories';
 import { userType } from './users';
@@ -55,6 +56,7 @@ export const SYNCED_TABLES: readonly SyncedTable[] = [
   stepType,
   stockItemType,
   stockMoveType,
+  targetType,
   taskType,
   territoryType,
   tradeAssetType,

@@ -17,6 +17,7 @@ export const returns = sqliteTable(
     note: text().notNull(),
     invoiceId: text(),
     orderId: text(),
+    sellerId: text(),
     visitId: text(),
     vanId: text(),
     amount: real().notNull(),

@@ -25,6 +25,7 @@ export class ReturnEntity extends RecordEntity implements Return {
   @Column('text') note!: string;
   @Index() @ReferenceColumn(() => InvoiceEntity, { nullable: true }) invoiceId!: string | null;
   @ReferenceColumn(() => OrderEntity, { nullable: true }) orderId!: string | null;
+  @ReferenceColumn(() => UserEntity, { nullable: true }) sellerId!: string | null;
   /** Not a reference: a return stands even if its visit was refused. */
   @Column('uuid', { nullable: true }) visitId!: string | null;
   @ReferenceColumn(() => LocationEntity, { nullable: true }) vanId!: string | null;

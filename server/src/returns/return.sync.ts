@@ -30,10 +30,12 @@ async function saleOf(op: OpContext, invoiceId: string): Promise<Sale> {
 
 async function takeBack(goods: Return, op: OpContext): Promise<void> {
   const { customerId, productId, invoiceId, orderId, qty } = goods;
-  const papers = [await namedInvoice(op), orderId ? await op.need(OrderEntity, orderId) : null];
+  const order = orderId ? await op.need(OrderEntity, orderId) : null;
+  const papers = [await namedInvoice(op), order];
   if (papers.some((paper) => paper && paper.customerId !== customerId))
     throw new Refusal('other_customer', 'That sale was to another customer.');
 
+  goods.sellerId = order?.userId ?? null;
   goods.amount = returnValue(
     await op.need(ProductEntity, productId),
     qty,
@@ -48,7 +50,7 @@ export const returnSync: RecordType<Return> = {
   name: 'return',
   entity: ReturnEntity,
   schema: returnSchema,
-  scopes: [CUSTOMER_SCOPE, userScope()],
+  scopes: [CUSTOMER_SCOPE, userScope(), userScope('sellerId')],
   closedWhen: `r.status <> 'pending'`,
   writes: {
     roles: { create: SELLERS, update: OFFICE },

@@ -2,6 +2,8 @@ import { isOffice, OFFICE, ROLES, taskSchema, type Task } from '@shelfround/doma
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import type { RecordType } from '../sync/record-type.ts';
 import { userScope, type Scope } from '../sync/scopes.ts';
+import { requireTeamMember } from '../users/team.ts';
+import { UserEntity } from '../users/user.entity.ts';
 import { TaskEntity } from './task.entity.ts';
 
 /** A task with no customer reaches the supervisors of its assignee. */
@@ -35,6 +37,8 @@ export const taskSync: RecordType<Task> = {
       requireOwner(op, assigneeId);
       const isOwn = op.stored?.assigneeId === op.caller.id && op.stored.customerId === customerId;
       if (customerId && !isOwn) await requireCustomer(op, customerId);
+      if (!customerId && assigneeId !== op.caller.id)
+        requireTeamMember(op.caller, await op.need(UserEntity, assigneeId));
     },
   },
 };

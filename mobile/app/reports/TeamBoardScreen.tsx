@@ -1,0 +1,92 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { IconButton } from '@/components/buttons/IconButton';
+import { BehindTarget } from '@/components/dashboard/BehindTarget';
+import {
+  OverdueReceivables,
+  SalesByProduct,
+  SalesOverTime,
+} from '@/components/dashboard/MoneySections';
+import { GapCauses, PerfectStores } from '@/components/dashboard/ShelfSections';
+import { TeamToday } from '@/components/dashboard/TeamToday';
+import { EmptyState } from '@/components/data/EmptyState';
+import { Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
+import { PeriodChips } from '@/components/reports/PeriodChips';
+import { TerritoryChip } from '@/components/reports/ScopeChips';
+import { useSession } from '@/context/session';
+import { useIsOffline } from '@/hooks/core/useSyncState';
+import { useReportFilter } from '@/hooks/reports/useReportFilter';
+import { space } from '@/styles/theme';
+
+const TWO_COLUMNS_FROM = 720;
+
+/** How things stand now, then how a period went. A tablet has them side by side. */
+export function TeamBoardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { sync } = useSession();
+  const client = useQueryClient();
+  const filtering = useReportFilter();
+  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const isOffline = useIsOffline();
+  const { filter } = filtering;
+  const { territoryId } = filter;
+  const flex = isWide ? 1 : undefined;
+
+  if (isOffline) {
+    return (
+      <Screen title={t('dashboard.title')}>
+        <EmptyState
+          icon="cloud-off"
+          title={t('errors.needsConnectionTitle')}
+          message={t('errors.noReply')}
+          action={{ label: t('common.retry'), onPress: () => sync.syncNow() }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('dashboard.title')}
+      actions={
+        <IconButton
+          icon="refresh"
+          label={t('reports.refresh')}
+          onPress={() => client.invalidateQueries({ queryKey: ['server'] })}
+        />
+      }
+      fill
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={[styles.columns, isWide && styles.sideBySide]}>
+          <Stack gap="lg" flex={flex}>
+            <Stack gap="xs">
+              <TerritoryChip {...filtering} />
+              <TeamToday territoryId={territoryId} />
+            </Stack>
+            <BehindTarget territoryId={territoryId} />
+            <GapCauses territoryId={territoryId} />
+            <OverdueReceivables territoryId={territoryId} />
+          </Stack>
+          <Stack gap="lg" flex={flex}>
+            <Stack gap="xs">
+              <PeriodChips {...filtering} />
+              <SalesOverTime filter={filter} />
+            </Stack>
+            <PerfectStores filter={filter} />
+            <SalesByProduct filter={filter} />
+          </Stack>
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.lg, paddingTop: space.sm },
+  columns: { gap: space.lg },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { dayInZone, type MemberProgress } from '@shelfround/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '@/context/session';
+import { useServerQuery } from '@/hooks/core/useServerQuery';
+import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
+import { formatMoment, formatTime } from '@/utils/format';
+import { Meter } from '../data/Meter';
+import { ReportSection } from '../reports/ReportSection';
+import { Text } from '../ui/Text';
+
+export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useProfile();
+  const today = useCompanyToday();
+  const filter = { from: today, to: today, territoryId };
+  const query = useServerQuery<MemberProgress[]>('/reports/progress', filter);
+
+  function open({ id, role }: MemberProgress): void {
+    if (role === 'driver') navigation.navigate('Dispatch');
+    else if (role === 'warehouse') navigation.navigate('DayCloses');
+    else navigation.navigate('VisitReviews', { ...filter, userId: id });
+  }
+
+  function noteOn({ role, sales, missed, nowAt }: MemberProgress): string {
+    return [
+      role !== 'rep' && t(`roles.${role}`),
+      sales !== 0 && formatMoney(sales),
+      missed > 0 && t('dashboard.missed', { count: missed }),
+      nowAt && t('dashboard.nowAt', { name: nowAt }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  return (
+    <ReportSection title={t('today.title')} query={query} empty={t('dashboard.noTeam')}>
+      {(team) =>
+        team.map((member) => {
+          const { id, name, role, stops, done, phones } = member;
+          const idle = role === 'warehouse' ? '' : t('dashboard.noStops');
+          return (
+            <Meter
+              key={id}
+              title={name}
+              figure={stops > 0 ? t('dashboard.stops', { done, stops }) : idle}
+              share={stops > 0 ? done / stops : undefined}
+              note={noteOn(member)}
+              onPress={() => open(member)}
+            >
+              <LastSyncs phones={phones} today={today} />
+            </Meter>
+          );
+        })
+      }
+    </ReportSection>
+  );
+}
+
+/** A phone not heard from today stands out: its user may be further on than they look. */
+function LastSyncs({
+  phones,
+  today,
+}: Pick<MemberProgress, 'phones'> & { today: string }): ReactNode {
+  const { t } = useTranslation();
+  const { timeZone } = useProfile().company;
+  if (phones.length === 0)
+    return (
+      <Text variant="small" color="warning">
+        {t('dashboard.neverSynced')}
+      </Text>
+    );
+  return phones.map(({ name, syncedAt }, index) => {
+    const isFresh = dayInZone(syncedAt, timeZone) >= today;
+    const when = isFresh ? formatTime(syncedAt) : formatMoment(syncedAt);
+    return (
+      <Text key={index} variant="small" color={isFresh ? 'muted' : 'warning'}>
+        {[t('dashboard.synced', { when }), name].filter(Boolean).join(' · ')}
+      </Text>
+    );
+  });
+}

@@ -1,0 +1,56 @@
+import { kpiParameters, kpiQueries, kpiValue, type Kpi, type Kpis } from '@shelfround/domain';
+import type { Store } from '../core/store';
+import { monitorings } from '../tables/monitorings';
+import { getCompany } from './settings';
+import { listColleagues } from './territoryUsers';
+
+const QUERIES = kpiQueries({
+  isIn: (value, list) => `${value} IN (SELECT value FROM json_each(${list}))`,
+  dayNumber: (instant) => `(SELECT count(*) FROM json_each(:dayStarts) WHERE value <= ${instant})`,
+  hasProduct: (lines, productId) =>
+    `EXISTS (SELECT 1 FROM json_each(${lines}) WHERE value ->> 'productId' = ${productId} AND value ->> 'qty' > 0)`,
+  // A phone holds its user's territories and no others.
+  coverage: `SELECT u.value AS "userId", t.id AS "territoryId" FROM "territory" t, json_each(:userIds) u`,
+});
+
+type Request = {
+  month: string;
+  /** `numeric_distribution` needs everyone's answers, which only a rep's phone holds. */
+  kpis: readonly Kpi[];
+  /** The figures of all who work in the user's territories together, in place of the user's own. */
+  ofTeam?: boolean;
+};
+
+/** From what this phone holds, unsent work included. That is enough for the current month. */
+export async function getKpis(
+  store: Store,
+  { month, kpis, ofTeam }: Request,
+): Promise<Partial<Kpis>> {
+  const { db, clock, userId } = store;
+  const users = ofTeam
+    ? await listColleagues(store, { search: '', limit: Infinity })
+    : [{ id: userId }];
+  const parameters = kpiParameters({
+    userIds: users.map(({ id }) => id),
+    month,
+    now: clock.now(),
+    timeZone: (await getCompany(store)).timeZone,
+    monitorings: await db.select({ questions: monitorings.questions }).from(monitorings),
+  });
+
+  const figures: Partial<Kpis> = {};
+  for (const kpi of kpis) {
+    const values: string[] = [];
+    const query = QUERIES[kpi].replace(/:(\w+)/g, (_, name: string) => {
+      const value = parameters[name];
+      values.push(typeof value === 'string' ? value : JSON.stringify(value));
+      return '?';
+    });
+    const rows = await db.raw(query, values);
+    figures[kpi] = kpiValue(
+      kpi,
+      rows.map(([, part, whole]) => ({ part: Number(part), whole: Number(whole) })),
+    );
+  }
+  return figures;
+}

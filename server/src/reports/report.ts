@@ -1,0 +1,98 @@
+import {
+  dayEndInZone,
+  dayInZone,
+  dayStartInZone,
+  forbidden,
+  isOffice,
+  monthOf,
+  monthRange,
+  readCompany,
+  Refusal,
+  reportFilterSchema,
+  withDescendants,
+  type Company,
+  type DayRange,
+  type ReportFilter,
+} from '@shelfround/domain';
+import type { DataSource } from 'typeorm';
+import { coversTerritory, type Caller } from '../auth/caller.ts';
+import { SettingEntity } from '../settings/setting.entity.ts';
+import { TerritoryEntity } from '../territories/territory.entity.ts';
+
+/** One request for a report, already narrowed to what its caller may see. */
+export type Report = {
+  database: DataSource;
+  caller: Caller;
+  company: Company;
+  today: string;
+  filter: ReportFilter & DayRange;
+  /** The query may name any filter, `:territoryIds`, `:start`, `:end`, `:today` and those of `more`. */
+  rows<T>(query: string, more?: object): Promise<T[]>;
+};
+
+const NO_FILTER = Object.fromEntries(
+  reportFilterSchema.keyof().options.map((name) => [name, null]),
+);
+
+/** Null is the whole company. */
+async function territoriesAsked(
+  database: DataSource,
+  caller: Caller,
+  territoryId: string | undefined,
+): Promise<string[] | null> {
+  if (!territoryId) return caller.role === 'admin' ? null : caller.territoryIds;
+  if (!coversTerritory(caller, territoryId))
+    throw forbidden('This is not one of your territories.');
+  const all = await database.manager.find(TerritoryEntity, {
+    select: { id: true, parentId: true },
+  });
+  return withDescendants(all, [territoryId]);
+}
+
+/** Through JSON, so that numbers arrive as numbers and instants as text. */
+function readRows<T>(database: DataSource, query: string, parameters: object): Promise<T[]> {
+  const [text, values] = database.driver.escapeQueryWithParameters(
+    `SELECT coalesce(json_agg(found), '[]') AS rows FROM (${query}) found`,
+    parameters,
+  );
+  return database.transaction(async (manager) => {
+    // Compiling these queries takes longer than running them, and their sorts fit in memory.
+    await manager.query(`SET LOCAL jit = off; SET LOCAL work_mem = '64MB'`);
+    const [{ rows }] = await manager.query<[{ rows: T[] }]>(text, values);
+    return rows;
+  });
+}
+
+export async function openReport(
+  database: DataSource,
+  caller: Caller,
+  asked: ReportFilter,
+): Promise<Report> {
+  const userId = isOffice(caller) ? asked.userId : caller.id;
+  if (asked.userId && asked.userId !== userId)
+    throw forbidden('You may see only your own figures.');
+
+  const company = readCompany(await database.manager.find(SettingEntity));
+  const today = dayInZone(Date.now(), company.timeZone);
+  const month = monthRange(monthOf(asked.from ?? asked.to ?? today));
+  const filter = { ...asked, userId, from: asked.from ?? month.from, to: asked.to ?? month.to };
+  if (filter.to < filter.from)
+    throw new Refusal('invalid', 'A period cannot end before it starts.', 400);
+
+  const parameters = {
+    ...NO_FILTER,
+    ...filter,
+    today,
+    territoryIds: await territoriesAsked(database, caller, asked.territoryId),
+    start: dayStartInZone(filter.from, company.timeZone),
+    end: dayEndInZone(filter.to, company.timeZone),
+  };
+  return {
+    database,
+    caller,
+    company,
+    today,
+    filter,
+    rows: (query, more) => readRows(database, query, { ...parameters, ...more }),
+  };
+}
