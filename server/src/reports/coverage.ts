@@ -8,7 +8,7 @@ import {
 } from '@shelfround/domain';
 import { CampaignEntity } from '../campaigns/campaign.entity.ts';
 import { MonitoringEntity } from '../monitorings/monitoring.entity.ts';
-import { IN_TERRITORIES, PAGE } from './fragments.ts';
+import { IN_TERRITORIES, LINEAGE, PAGE } from './fragments.ts';
 import type { Report } from './report.ts';
 
 /** A store is covered once any of the campaign's monitorings has an answer there, within its dates. */
@@ -28,7 +28,8 @@ export async function campaignCoverage(
          WHERE a."customerId" = c.id AND a."monitoringId" = ANY(:monitoringIds)
            AND ${inPeriodSql('a."createdAt"')} AND (a.value <> '' OR a."photoIds" <> '{}') LIMIT 1) AS covered
        FROM customer c JOIN territory t ON t.id = c."territoryId"
-       WHERE NOT c.deleted AND ${IN_TERRITORIES} AND (t."ancestorIds" || t.id) && :runsIn::uuid[])
+       WHERE NOT c.deleted AND ${IN_TERRITORIES}
+         AND t.id IN (SELECT id FROM ${LINEAGE} WHERE "topId" = ANY(:runsIn)))
      SELECT
        ARRAY(SELECT json_build_object('id', "territoryId", 'name', "territoryName", 'stores', count(*), 'covered', count(covered))
          FROM store GROUP BY "territoryId", "territoryName"

@@ -8,6 +8,9 @@ export const IN_TERRITORIES = `(:territoryIds::uuid[] IS NULL OR c."territoryId"
 /** The user `u` works in the territories asked for. */
 export const IN_TEAM = `(:territoryIds::uuid[] IS NULL OR u."territoryIds" && :territoryIds)`;
 
+/** Each territory beside itself and each one above it. */
+export const LINEAGE = `(SELECT id, jsonb_array_elements_text("ancestorIds" || to_jsonb(id))::uuid AS "topId" FROM territory) lineage`;
+
 export const PAGE = `LIMIT ${REPORT_PAGE_SIZE} OFFSET :offset`;
 
 export function ifAsked(column: string, filter: string, type = 'uuid'): string {

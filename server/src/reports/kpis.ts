@@ -15,15 +15,15 @@ import {
 import { MonitoringEntity } from '../monitorings/monitoring.entity.ts';
 import { requireTeamMember } from '../users/team.ts';
 import { UserEntity } from '../users/user.entity.ts';
-import { IN_TEAM, unitsOf } from './fragments.ts';
+import { IN_TEAM, LINEAGE, unitsOf } from './fragments.ts';
 import type { Report } from './report.ts';
 
 const QUERIES = kpiQueries({
   isIn: (value, list) => `${value} = ANY(${list})`,
   dayNumber: (instant) => `width_bucket(${instant}, :dayStarts::timestamptz[])`,
   hasProduct: (lines, productId) => `${unitsOf(lines, productId)} > 0`,
-  coverage: `SELECT u.id AS "userId", t.id AS "territoryId" FROM "user" u
-    JOIN territory t ON (t."ancestorIds" || t.id) && u."territoryIds" WHERE u.id = ANY(:userIds)`,
+  coverage: `SELECT DISTINCT u.id AS "userId", lineage.id AS "territoryId"
+    FROM "user" u, unnest(u."territoryIds") own, ${LINEAGE} WHERE u.id = ANY(:userIds) AND "topId" = own`,
 });
 
 /** Gives a way to read each of the users' figures. */
