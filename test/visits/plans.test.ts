@@ -1,4 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { countUnsent } from '@/services/core/outbox/status';
 import {
   listPlannedStops,
   listScheduled,
@@ -6,7 +7,7 @@ import {
   savePlans,
 } from '@/services/entities/plans';
 import { optimiseStops } from '@/services/entities/routes';
-import { listDayStops, visitNow } from '@/services/entities/visits';
+import { listDayStops, skipVisit, visitNow } from '@/services/entities/visits';
 import { addDays, dayOf } from '@/utils/days';
 import { minutesAgo } from '../support/records.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
@@ -77,6 +78,39 @@ test('saving again keeps a stop added meanwhile, and does not double one that ha
   await phone.sync();
   expect(namesOf(await listPlannedStops(phone.store, planDay))).toBe('BDC');
   expect(await rep.records('visit')).toHaveLength(4);
+});
+
+test('of stops that the office removed meanwhile, a skipped one keeps its reason and a reordered one just goes', async () => {
+  const { rep, supervisor, phone, plan, planDay } = await setUp();
+  await savePlans(phone.store, [plan('ABC')]);
+  await phone.sync();
+  const office = await phoneOf(supervisor);
+  await savePlans(office.store, [plan('C', 'ABC')]);
+  await office.sync();
+
+  const [first] = await listDayStops(phone.store, planDay.day);
+  await skipVisit(phone.store, first.id, 'Closed');
+  await savePlans(phone.store, [plan('CB', 'BC')]);
+  await phone.sync();
+
+  expect(await countUnsent(phone.store)).toEqual({ queued: 0, failed: 0 });
+  expect(await rep.record('visit', first.id)).toMatchObject({
+    status: 'skipped',
+    skipReason: 'Closed',
+  });
+  expect(namesOf(await listDayStops(phone.store, planDay.day))).toBe('AC');
+});
+
+test('a stop that is removed and planned again stays on the rep’s phone', async () => {
+  const { supervisor, phone, plan, planDay } = await setUp();
+  const office = await phoneOf(supervisor);
+  for (const step of [plan('AB'), plan('B', 'AB'), plan('BA', 'B')]) {
+    await savePlans(office.store, [step]);
+    await office.sync();
+  }
+  await phone.sync();
+
+  expect(namesOf(await listDayStops(phone.store, planDay.day))).toBe('BA');
 });
 
 test('due stores are proposed with the most overdue first, and a missed or skipped visit does not count', async () => {

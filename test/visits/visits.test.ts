@@ -103,6 +103,19 @@ test('the server accepts and flags breaches in payloads with only the basic fiel
   ).toMatchObject({ status: 403 });
 });
 
+test('a visit that is sent as begun without a check-in time is still judged by its place', async () => {
+  const { rep, customer } = await server.addTeam();
+  await admin.update('customer', customer.id, HERE);
+  const made = { customerId: customer.id, status: 'completed' };
+  const nowhere = await rep.create('visit', made);
+  const far = await rep.create('visit', { ...made, checkInLat: 41.7, checkInLng: -93.6 });
+  const skipped = await rep.create('visit', { ...made, status: 'skipped' });
+
+  expect((await rep.record('visit', nowhere.id)).flags).toEqual(['no_location']);
+  expect((await rep.record('visit', far.id)).flags).toEqual(['out_of_range']);
+  expect((await rep.record('visit', skipped.id)).flags).toEqual([]);
+});
+
 test('steps come from a template far above the rep’s territory, also after a move, and then stay frozen', async () => {
   const { rep, supervisor, customer, territory } = await server.addTeam();
   const [country, region] = [await admin.create('territory'), await admin.create('territory')];

@@ -170,9 +170,11 @@ function moveVisit(
     if (!VISIT_STATUSES[visit.status].includes(status))
       throw new Refusal('visit_ended', 'This visit has already ended.', 409);
     const changes = { ...(await prepare(tx, visit)), status };
-    return updateRecord(tx, visitType, id, changes, {
-      label: await workLabel(tx, visit.customerId),
-    });
+    const details = { label: await workLabel(tx, visit.customerId) };
+    // Like a check-in, a skip is sent whole: the office may have removed the stop meanwhile.
+    return visit.status === 'planned'
+      ? createRecord(tx, visitType, { ...visit, ...changes }, details)
+      : updateRecord(tx, visitType, id, changes, details);
   });
 }
 

@@ -35,8 +35,8 @@ export type WriteRules<T extends SyncedRecord = SyncedRecord> = {
   roles: Partial<Record<OpKind, readonly Role[]>>;
   /** For documents: creating one again, even under a new op id, changes nothing. */
   createdOnce?: boolean;
-  /** Updating a record that does not exist succeeds and changes nothing. By default it waits. */
-  ignoresMissing?: boolean;
+  /** Whether this update of a missing record succeeds and changes nothing. By default it waits. */
+  ignoresMissing?(payload: Fields): boolean;
   /** The only fields that an update changes. Default: all. */
   editable?: readonly (keyof T & string)[];
   statuses?: StatusTable;

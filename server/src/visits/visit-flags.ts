@@ -1,10 +1,14 @@
-import { hasPin, judgeArrival, VISIT_FLAGS, type Visit } from '@shelfround/domain';
+import { hasPin, isVisitOpen, judgeArrival, VISIT_FLAGS, type Visit } from '@shelfround/domain';
 import { Not } from 'typeorm';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import { companyOf } from '../settings/company.ts';
 import type { OpContext } from '../sync/record-type.ts';
 import { ActivityStepEntity } from './activity-step.entity.ts';
 import { VisitEntity } from './visit.entity.ts';
+
+function hasBegun(visit: Visit): boolean {
+  return visit.checkInAt !== null || isVisitOpen(visit) || visit.status === 'completed';
+}
 
 /** A breach is flagged, never refused: a setting may have changed, or a phone died, while offline. */
 export async function flagBreaches(visit: Visit, op: OpContext<Visit>): Promise<void> {
@@ -13,7 +17,7 @@ export async function flagBreaches(visit: Visit, op: OpContext<Visit>): Promise<
   const flags = new Set([...(op.stored?.flags ?? []), ...visit.flags]);
   const entered = visit.status === op.stored?.status ? null : visit.status;
 
-  if (visit.checkInAt && !op.stored?.checkInAt) {
+  if (hasBegun(visit) && !(op.stored && hasBegun(op.stored))) {
     const customer = await op.need(CustomerEntity, visit.customerId);
     const place = { lat: visit.checkInLat, lng: visit.checkInLng };
     const arrival = judgeArrival(customer, hasPin(place) ? place : null, proximityRadiusM);

@@ -15,6 +15,8 @@ import { storeScoreOf } from './store-score.ts';
 import { flagBreaches } from './visit-flags.ts';
 import { VisitEntity } from './visit.entity.ts';
 
+const REORDER_FIELDS = ['id', 'updatedAt', 'order'];
+
 export const visitSync: RecordType<Visit> = {
   name: 'visit',
   entity: VisitEntity,
@@ -25,6 +27,9 @@ export const visitSync: RecordType<Visit> = {
   writes: {
     roles: { create: SELLERS, update: SELLERS, delete: SELLERS },
     statuses: VISIT_STATUSES,
+    // Moving a stop that was removed meanwhile is no work for the office to rescue.
+    ignoresMissing: (payload) =>
+      Object.keys(payload).every((field) => REORDER_FIELDS.includes(field)),
     serverFields: ({ caller, payload, stored }) => ({
       ...(!isOffice(caller) && { userId: caller.id }),
       ...(stored && { customerId: stored.customerId }),

@@ -80,7 +80,7 @@ export async function decide(
   const isRepeat = stored && sentAs === 'create' && rules?.createdOnce;
   if (!rules?.roles[isRepeat ? 'create' : kind]?.includes(caller.role)) throw forbidden();
 
-  if (!stored && kind === 'update' && !rules.ignoresMissing)
+  if (!stored && kind === 'update' && !rules.ignoresMissing?.(payload))
     throw missingRecord(type.table, payload[type.keyField] as string);
   if (!stored && kind !== 'create') return undefined;
   if (stored) await rules.authorize?.(stored, op);

@@ -13,7 +13,7 @@ export const refusedOpSync: RecordType<RefusedOp> = {
     roles: { update: ROLES },
     editable: ['withdrawn'],
     // After a restore, phones replay withdrawals of refusals that the backup never held.
-    ignoresMissing: true,
+    ignoresMissing: () => true,
     // A withdrawal must never lose to the refusal's own, later, time.
     serverFields: () => ({ updatedAt: new Date().toISOString() }),
     authorize(refused, { caller }) {
