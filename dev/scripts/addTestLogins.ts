@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import type { Tokens, UserAccount } from '@shelfround/domain';
+import type { NewUser, Tokens, UserAccount } from '@shelfround/domain';
 import { HttpClient, makeOp } from './httpClient.ts';
 import { FROM_SOURCE, ROOT } from './serverProcess.ts';
 import { TEST_LOGINS, TEST_PASSWORD, TEST_TERRITORY } from './testLogins.ts';
@@ -34,9 +34,16 @@ export async function addTestLogins(serverUrl: string, databaseUrl: string): Pro
   if (status === 200) admin.token = body.accessToken;
   else if (createAdmin(databaseUrl)) await admin.signIn('admin', TEST_PASSWORD);
   else return console.log('"admin" does not take the test password here, so no logins were added.');
+  await addMissingLogins(admin, TEST_LOGINS, TEST_PASSWORD);
+}
 
+export async function addMissingLogins(
+  admin: HttpClient,
+  logins: Omit<NewUser, 'password'>[],
+  password: string,
+): Promise<void> {
   const users = await admin.call<UserAccount[]>('GET', '/users');
-  const missing = TEST_LOGINS.filter(({ login }) => !users.some((user) => user.login === login));
+  const missing = logins.filter(({ login }) => !users.some((user) => user.login === login));
   if (missing.length === 0) return;
   // Under a fixed op id, a second run is a replay.
   await admin.apply([{ ...makeOp('territory', 'create', TEST_TERRITORY), id: TEST_TERRITORY.id }]);
@@ -44,6 +51,5 @@ export async function addTestLogins(serverUrl: string, databaseUrl: string): Pro
     if (login === 'admin' && territoryIds.length === 0)
       await admin.call('PATCH', `/users/${id}`, { territoryIds: [TEST_TERRITORY.id] });
   }
-  for (const user of missing)
-    await admin.call('POST', '/users', { ...user, password: TEST_PASSWORD });
+  for (const user of missing) await admin.call('POST', '/users', { ...user, password });
 }

@@ -1,0 +1,196 @@
+import { addMonths, dayInZone, KPIS, monthOf, monthRange } from '@shelfround/domain';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { getKpis } from '@/services/entities/kpis';
+import { addFieldTeam, report } from '../support/fieldWork.ts';
+import { lineOf } from '../support/records.ts';
+import { phoneOf, serverForSuite } from '../support/suite.ts';
+
+const server = await serverForSuite();
+await server.admin.set('timeZone', 'America/Lima');
+
+// All of last month's work is sent today, so it is days or weeks late.
+const thisMonth = monthOf(dayInZone(Date.now(), 'America/Lima'));
+const month = addMonths(thisMonth, -1);
+const inLima = (day, time) => new Date(`${day}T${time}-05:00`).toISOString();
+const on = (day, time = '12:00:00') => inLima(`${month}-${String(day).padStart(2, '0')}`, time);
+
+/** The server's figures, once the phone has been seen to give the same. */
+async function figuresOf(rep) {
+  const figures = await report(rep, 'kpis', { userId: rep.id, month });
+  expect(await getKpis((await phoneOf(rep)).store, { month, kpis: KPIS })).toEqual(figures);
+  return figures;
+}
+
+test('with no data, totals are 0 and ratios are null', async () => {
+  const { rep } = await server.addTeam();
+  expect(await figuresOf(rep)).toEqual({
+    sales_value: 0,
+    visits: 0,
+    compliance: null,
+    numeric_distribution: null,
+    perfect_store: null,
+    strike_rate: null,
+    route_adherence: null,
+  });
+});
+
+test('a month starts and ends at the company’s midnight', async () => {
+  const { rep, supervisor, customer, order } = await addFieldTeam(server);
+  await order(rep, customer, inLima(monthRange(addMonths(month, -1)).to, '23:59:59.999'), [1]);
+  await order(rep, customer, on(1, '00:00:00'), [2]);
+  await order(rep, customer, inLima(monthRange(month).to, '23:59:59.999'), [4]);
+  await order(rep, customer, inLima(`${thisMonth}-01`, '00:00:00'), [8]);
+
+  expect((await figuresOf(rep)).sales_value).toBe((2 + 4) * 5);
+  const days = await report(supervisor, 'sales/days', monthRange(month));
+  expect(days.filter(({ amount }) => amount)).toEqual([
+    { day: `${month}-01`, amount: 10 },
+    { day: monthRange(month).to, amount: 20 },
+  ]);
+});
+
+test('sales are orders less cancellations, short deliveries and approved returns', async () => {
+  const { rep, driver, supervisor, customer, order, deliver, takeBack } =
+    await addFieldTeam(server);
+  await order(rep, customer, on(2), [3]);
+  await rep.update('order', (await order(rep, customer, on(3), [100])).id, { status: 'cancelled' });
+  const invoice = await deliver(await order(rep, customer, on(4), [10]), on(5), [8]);
+  await takeBack(driver, customer, on(6), { invoiceId: invoice.id, qty: 2 });
+  await takeBack(rep, customer, on(7), {});
+  await takeBack(rep, customer, on(7), { qty: 50 }, 'pending');
+  await takeBack(driver, customer, on(8), { qty: 4 });
+
+  expect((await figuresOf(rep)).sales_value).toBe((3 + 8 - 2 - 1) * 5);
+  expect((await report(driver, 'kpis', { month })).sales_value).toBe(-20);
+  const behind = await report(supervisor, 'sales', { ...monthRange(month), userId: rep.id });
+  expect(behind.map(({ amount }) => amount)).toEqual([-5, -10, 40, 15]);
+  expect(await report(supervisor, 'sales/products', monthRange(month))).toMatchObject([
+    { name: 'Cola', qty: 13, amount: 65 },
+  ]);
+});
+
+test('visits count once a store and local day; strike rate and adherence count each', async () => {
+  const { rep, stores, visit, order } = await addFieldTeam(server);
+  const morning = await visit(rep, stores[0], on(10, '09:00:00'));
+  // In UTC this is already the 11th.
+  await visit(rep, stores[0], on(10, '21:00:00'));
+  await visit(rep, stores[1], on(10));
+  await rep.create('visit', {
+    customerId: stores[1].id,
+    plannedAt: on(12),
+    status: 'completed',
+    unplanned: true,
+  });
+  await visit(rep, stores[0], on(13), 'skipped');
+  await visit(rep, stores[0], on(14), 'planned');
+  await order(rep, stores[0], on(10), [1], morning);
+  await order(rep, stores[0], on(10), [1], morning);
+
+  expect(await figuresOf(rep)).toMatchObject({ visits: 3, strike_rate: 25, route_adherence: 60 });
+});
+
+test('compliance and perfect store are means of each store’s latest score', async () => {
+  const { rep, supervisor, stores, visit, check } = await addFieldTeam(server);
+  for (const [store, day, compliant] of [
+    [0, 20, 3],
+    [0, 5, 1],
+    [1, 6, 2],
+  ]) {
+    const call = await visit(rep, stores[store], on(day), 'planned');
+    await check(rep, call, compliant);
+    await rep.update('visit', call.id, { status: 'completed', checkInAt: on(day) });
+  }
+
+  expect(await figuresOf(rep)).toMatchObject({ compliance: 62.5, perfect_store: 62.5 });
+  expect(await report(supervisor, 'stores', monthRange(month))).toMatchObject({
+    territories: [{ score: 62.5, stores: 2 }],
+    worst: [{ score: 50 }, { score: 75 }],
+  });
+});
+
+test('distribution goes by anyone’s latest answer, and else by what was handed over', async () => {
+  const { rep, territory, stores, products, visit, answer, order, deliver } =
+    await addFieldTeam(server);
+  const [cola, water, juice, tea] = products;
+  const colleague = await server.addUser('rep', [territory]);
+  const first = await visit(rep, stores[0], on(3));
+  for (const product of [cola, water, tea]) await answer(rep, first, product, true);
+  await answer(colleague, await visit(colleague, stores[0], on(9)), water, false);
+  await deliver(await order(rep, stores[0], on(10), [0, 1]), on(11));
+  await deliver(await order(rep, stores[1], on(10), [1, 1]), on(11), [1, 0]);
+  const van = await server.admin.create('location', {
+    code: 'V1',
+    name: 'Van',
+    kind: 'van',
+    userId: rep.id,
+  });
+  await server.admin.create('stockMove', {
+    type: 'adjust',
+    to: van.id,
+    productId: juice.id,
+    qty: 1,
+    reason: 'Received',
+  });
+  await rep.create('order', {
+    customerId: stores[1].id,
+    lines: [lineOf(juice)],
+    vanId: van.id,
+    updatedAt: on(12),
+  });
+
+  // Of six pairs: cola at both stores, and juice at the second.
+  expect((await figuresOf(rep)).numeric_distribution).toBe(50);
+});
+
+test('an order counts on its phone before it is sent, and once after', async () => {
+  const { rep, customer, product } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  const sales = async () =>
+    (await getKpis(phone.store, { month: thisMonth, kpis: ['sales_value'] })).sales_value;
+  await phone.submitOrder(customer, [{ ...lineOf(product), price: 0.1 }]);
+  await phone.submitOrder(customer, [{ ...lineOf(product), price: 0.2 }]);
+  expect(await sales()).toBe(0.3);
+
+  await phone.sync();
+  expect([await sales(), (await report(rep, 'kpis')).sales_value]).toEqual([0.3, 0.3]);
+});
+
+test('phone and server agree on any month of work', async () => {
+  const call = fc.record({
+    who: fc.nat(1),
+    store: fc.nat(1),
+    // Half fall within hours of the month's start.
+    hour: fc.oneof(fc.integer({ min: -8, max: 30 }), fc.nat(27 * 24)),
+    status: fc.constantFrom('completed', 'completed', 'skipped', 'planned'),
+    answers: fc.array(fc.constantFrom(true, false, ''), { maxLength: 3 }),
+    compliant: fc.option(fc.nat(4)),
+    qty: fc.nat(3),
+    fate: fc.constantFrom('open', 'cancelled', 'short', 'returned'),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(call, { minLength: 3, maxLength: 8 }), async (calls) => {
+      const team = await addFieldTeam(server);
+      const reps = [team.rep, await server.addUser('rep', [team.territory])];
+      for (const { who, hour, status, answers, compliant, qty, fate, ...one } of calls) {
+        const [rep, store] = [reps[who], team.stores[one.store]];
+        const at = new Date(Date.parse(on(1, '00:00:00')) + hour * 3_600_000).toISOString();
+        const visit = await team.visit(rep, store, at, 'planned');
+        for (const [index, value] of answers.entries())
+          await team.answer(rep, visit, team.products[index], value);
+        if (compliant !== null) await team.check(rep, visit, compliant);
+        await rep.update('visit', visit.id, { status });
+        if (!qty) continue;
+        const order = await team.order(rep, store, at, [qty, 0, 2], visit);
+        if (fate === 'cancelled') await rep.update('order', order.id, { status: fate });
+        if (fate === 'short') await team.deliver(order, at, [qty, 0]);
+        if (fate === 'returned')
+          await team.takeBack(team.driver, store, at, {
+            invoiceId: (await team.deliver(order, at)).id,
+          });
+      }
+      for (const rep of reps) await figuresOf(rep);
+    }),
+    { seed: 7, numRuns: 8 },
+  );
+}, 120_000);

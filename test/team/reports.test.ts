@@ -1,0 +1,174 @@
+import { dayInZone, monthOf } from '@shelfround/domain';
+import { expect, test } from 'vitest';
+import { makeGapTask } from '@/services/entities/shelfGaps';
+import { addFieldTeam, report } from '../support/fieldWork.ts';
+import { attachPng, download } from '../support/media.ts';
+import { minutesAgo } from '../support/records.ts';
+import { phoneOf, serverForSuite } from '../support/suite.ts';
+
+const server = await serverForSuite();
+const daysAgo = (days) => minutesAgo(days * 1440);
+const recent = { from: daysAgo(20).slice(0, 10), to: daysAgo(-1).slice(0, 10) };
+const statusOf = async (user, path) => (await user.send('GET', `/reports/${path}`)).status;
+
+test('nobody gets a report or a photo from outside their territories', async () => {
+  const { rep, supervisor, territory, customer, products, monitoring, ...team } =
+    await addFieldTeam(server);
+  const other = await server.addTeam();
+  const campaign = await server.admin.create('campaign', {
+    name: 'Both',
+    start: recent.from,
+    end: recent.to,
+    territoryIds: [territory.id, other.territory.id],
+    monitoringIds: [monitoring.id],
+  });
+  const names = [
+    'team-kpis',
+    'progress',
+    'sales',
+    'sales/days',
+    'sales/products',
+    'stores',
+    'overdue',
+    'visits',
+    'answers',
+    'answers/summary',
+    'photos',
+    'empty-shelves',
+    'empty-shelves/causes',
+    `campaigns/${campaign.id}`,
+  ];
+  const everything = (user) => Promise.all(names.map((name) => report(user, name, recent)));
+  const [ownBefore, otherBefore] = [
+    await everything(supervisor),
+    await everything(other.supervisor),
+  ];
+
+  const visit = await team.visit(rep, customer, minutesAgo(0), 'planned');
+  const answer = await team.answer(rep, visit, products[0], false);
+  const photoId = await attachPng(rep, 'answer', answer.id);
+  await team.check(rep, visit, 3);
+  await team.order(rep, customer, minutesAgo(0), [2], visit);
+  await rep.update('visit', visit.id, { status: 'completed' });
+  await server.admin.create('invoice', { customerId: customer.id, paid: 40, dueDate: recent.from });
+
+  for (const [at, after] of (await everything(supervisor)).entries())
+    expect(after, names[at]).not.toEqual(ownBefore[at]);
+  expect(await everything(other.supervisor)).toEqual(otherBefore);
+  expect(JSON.stringify(otherBefore)).not.toMatch(new RegExp(`${rep.id}|${customer.id}`));
+
+  expect(await report(supervisor, `visits/${visit.id}`)).toMatchObject({
+    answers: [{ label: 'On shelf', productName: 'Cola', value: 'false' }],
+    checks: [{ score: 75, wrongProducts: ['Tea'] }],
+    documents: [{ kind: 'order', amount: 10 }],
+    photos: [{ id: photoId }],
+  });
+  expect(await report(supervisor, 'photos')).toMatchObject([{ id: photoId, visitId: visit.id }]);
+  expect(await report(supervisor, 'overdue')).toMatchObject({
+    amount: 60,
+    customers: [{ days: 20 }],
+  });
+  expect(await report(supervisor, `campaigns/${campaign.id}`)).toMatchObject({
+    territories: [{ stores: 2, covered: 1 }],
+    waiting: [{ id: team.stores[1].id }],
+  });
+  expect(await download(supervisor, photoId)).toBeInstanceOf(Buffer);
+
+  expect(await download(other.supervisor, photoId)).toBe(404);
+  expect(await statusOf(other.supervisor, `visits/${visit.id}`)).toBe(404);
+  expect(await statusOf(other.supervisor, `kpis?userId=${rep.id}`)).toBe(403);
+  expect(await statusOf(other.supervisor, `sales?territoryId=${territory.id}`)).toBe(403);
+  expect(await report(other.supervisor, 'answers', { userId: rep.id })).toEqual([]);
+});
+
+test('a rep gets only their own figures', async () => {
+  const { rep, territory, customer, visit, order } = await addFieldTeam(server);
+  const colleague = await server.addUser('rep', [territory]);
+  const call = await visit(colleague, customer, minutesAgo(0));
+  await order(colleague, customer, minutesAgo(0), [1]);
+  await server.admin.create('target', {
+    userId: colleague.id,
+    metric: 'visits',
+    goal: 5,
+    period: monthOf(dayInZone(Date.now(), 'UTC')),
+  });
+
+  for (const path of [
+    `kpis?userId=${colleague.id}`,
+    `sales?userId=${colleague.id}`,
+    'team-kpis',
+    'progress',
+    'sales/days',
+    'answers',
+    'photos',
+  ])
+    expect(await statusOf(rep, path), path).toBe(403);
+  expect(await statusOf(rep, `visits/${call.id}`)).toBe(404);
+  expect([
+    await report(rep, 'sales'),
+    await report(rep, 'visits'),
+    await rep.records('target'),
+  ]).toEqual([[], [], []]);
+  expect(await report(colleague, 'sales')).toHaveLength(1);
+  expect(await colleague.records('target')).toHaveLength(1);
+});
+
+test.each([
+  'kpis?month=2026-13',
+  'kpis?userId=7',
+  'sales?from=2026-02-30',
+  'sales?from=0001-01-01',
+  'sales?from=2026-02-02&to=2026-02-01',
+  'sales/days?from=2020-01-01&to=2026-01-01',
+  'answers?value=%00',
+])('%s is refused', async (path) => {
+  expect(await statusOf(server.admin, path)).toBe(400);
+});
+
+test('an empty shelf’s cause follows its order, and its task goes to whoever can fix it', async () => {
+  const { rep, driver, supervisor, customer, products, ...team } = await addFieldTeam(server);
+  const [cola, , , tea] = products;
+  const gaps = async () =>
+    (await report(supervisor, 'empty-shelves')).map(({ cause, fixerId }) => [cause, fixerId]);
+  await team.deliver(await team.order(rep, customer, daysAgo(20), [4]), daysAgo(19));
+  const visit = await team.visit(rep, customer, daysAgo(5));
+  await team.answer(rep, visit, cola, false);
+  await team.answer(rep, visit, tea, false);
+  expect(await gaps()).toEqual([['not_ordered', rep.id]]);
+
+  const order = await team.order(rep, customer, daysAgo(4), [4, 1]);
+  expect(await gaps()).toEqual([['awaiting_confirmation', supervisor.id]]);
+
+  const delivery = await team.dispatch(order);
+  expect(await gaps()).toEqual([['not_delivered', driver.id]]);
+  const phone = await phoneOf(supervisor);
+  const [gap] = await report(supervisor, 'empty-shelves');
+  await makeGapTask(phone.store, gap);
+  await makeGapTask(phone.store, gap);
+  await phone.sync();
+  expect(await driver.records('task')).toMatchObject([
+    { title: 'Get Cola delivered', customerId: customer.id },
+  ]);
+
+  await driver.update('delivery', delivery.id, {
+    status: 'partial',
+    deliveredLines: [{ productId: cola.id, qty: 1 }],
+  });
+  expect(await report(supervisor, 'empty-shelves')).toMatchObject([
+    { cause: 'delivered_short', order: { ordered: 4, delivered: 1 } },
+  ]);
+
+  await team.deliver(await team.order(rep, customer, daysAgo(3), [3, 2]), daysAgo(2), [3, 1]);
+  expect(await gaps()).toEqual([['not_shelved', rep.id]]);
+
+  await team.answer(supervisor, await team.visit(supervisor, customer, daysAgo(1)), cola, true);
+  expect(await gaps()).toEqual([]);
+
+  const audit = await team.visit(rep, customer, minutesAgo(1));
+  await rep.create('locationAudit', {
+    visitId: audit.id,
+    productId: products[2].id,
+    place: 'back_room',
+  });
+  expect(await gaps()).toEqual([['not_shelved', rep.id]]);
+});
