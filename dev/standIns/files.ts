@@ -16,6 +16,9 @@ export const files: Files = {
     uris.set(name, uri);
     return { uri, content };
   },
-  remove: (name) => del(name, folder),
+  remove(name) {
+    uris.delete(name);
+    return del(name, folder);
+  },
   readUri: async (uri) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
 };

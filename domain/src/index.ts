@@ -8,6 +8,7 @@ export * from './models/customer.ts';
 export * from './models/dayClose.ts';
 export * from './models/delivery.ts';
 export * from './models/driverLogEntry.ts';
+export * from './models/export.ts';
 export * from './models/fields.ts';
 export * from './models/handover.ts';
 export * from './models/import.ts';

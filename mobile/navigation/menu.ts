@@ -231,6 +231,13 @@ export const MENU: readonly MenuEntry[] = [
     onTodayFor: ['admin'],
   },
   {
+    section: 'company',
+    screen: 'Export',
+    label: 'exporting.title',
+    icon: 'download',
+    roles: ['warehouse', ...OFFICE],
+  },
+  {
     section: 'stores',
     screen: 'Templates',
     label: 'templates.title',

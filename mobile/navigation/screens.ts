@@ -48,6 +48,7 @@ export { CompanyScreen as Company } from '@/app/settings/CompanyScreen';
 export { CustomerFormScreen as CustomerForm } from '@/app/customers/CustomerFormScreen';
 export { CustomerScreen as Customer } from '@/app/customers/CustomerScreen';
 export { DecisionsScreen as Decisions } from '@/app/attention/DecisionsScreen';
+export { ExportScreen as Export } from '@/app/exports/ExportScreen';
 export { ImportScreen as Import } from '@/app/imports/ImportScreen';
 export { InvoiceFormScreen as InvoiceForm } from '@/app/invoices/InvoiceFormScreen';
 export { InvoiceScreen as Invoice } from '@/app/invoices/InvoiceScreen';

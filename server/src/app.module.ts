@@ -13,10 +13,12 @@ import { CustomersModule } from './customers/customers.module.ts';
 import { DayCloseModule } from './day-close/day-close.module.ts';
 import { DeliveriesModule } from './deliveries/deliveries.module.ts';
 import { DriverLogModule } from './driver-log/driver-log.module.ts';
+import { ExportsModule } from './exports/exports.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { HistoryModule } from './history/history.module.ts';
 import { ImportsModule } from './imports/imports.module.ts';
 import { IntegrationKeysModule } from './integration-keys/integration-keys.module.ts';
+import { IntegrationModule } from './integration/integration.module.ts';
 import { InvoicesModule } from './invoices/invoices.module.ts';
 import { MediaModule } from './media/media.module.ts';
 import { MonitoringsModule } from './monitorings/monitorings.module.ts';
@@ -50,10 +52,12 @@ import { VisitsModule } from './visits/visits.module.ts';
     DayCloseModule,
     DeliveriesModule,
     DriverLogModule,
+    ExportsModule,
     HealthModule,
     HistoryModule,
     ImportsModule,
     IntegrationKeysModule,
+    IntegrationModule,
     InvoicesModule,
     MediaModule,
     MonitoringsModule,

@@ -11,6 +11,7 @@ export const IMPORT_FIELDS = {
     'lat',
     'lng',
     'territoryId',
+    'assortmentId',
     'creditLimit',
     'paymentTermsDays',
     'contactName',
@@ -19,6 +20,10 @@ export const IMPORT_FIELDS = {
   ],
   products: ['sku', 'name', 'price', 'unit', 'barcode', 'category'],
   invoices: ['number', 'customerId', 'amount', 'paid', 'issueDate', 'dueDate'],
+  stock: ['locationId', 'productId', 'qty'],
+  territories: ['code', 'name', 'parentId'],
+  assortments: ['assortmentId', 'productId', 'status'],
+  assets: ['barcode', 'customerId', 'type', 'serial', 'condition'],
 } as const;
 
 export type ImportKind = keyof typeof IMPORT_FIELDS;
@@ -26,7 +31,13 @@ export type ImportField<Kind extends ImportKind = ImportKind> =
   (typeof IMPORT_FIELDS)[Kind][number];
 export const IMPORT_KINDS = Object.keys(IMPORT_FIELDS) as ImportKind[];
 
-export const IMPORT_LIMITS = { megabytes: 50, rows: 200_000, columns: 500, cells: 10_000_000 };
+export const IMPORT_LIMITS = {
+  megabytes: 50,
+  unpackedMegabytes: 200,
+  rows: 200_000,
+  columns: 500,
+  cells: 10_000_000,
+};
 export const MAX_IMPORT_BYTES = IMPORT_LIMITS.megabytes * 1024 * 1024;
 
 export const DECIMAL_MARKS = ['.', ','] as const;
@@ -42,6 +53,8 @@ export const importOptionsSchema = z.object({
   defaults: z.record(z.string(), z.union([z.string(), z.number()]).nullable()).default({}),
   dryRun: z.union([z.boolean(), z.stringbool()]).default(false),
   encoding: z.string().default('utf-8'),
+  /** A workbook's sheet. By default it is the one whose headings fit best. */
+  sheet: z.string().optional(),
   /** Settles a number such as 1,234 where the file itself does not. */
   decimalMark: z.enum(DECIMAL_MARKS).optional(),
   /** Settles a date such as 05/03/2027 where the file itself does not. */
@@ -62,9 +75,15 @@ export type ImportError = {
 export type ImportCounts = { created: number; updated: number; unchanged: number };
 export type ImportResult = ImportCounts & { errors: ImportError[] };
 
+/** In rows. Both are 0 until the file has been read, and after the import. */
+export type ImportProgress = { done: number; total: number };
+
 /** What a file holds, and the matches that its headings suggest. */
 export type ImportOutline = {
   rowCount: number;
+  /** Of a workbook: the sheet that was read, and all that it has. */
+  sheet?: string;
+  sheets?: string[];
   columns: { heading: string; samples: string[] }[];
   mapping: ImportOptions['mapping'];
 };

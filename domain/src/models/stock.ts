@@ -41,7 +41,7 @@ export const stockMoveSchema = z.object({
   /** The figure that a count found. Without it a count is a plain delta. */
   counted: maybe(stockFigure),
   /** What made the move, if not a person directly. A correction keeps a level true to its latest count. */
-  source: maybe(z.enum(['delivery', 'order', 'return', 'dayClose', 'correction'])),
+  source: maybe(z.enum(['delivery', 'order', 'return', 'dayClose', 'import', 'correction'])),
   sourceId: maybe(id),
 });
 export type StockMove = z.infer<typeof stockMoveSchema>;

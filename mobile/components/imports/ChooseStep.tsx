@@ -1,16 +1,19 @@
 import { IMPORT_KINDS, IMPORT_LIMITS, Refusal } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIsOffline } from '@/hooks/core/useSyncState';
 import { withOptions, type Importer } from '@/hooks/imports/useImport';
+import { useShareCsv } from '@/hooks/imports/useShareCsv';
 import { describeError } from '@/services/core/errors';
 import type { ImportJob } from '@/services/entities/imports';
 import { Item } from '../data/Item';
 import { Panel } from '../layout/Panel';
 import { Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
+import { Row } from '../layout/Stack';
 import { Banner } from '../ui/Banner';
-import { Chips } from '../ui/Chips';
+import { Chip, Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
 import { KIND_LOOKS } from './kinds';
 
@@ -32,9 +35,31 @@ type Props = { importer: Importer; unread: ImportJob | undefined };
 export function ChooseStep({ importer, unread }: Props): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const shareCsv = useShareCsv();
   const { error, isBusy } = importer;
   return (
-    <Screen title={t('imports.title')}>
+    <Screen
+      title={t('imports.title')}
+      footer={
+        unread && (
+          <Section title={unread.file.name}>
+            {isBusy && <Banner tone="info" icon="hourglass-top" message={t('imports.reading')} />}
+            {error ? <Banner tone="danger" message={describeError(error)} /> : null}
+            {error instanceof Refusal && error.code === 'wrong_encoding' && (
+              <Chips
+                wrap
+                choices={ENCODINGS.map((value) => ({
+                  value,
+                  label: t(`imports.encodings.${value}`),
+                }))}
+                value={unread.options.encoding}
+                onChange={(encoding) => importer.open(withOptions(unread, { encoding }))}
+              />
+            )}
+          </Section>
+        )
+      }
+    >
       {isOffline && <Banner tone="warning" icon="cloud-off" message={t('imports.offline')} />}
       <Section title={t('imports.choose')}>
         <Panel>
@@ -52,23 +77,25 @@ export function ChooseStep({ importer, unread }: Props): ReactNode {
           {t('imports.fileHint', IMPORT_LIMITS)}
         </Text>
       </Section>
-      {unread && (
-        <Section title={unread.file.name}>
-          {isBusy && <Banner tone="info" icon="hourglass-top" message={t('imports.reading')} />}
-          {error ? <Banner tone="danger" message={describeError(error)} /> : null}
-          {error instanceof Refusal && error.code === 'wrong_encoding' && (
-            <Chips
-              wrap
-              choices={ENCODINGS.map((value) => ({
-                value,
-                label: t(`imports.encodings.${value}`),
-              }))}
-              value={unread.options.encoding}
-              onChange={(encoding) => importer.open(withOptions(unread, { encoding }))}
+      <Section title={t('imports.templates')}>
+        <Text variant="small" color="muted">
+          {t('imports.templatesHint')}
+        </Text>
+        <Row style={styles.templates}>
+          {IMPORT_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              icon="download"
+              label={t(`imports.kinds.${kind}.name`)}
+              onPress={() => shareCsv(`${kind}-template`, `/imports/${kind}/template`)}
             />
-          )}
-        </Section>
-      )}
+          ))}
+        </Row>
+      </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  templates: { flexWrap: 'wrap', rowGap: 0 },
+});

@@ -9,14 +9,19 @@ import { RecordSelect } from '../form/PickerField';
 import { Panel } from '../layout/Panel';
 import { Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
+import { locationsWhere } from '../stock/LocationChip';
+import { Chips } from '../ui/Chips';
 import { ColumnMatch } from './ColumnMatch';
 import { FileCard } from './FileCard';
 import { KIND_LOOKS } from './kinds';
 import { StepButtons } from './StepButtons';
 
+const LOCATIONS = locationsWhere({});
+
 export function MatchStep({ importer, job }: { importer: Importer; job: OpenFile }): ReactNode {
   const { t } = useTranslation();
   const { mapping = {}, defaults = {} } = job.options;
+  const { sheets = [] } = job.outline;
   const look = KIND_LOOKS[job.kind];
   const change = (changes: OpenFile['options']): void => importer.match(withOptions(job, changes));
 
@@ -32,30 +37,57 @@ export function MatchStep({ importer, job }: { importer: Importer; job: OpenFile
       }
     >
       <FileCard job={job} />
-      {look.defaults.includes('territoryId') && (
-        <RecordSelect
-          label={t('imports.defaultTerritory')}
-          hint={t('imports.defaultTerritoryHint')}
-          source={TERRITORIES}
-          optional={Boolean(mapping.territoryId)}
-          value={defaults.territoryId?.toString() ?? null}
-          onChange={(territoryId) => change({ defaults: { ...defaults, territoryId } })}
-        />
-      )}
-      {look.defaults.includes('unit') && (
-        <Field
-          label={t('imports.defaultUnit')}
-          hint={t('imports.defaultUnitHint')}
-          optional={Boolean(mapping.unit)}
-        >
-          <Input
-            aria-label={t('imports.defaultUnit')}
-            autoCapitalize="none"
-            value={String(defaults.unit ?? '')}
-            onChangeText={(unit) => change({ defaults: { ...defaults, unit } })}
+      {sheets.length > 1 && (
+        <Field label={t('imports.sheet')}>
+          <Chips
+            wrap
+            choices={sheets.map((name) => ({ value: name, label: name }))}
+            value={job.options.sheet}
+            onChange={(sheet) => importer.open(withOptions(job, { sheet }))}
           />
         </Field>
       )}
+      {look.defaults.map((field) => {
+        const label = t(`imports.defaults.${field}.label`);
+        const labelling = {
+          label,
+          hint: t(`imports.defaults.${field}.hint`),
+          optional: Boolean(mapping[field]),
+        };
+        const value = defaults[field]?.toString() ?? null;
+        const set = (chosen: string | null): void =>
+          change({ defaults: { ...defaults, [field]: chosen } });
+        if (field === 'territoryId')
+          return (
+            <RecordSelect
+              key={field}
+              {...labelling}
+              source={TERRITORIES}
+              value={value}
+              onChange={set}
+            />
+          );
+        if (field === 'locationId')
+          return (
+            <RecordSelect
+              key={field}
+              {...labelling}
+              source={LOCATIONS}
+              value={value}
+              onChange={set}
+            />
+          );
+        return (
+          <Field key={field} {...labelling}>
+            <Input
+              aria-label={label}
+              autoCapitalize={field === 'unit' ? 'none' : 'sentences'}
+              value={value ?? ''}
+              onChangeText={set}
+            />
+          </Field>
+        );
+      })}
       <Section title={t('imports.columns')}>
         <Panel>
           {IMPORT_FIELDS[job.kind].map((field) => (

@@ -5,7 +5,7 @@ type KindLook = {
   icon: IconName;
   /** The fields that a new record cannot do without, unless a default gives them. */
   needed: ImportField[];
-  defaults: ('territoryId' | 'unit')[];
+  defaults: ('territoryId' | 'locationId' | 'unit' | 'assortmentId')[];
   /** What a sample row's card shows. The title is the name by default. */
   title?: ImportField;
   lines: { icon: IconName; fields: ImportField[] }[];
@@ -39,6 +39,39 @@ export const KIND_LOOKS: Record<ImportKind, KindLook> = {
       { icon: 'storefront', fields: ['customerId'] },
       { icon: 'payments', fields: ['amount', 'paid'] },
       { icon: 'event', fields: ['issueDate', 'dueDate'] },
+    ],
+  },
+  stock: {
+    icon: 'warehouse',
+    needed: ['productId', 'qty'],
+    defaults: ['locationId'],
+    title: 'productId',
+    lines: [{ icon: 'inventory-2', fields: ['qty', 'locationId'] }],
+  },
+  territories: {
+    icon: 'public',
+    needed: ['name'],
+    defaults: [],
+    lines: [
+      { icon: 'tag', fields: ['code'] },
+      { icon: 'account-tree', fields: ['parentId'] },
+    ],
+  },
+  assortments: {
+    icon: 'playlist-add-check',
+    needed: ['productId'],
+    defaults: ['assortmentId'],
+    title: 'productId',
+    lines: [{ icon: 'playlist-add-check', fields: ['assortmentId', 'status'] }],
+  },
+  assets: {
+    icon: 'kitchen',
+    needed: ['barcode', 'customerId', 'type'],
+    defaults: [],
+    title: 'barcode',
+    lines: [
+      { icon: 'kitchen', fields: ['type', 'serial'] },
+      { icon: 'storefront', fields: ['customerId'] },
     ],
   },
 };

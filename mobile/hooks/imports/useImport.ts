@@ -56,9 +56,12 @@ export function useImport(): Importer {
 
   function open(job: ImportJob): Promise<void> {
     return advance(async () => {
-      setStep({ name: 'choose', unread: job });
+      if (step.name === 'choose') setStep({ name: 'choose', unread: job });
       const outline = await outlineImport(api, job);
-      return { name: 'match', job: withOptions({ ...job, outline }, { mapping: outline.mapping }) };
+      return {
+        name: 'match',
+        job: withOptions({ ...job, outline }, { mapping: outline.mapping, sheet: outline.sheet }),
+      };
     });
   }
 

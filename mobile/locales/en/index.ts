@@ -8,6 +8,7 @@ export * from './company';
 export * from './customers';
 export * from './dayClose';
 export * from './deliveries';
+export * from './exporting';
 export * from './imports';
 export * from './invoices';
 export * from './map';

@@ -12,7 +12,7 @@ import type { Api } from '../core/api';
 import type { PickedFile } from '../device/filePicker';
 
 /** Enough for the largest file over a slow connection. */
-const TIMEOUT_MS = 10 * 60_000;
+export const FILE_TIMEOUT_MS = 10 * 60_000;
 
 export type ImportJob = { kind: ImportKind; file: PickedFile; options: Partial<ImportOptions> };
 
@@ -26,7 +26,7 @@ async function send<T>(api: Api, path: string, { file, options }: ImportJob): Pr
       body.append(name, typeof value === 'string' ? value : JSON.stringify(value));
   }
   body.append('file', file.content);
-  return api.request({ method: 'POST', path, body, timeoutMs: TIMEOUT_MS });
+  return api.request({ method: 'POST', path, body, timeoutMs: FILE_TIMEOUT_MS });
 }
 
 export function outlineImport(api: Api, job: ImportJob): Promise<ImportOutline> {

@@ -2,7 +2,8 @@ import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import { forbidden } from '@shelfround/domain';
 import type { FastifyRequest } from 'fastify';
-import { Access, type SignedRequest } from './access.decorators.ts';
+import { IntegrationKeysService } from '../integration-keys/integration-keys.service.ts';
+import { Access, type KeyedRequest, type SignedRequest } from './access.decorators.ts';
 import { SessionsService } from './sessions.service.ts';
 
 export function bearerToken(request: FastifyRequest): string {
@@ -15,6 +16,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly sessions: SessionsService,
+    private readonly keys: IntegrationKeysService,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -24,7 +26,14 @@ export class AccessGuard implements CanActivate {
     ]);
     if (access === 'public') return true;
 
-    const request = context.switchToHttp().getRequest<SignedRequest>();
+    const request = context.switchToHttp().getRequest<SignedRequest & KeyedRequest>();
+    if (access === 'read' || access === 'write') {
+      const key = await this.keys.identify(bearerToken(request));
+      if (access === 'write' && key.access !== 'write') throw forbidden('This key can only read.');
+      request.keyMakerId = key.userId;
+      return true;
+    }
+
     request.caller = await this.sessions.identify(bearerToken(request));
     if (!access?.includes(request.caller.role)) throw forbidden();
     return true;

@@ -3,6 +3,7 @@ import { Module } from '@nestjs/common';
 import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { CONFIG, type Config } from '../config.ts';
+import { IntegrationKeysModule } from '../integration-keys/integration-keys.module.ts';
 import { AccessGuard } from './access.guard.ts';
 import { AuthController } from './auth.controller.ts';
 import { SessionsService } from './sessions.service.ts';
@@ -10,6 +11,7 @@ import { SignInService } from './sign-in.service.ts';
 
 @Module({
   imports: [
+    IntegrationKeysModule,
     JwtModule.registerAsync({
       inject: [CONFIG],
       useFactory: (config: Config) => ({

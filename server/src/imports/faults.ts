@@ -13,6 +13,15 @@ export class RowFault extends Error {
 
 export type RefusedRow = Pick<RowFault, 'field' | 'message' | 'option'> & { row: number };
 
+export function toErrors(
+  refused: RefusedRow[],
+  columnOf: (field: string) => string,
+): ImportError[] {
+  return refused
+    .toSorted((a, b) => a.row - b.row)
+    .map(({ row, field, ...reason }) => ({ row, column: field && columnOf(field), ...reason }));
+}
+
 export function overLimit(limit: number, unit: string): Refusal {
   return new Refusal(
     'file_too_large',

@@ -3,5 +3,9 @@ import { ImportsController } from './imports.controller.ts';
 import { ImportsService } from './imports.service.ts';
 import { UpsertService } from './upsert/upsert.service.ts';
 
-@Module({ controllers: [ImportsController], providers: [ImportsService, UpsertService] })
+@Module({
+  controllers: [ImportsController],
+  providers: [ImportsService, UpsertService],
+  exports: [UpsertService],
+})
 export class ImportsModule {}

@@ -1,35 +1,53 @@
 import { Injectable } from '@nestjs/common';
-import type { ImportOutline, ImportResult } from '@shelfround/domain';
-import type { RefusedRow } from './faults.ts';
-import type { Kind } from './kinds/kind.ts';
+import {
+  Refusal,
+  type ImportOutline,
+  type ImportProgress,
+  type ImportResult,
+} from '@shelfround/domain';
+import { quote, toErrors, type RefusedRow } from './faults.ts';
+import type { Entry, Kind } from './kinds/kind.ts';
 import { cellText } from './reading/cells.ts';
-import { checkColumns, matchColumns, type Columns } from './reading/columns.ts';
-import { readCsv } from './reading/csv.ts';
+import { checkColumns, type Columns } from './reading/columns.ts';
 import { readDefaults, readEntries } from './reading/entries.ts';
-import { findTable, type Table } from './reading/table.ts';
+import { openFile } from './reading/open-file.ts';
 import type { Upload } from './upload.ts';
 import { UpsertService } from './upsert/upsert.service.ts';
 
 const SAMPLE_ROWS = 3;
 
-async function open(
+/** A function of its own, so that the file's cells are freed before the saving starts. */
+async function readFile(
   kind: Kind,
-  { bytes, options }: Upload,
-): Promise<{ table: Table; columns: Columns }> {
-  const countHeadings = (cells: string[]): number => matchColumns(kind, cells, options).size;
-  const table = findTable(await readCsv(bytes, options.encoding, countHeadings), countHeadings);
-  return { table, columns: matchColumns(kind, table.headings, options) };
+  upload: Upload,
+  unread: RefusedRow[],
+): Promise<{ entries: Entry[]; columns: Columns }> {
+  const { table, columns } = await openFile(kind, upload);
+  const { workbook } = table;
+  checkColumns(kind, columns, table.headings, upload.options);
+  if (workbook?.rival) {
+    throw new Refusal(
+      'sheet_unclear',
+      `Both ${quote(workbook.sheet)} and ${quote(workbook.rival)} could be the sheet to import. Choose one.`,
+    );
+  }
+  return { entries: await readEntries(table, columns, upload.options, unread), columns };
 }
 
 @Injectable()
 export class ImportsService {
+  /** By the id of the user who is importing. */
+  private readonly underWay = new Map<string, ImportProgress>();
+
   constructor(private readonly upserts: UpsertService) {}
 
   async outline(kind: Kind, upload: Upload): Promise<ImportOutline> {
-    const { table, columns } = await open(kind, upload);
+    const { table, columns } = await openFile(kind, upload);
     const firstRows = table.rows.slice(0, SAMPLE_ROWS);
     return {
       rowCount: table.rows.length,
+      sheet: table.workbook?.sheet,
+      sheets: table.workbook?.sheets,
       columns: table.headings.map((heading, index) => ({
         heading,
         samples: firstRows.map(({ cells }) => cellText(cells[index] ?? '')),
@@ -40,25 +58,26 @@ export class ImportsService {
     };
   }
 
-  async run(kind: Kind, upload: Upload): Promise<ImportResult> {
-    const { options } = upload;
-    const defaults = readDefaults(kind, options);
-    const { table, columns } = await open(kind, upload);
-    checkColumns(kind, columns, table.headings, options);
-
+  async run(kind: Kind, upload: Upload, userId: string): Promise<ImportResult> {
+    const defaults = readDefaults(kind, upload.options);
     const unread: RefusedRow[] = [];
-    const entries = await readEntries(table, columns, options, unread);
-    const { refused, ...counts } = await this.upserts.upsert(kind, entries, {
-      defaults,
-      dryRun: options.dryRun,
-    });
-    const errors = [...unread, ...refused]
-      .sort((a, b) => a.row - b.row)
-      .map(({ row, field, ...reason }) => ({
-        row,
-        column: field && (columns.get(field)?.heading ?? field),
-        ...reason,
-      }));
-    return { ...counts, errors };
+    const { entries, columns } = await readFile(kind, upload, unread);
+    const total = entries.length + unread.length;
+    const { refused, ...counts } = await this.upserts
+      .upsert(kind, entries, {
+        defaults,
+        userId,
+        dryRun: upload.options.dryRun,
+        onProgress: (left) => this.underWay.set(userId, { done: total - left, total }),
+      })
+      .finally(() => this.underWay.delete(userId));
+    return {
+      ...counts,
+      errors: toErrors([...unread, ...refused], (field) => columns.get(field)?.heading ?? field),
+    };
+  }
+
+  progress(userId: string): ImportProgress {
+    return this.underWay.get(userId) ?? { done: 0, total: 0 };
   }
 }

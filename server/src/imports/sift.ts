@@ -12,14 +12,17 @@ export async function inTurns<T>(items: readonly T[], visit: (item: T) => unknow
   }
 }
 
-/** Takes each row through one step. A row whose step throws a `RowFault` goes to `refused`. */
+/**
+ * Takes each row through one step. A row whose step throws a `RowFault` goes to `refused`.
+ * It empties `rows` as it goes, so that a large file is never held in two forms at once.
+ */
 export async function sift<In extends { row: number }, Out>(
-  rows: readonly In[],
+  rows: In[],
   refused: RefusedRow[],
   step: (row: In) => Out,
 ): Promise<Out[]> {
   const passed: Out[] = [];
-  await inTurns(rows, (item) => {
+  function take(item: In): void {
     try {
       passed.push(step(item));
     } catch (error) {
@@ -27,6 +30,7 @@ export async function sift<In extends { row: number }, Out>(
       const { field, message, option } = error;
       refused.push({ row: item.row, field, message, option });
     }
-  });
+  }
+  while (rows.length > 0) await inTurns(rows.splice(0, ITEMS_PER_TURN), take);
   return passed;
 }

@@ -28,6 +28,7 @@ export function ApiUpload(): MethodDecorator {
           defaults: { type: 'string', description: 'JSON: our field to its value in new records' },
           dryRun: { type: 'boolean' },
           encoding: { type: 'string', default: 'utf-8' },
+          sheet: { type: 'string' },
           decimalMark: { type: 'string', enum: [...DECIMAL_MARKS] },
           dateOrder: { type: 'string', enum: [...DATE_ORDERS] },
           file: { type: 'string', format: 'binary' },

@@ -7,7 +7,6 @@ import {
   orderSchema,
   Refusal,
   SELLERS,
-  withStatus,
   type Order,
 } from '@shelfround/domain';
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
@@ -16,9 +15,9 @@ import { companyOf } from '../settings/company.ts';
 import { timeOfWork } from '../sync/push/decide.ts';
 import type { OpContext, RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
+import { moveOrder } from './move-order.ts';
 import { checkListed, flagsOf } from './order-review.ts';
 import { OrderEntity } from './order.entity.ts';
-import { callOffDeliveries } from '../deliveries/dispatch.ts';
 import { sellFromVan } from '../deliveries/hand-over.ts';
 
 async function receive(order: Order, op: OpContext): Promise<void> {
@@ -43,8 +42,8 @@ async function changeStatus(order: Order, stored: Order, op: OpContext): Promise
       'The order is confirmed. Ask a supervisor to cancel it.',
       409,
     );
-  Object.assign(order, withStatus(stored, { status, at: payload.updatedAt, userId: caller.id }));
-  if (stored.status === 'confirmed') await callOffDeliveries(await op.database(), order.id);
+  const event = { status, at: payload.updatedAt, userId: caller.id };
+  Object.assign(order, await moveOrder(stored, event, () => op.database()));
 }
 
 export const orderSync: RecordType<Order> = {

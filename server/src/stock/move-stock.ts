@@ -9,7 +9,10 @@ function stockKey(locationId: string | null | undefined): string {
 }
 
 /** Writes an op's moves, and wakes the hand-overs that were waiting for goods where they arrive. */
-export async function moveStock(op: OpContext, moves: readonly StockMove[]): Promise<void> {
+export async function moveStock(
+  op: Pick<OpContext, 'database' | 'provides'>,
+  moves: readonly StockMove[],
+): Promise<void> {
   if (moves.length === 0) return;
   await writeMoves(await op.database(), moves);
   for (const { from, to, counted } of moves) {

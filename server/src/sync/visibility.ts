@@ -14,6 +14,11 @@ export function visibleScopes(type: KnownType, caller: Caller): string[] | null 
   return isPulledBy(type, caller) ? heldScopes(caller) : [ownScope(caller)];
 }
 
+/** Like `visibleScopes`, with what the caller does not pull but may ask for. */
+export function askableScopes(type: KnownType, caller: Caller): string[] | null {
+  return type.askedBy?.includes(caller.role) ? heldScopes(caller) : visibleScopes(type, caller);
+}
+
 /** SQL over `r`: it is one of the ids in $1, and is now in one of the scopes in $2. */
 export function isVisibleSql(type: KnownType, caller: Caller): string {
   return `r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)
@@ -43,10 +48,9 @@ export async function maySee(
   type: KnownType,
   id: string,
 ): Promise<boolean> {
-  const isAsked = type.askedBy?.includes(caller.role);
   const found = await manager.query<unknown[]>(
     `SELECT FROM "${type.table}" r WHERE ${isVisibleSql(type, caller)}`,
-    [[id], isAsked ? heldScopes(caller) : visibleScopes(type, caller)],
+    [[id], askableScopes(type, caller)],
   );
   return found.length > 0;
 }

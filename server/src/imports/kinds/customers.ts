@@ -3,7 +3,7 @@ import { CustomerEntity } from '../../customers/customer.entity.ts';
 import { customerCodeFinder } from './customer-codes.ts';
 import { composeAddress, composeContacts, composePin } from './customer-parts.ts';
 import type { Kind } from './kind.ts';
-import { territoryReference } from './references.ts';
+import { ASSORTMENT, TERRITORY } from './references.ts';
 
 export const customers: Kind<Customer, ImportField<'customers'>> = {
   entity: CustomerEntity,
@@ -36,10 +36,16 @@ export const customers: Kind<Customer, ImportField<'customers'>> = {
     lat: { type: 'coordinate', headings: [/^(gps)?lat(itude)?$/] },
     lng: { type: 'coordinate', headings: [/^(gps)?(lng|lon|long|longitude)$/] },
     territoryId: {
-      type: 'text',
+      type: 'code',
       headings: [/^territorycode$/, /^(sales)?territory(name)?$/],
       keepsWhenEmpty: true,
-      refersTo: territoryReference,
+      refersTo: TERRITORY,
+    },
+    assortmentId: {
+      type: 'text',
+      headings: [/^assortment(name)?$/],
+      keepsWhenEmpty: true,
+      refersTo: ASSORTMENT,
     },
     creditLimit: { type: 'number', headings: [] },
     paymentTermsDays: { type: 'number', headings: [/^(payment|terms?|credit)days$/] },

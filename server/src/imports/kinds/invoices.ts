@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { InvoiceEntity } from '../../invoices/invoice.entity.ts';
 import { RowFault } from '../faults.ts';
 import type { Kind, Values } from './kind.ts';
-import { customerReference } from './references.ts';
+import { CUSTOMER_FIELD } from './references.ts';
 
 /** Their `paid` is taken until the invoice has a payment of ours. From then on ours stands. */
 function composePaid({ paid: theirs }: Values, stored: InvoiceEntity | undefined): Fields {
@@ -49,15 +49,7 @@ export const invoices: Kind<InvoiceEntity, ImportField<'invoices'>> = {
         /^(num|no|nr|reference|ref)$/,
       ],
     },
-    customerId: {
-      type: 'code',
-      headings: [
-        /^(cust|customer|client|store|account|debtor)(code|number|num|no|nr|#|id)$/,
-        /^(customer|client|store|account|debtor|contact)(name)?$/,
-      ],
-      keepsWhenEmpty: true,
-      refersTo: customerReference,
-    },
+    customerId: CUSTOMER_FIELD,
     amount: {
       type: 'number',
       headings: [/^(invoice|gross|grand|total|original)(amount|total|value)$/, /^(total|gross)$/],

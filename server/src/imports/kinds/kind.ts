@@ -2,7 +2,8 @@ import { Refusal, type Fields } from '@shelfround/domain';
 import type { EntityManager, ObjectType } from 'typeorm';
 import type { z } from 'zod';
 import type { RecordEntity } from '../../database/columns.ts';
-import { quote, RowFault } from '../faults.ts';
+import { quote, RowFault, type RefusedRow } from '../faults.ts';
+import type { Reference } from './references.ts';
 
 /** Null is an empty cell. */
 export type Value = string | number | null;
@@ -12,14 +13,23 @@ export type Values = Record<string, Value | undefined>;
 
 export type Entry = { row: number; values: Values };
 
-/** Loads a way to find a record's id by what people call it. The finder throws a `RowFault`. */
-export type Reference = (
-  manager: EntityManager,
-  field: string,
-) => Promise<(text: string) => string>;
+/** An entry with its record's id. A new record that has none is given one. */
+export type Identified = Entry & { id: string | undefined };
+
+/** The entries still in play, and the list that takes those that drop out. */
+export type Rows = { entries: Entry[]; defaults: Values; refused: RefusedRow[] };
+
+/** A record to save, with the values that it came from. */
+export type Change<T = RecordEntity> = { record: T; values: Values };
+
+export type Writer = {
+  userId: string;
+  /** Wakes the refused ops that wait for this key. */
+  provides(key: string): void;
+};
 
 export type FieldRule = {
-  type: 'text' | 'code' | 'barcode' | 'number' | 'coordinate' | 'date';
+  type: 'text' | 'choice' | 'code' | 'barcode' | 'number' | 'coordinate' | 'date';
   /** Headings besides the field's own name, best first, in lower case without spaces or signs. */
   headings: RegExp[];
   /** A heading to match only if the field has no default. */
@@ -35,7 +45,7 @@ export type FieldRule = {
 export type Kind<T extends RecordEntity = RecordEntity, Field extends string = string> = {
   entity: ObjectType<T>;
   schema: z.ZodType<T>;
-  /** The unique field that rows are matched by. */
+  /** The field that rows are matched by. No row changes it. */
   key: Field;
   /** A file needs a column for one of these. */
   identifiedBy: Field[];
@@ -44,6 +54,12 @@ export type Kind<T extends RecordEntity = RecordEntity, Field extends string = s
   keyFinder?(manager: EntityManager, entries: Entry[]): Promise<(values: Values) => string>;
   /** The record's fields that are built from several values. */
   compose?(values: Values, stored: T | undefined): Fields;
+  /** Pairs rows with records, where `key` alone cannot. They are saved in the order given. */
+  identify?(manager: EntityManager, rows: Rows): Promise<Identified[]>;
+  /** What rows are compared with, if not the entity's own rows. */
+  load?(manager: EntityManager, ids: string[]): Promise<T[]>;
+  /** In place of a plain write to the entity's table. */
+  save?(manager: EntityManager, changes: Change<T>[], writer: Writer): Promise<void>;
 };
 
 export function fieldOf({ fields }: Kind, field: string): FieldRule {

@@ -1,6 +1,7 @@
 import { productSchema, type ImportField, type Product } from '@shelfround/domain';
 import { ProductEntity } from '../../products/product.entity.ts';
 import type { Kind } from './kind.ts';
+import { SKU_HEADINGS } from './references.ts';
 
 export const products: Kind<Product, ImportField<'products'>> = {
   entity: ProductEntity,
@@ -8,15 +9,7 @@ export const products: Kind<Product, ImportField<'products'>> = {
   key: 'sku',
   identifiedBy: ['sku'],
   fields: {
-    sku: {
-      type: 'code',
-      headings: [
-        /^(product|item)?sku(code|number|no|id|#)?$/,
-        /^(product|item|article|material|stock)?code$/,
-        /^(product|item|article|material|part)(number|num|no|nr|#)$/,
-        /^(product|item|article)id$/,
-      ],
-    },
+    sku: { type: 'code', headings: SKU_HEADINGS },
     name: {
       type: 'text',
       headings: [

@@ -1,4 +1,4 @@
-import type { DateOrder, DecimalMark } from '@shelfround/domain';
+import { day, type DateOrder, type DecimalMark } from '@shelfround/domain';
 import { quote, RowFault } from '../faults.ts';
 import type { FieldRule, Value } from '../kinds/kind.ts';
 import { spelledDate } from './dates.ts';
@@ -20,15 +20,38 @@ const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;
 /** What tools that take codes for numbers make of 2106. */
 export const ZERO_FRACTION = /^(\d+)[.,]0{1,2}$/;
 const THOUSANDS = /^[1-9]\d{0,2}([,\u00a0\u202f]\d{3})+$/;
+const SHORTENED = /^\d([.,]\d+e\+?|e\+)\d+$/i;
+const DATABASE_NULL = /^(NULL|\\N)$/;
+const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
 
-function readText(text: string): string {
-  return text.replace(/[\u00a0\u202f]/g, ' ').normalize();
+/** Text that a spreadsheet would run, or that this reader would take for something else. */
+const MISTAKABLE = new RegExp(
+  [FORMULA_START, FORMULA_ERROR, DATABASE_NULL, ZERO_FRACTION, THOUSANDS, SHORTENED]
+    .map(({ source }) => source)
+    .join('|'),
+  'i',
+);
+
+function isMistakable(text: string): boolean {
+  return MISTAKABLE.test(text.replace(/^'+/, ''));
+}
+
+/** Puts an apostrophe before text that would not stay text. `readCell` takes it off again. */
+export function markText(text: string): string {
+  return isMistakable(text) ? `'${text}` : text;
+}
+
+export function plainText(text: string): string {
+  return text
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/\r\n?/g, '\n')
+    .normalize();
 }
 
 function readCode(text: string, field: string, { hasZeroFractions }: Spelling): string {
   if (THOUSANDS.test(text)) return text.replace(/\D/g, '');
   if (hasZeroFractions && ZERO_FRACTION.test(text)) return text.replace(ZERO_FRACTION, '$1');
-  if (!/^\d([.,]\d+e\+?|e\+)\d+$/i.test(text)) return readText(text);
+  if (!SHORTENED.test(text)) return plainText(text);
   throw new RowFault(
     field,
     `A spreadsheet shortened this to ${quote(text)} and lost its digits. Format the column as text and enter it again.`,
@@ -61,9 +84,9 @@ function readDate(text: string, field: string, { dateOrder }: Spelling): string 
   if (expected) return expected;
 
   const [dayFirst, monthFirst] = [spelledDate(text, 'dayFirst'), spelledDate(text, 'monthFirst')];
-  const day = dayFirst ?? monthFirst;
-  if (!day) throw new RowFault(field, `${quote(text)} is not a date. Write it like 2027-03-25.`);
-  if (day === (monthFirst ?? day)) return day;
+  const date = dayFirst ?? monthFirst;
+  if (!date) throw new RowFault(field, `${quote(text)} is not a date. Write it like 2027-03-25.`);
+  if (date === (monthFirst ?? date)) return date;
   throw new RowFault(
     field,
     `${quote(text)} could be ${dayFirst} or ${monthFirst}. Choose whether the file's dates start with the day or the month.`,
@@ -72,7 +95,8 @@ function readDate(text: string, field: string, { dateOrder }: Spelling): string 
 }
 
 const READERS: Record<FieldRule['type'], Reader> = {
-  text: readText,
+  text: plainText,
+  choice: (text) => text.toLowerCase(),
   code: readCode,
   barcode: (text, field) => readCode(text, field, { hasZeroFractions: true }),
   number: readNumber,
@@ -83,12 +107,26 @@ const READERS: Record<FieldRule['type'], Reader> = {
 /** Databases write an empty cell as NULL, and exports keep leading zeros with ="007". */
 export function cellText(cell: string): string {
   const text = cell.trim().replace(/^="(.*)"$/, '$1');
-  return text === 'NULL' || text === '\\N' ? '' : text;
+  return DATABASE_NULL.test(text) ? '' : text;
 }
 
 export function readCell(cell: string, field: string, rule: FieldRule, spelling: Spelling): Value {
   const text = cellText(cell);
+  if (text.startsWith("'") && isMistakable(text)) return text.slice(1);
   if (FORMULA_ERROR.test(text))
     throw new RowFault(field, `The cell holds the spreadsheet error ${text}.`);
   return text ? READERS[rule.type](text, field, spelling) : null;
+}
+
+/** No spreadsheet has been at a program's values, so they are taken as they are and nothing is guessed. */
+export function readJsonValue(value: Value, field: string, { type }: FieldRule): Value {
+  const text = plainText(String(value ?? '')).trim();
+  if (!text) return null;
+  if (type === 'number' || type === 'coordinate') {
+    if (typeof value === 'number' || /^-?\d+(\.\d+)?$/.test(text)) return Number(text);
+    throw new RowFault(field, `${quote(text)} is not a number.`);
+  }
+  if (type === 'date' && !day.safeParse(text).success)
+    throw new RowFault(field, `${quote(text)} is not a date. Write it like 2027-03-25.`);
+  return type === 'choice' ? text.toLowerCase() : text;
 }

@@ -1,13 +1,13 @@
 import { text as readAll } from 'node:stream/consumers';
 import { ReadableStream, TextDecoderStream } from 'node:stream/web';
-import { IMPORT_LIMITS, Refusal } from '@shelfround/domain';
+import { Refusal } from '@shelfround/domain';
 import Papa from 'papaparse';
-import { overLimit, quote, unreadable } from '../faults.ts';
+import { quote, unreadable } from '../faults.ts';
+import { SheetSize } from './sheet-size.ts';
 import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } from './table.ts';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const CHUNK_CHARACTERS = 256 * 1024;
-const ZIP_SIGNATURE = 'PK\x03\x04';
 
 async function decode(bytes: Buffer, encoding: string): Promise<string> {
   try {
@@ -36,24 +36,24 @@ function findSeparator(text: string, countHeadings: CountHeadings): string {
 
 function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
-  let [row, cellCount] = [0, 0];
+  const size = new SheetSize();
+  let row = 0;
 
-  function take({ data, errors }: Papa.ParseResult<string[]>): Refusal | undefined {
+  function take({ data, errors }: Papa.ParseResult<string[]>): void {
     // Past a stray quote mark nobody can tell where rows end, so the whole file is refused.
     const broken = data.length ? errors.find(({ row: at = 0 }) => at < data.length)?.row : 0;
     if (broken !== undefined) {
-      return unreadable(
+      throw unreadable(
         `Row ${row + broken + 1} does not end properly. Look for a quote mark (") that is not closed, or one inside a cell that is not doubled.`,
       );
     }
     for (const cells of data) {
       row++;
-      cellCount += cells.length;
-      if (cells.some((cell) => cell.trim())) rows.push({ row, cells });
+      size.add(cells.length);
+      if (!cells.some((cell) => cell.trim())) continue;
+      size.addRow();
+      rows.push({ row, cells });
     }
-    if (rows.length > IMPORT_LIMITS.rows + HEADING_SEARCH_ROWS)
-      return overLimit(IMPORT_LIMITS.rows, 'rows');
-    return cellCount > IMPORT_LIMITS.cells ? overLimit(IMPORT_LIMITS.cells, 'cells') : undefined;
   }
 
   return new Promise((resolve, reject) => {
@@ -63,9 +63,12 @@ function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
       chunkSize: CHUNK_CHARACTERS,
       chunk(results: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
-        const refusal = take(results);
-        if (refusal) reject(refusal);
-        else setImmediate(() => parser.resume());
+        try {
+          take(results);
+          setImmediate(() => parser.resume());
+        } catch (error) {
+          reject(error as Error);
+        }
       },
       complete: () => resolve(rows),
     } as Papa.ParseConfig<string[]>);
@@ -77,9 +80,6 @@ export async function readCsv(
   encoding: string,
   countHeadings: CountHeadings,
 ): Promise<Sheet> {
-  if (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE)
-    throw unreadable('This is a workbook or an archive. Save the sheet as CSV.');
-
   // Excel does not show a leading "sep=;" line, so it must not count as a row.
   const text = (await decode(bytes, encoding)).replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
   const separator = findSeparator(text, countHeadings);

@@ -12,6 +12,11 @@ const ORDINAL = /(?<=\d)(st|nd|rd|th)\b/;
 /** Spreadsheets count days from here. Numbers outside 1990 to 2099 are not taken for dates. */
 const SERIAL = { start: Date.UTC(1899, 11, 30), least: 32_874, most: 73_050 };
 
+export function dayOfSerial(days: number): string | undefined {
+  if (days < SERIAL.least || days > SERIAL.most) return undefined;
+  return new Date(SERIAL.start + days * 86_400_000).toISOString().slice(0, 10);
+}
+
 function dayOf(year = '', month = '', dayOfMonth = ''): string | undefined {
   const named = month.length < 3 ? -1 : MONTHS.findIndex((name) => name.startsWith(month));
   const parts = [named < 0 ? month : String(named + 1), dayOfMonth].map((part) =>
@@ -32,11 +37,7 @@ export function spelledDate(text: string, order: DateOrder): string | undefined 
     .replace(ORDINAL, '')
     .replace(TIME, '');
   if (/^\d{8}$/.test(bare)) return dayOf(bare.slice(0, 4), bare.slice(4, 6), bare.slice(6));
-  if (/^\d{5}([.,]\d+)?$/.test(bare)) {
-    const days = parseInt(bare);
-    if (days < SERIAL.least || days > SERIAL.most) return undefined;
-    return new Date(SERIAL.start + days * 86_400_000).toISOString().slice(0, 10);
-  }
+  if (/^\d{5}([.,]\d+)?$/.test(bare)) return dayOfSerial(parseInt(bare));
 
   const [first = '', second = '', third, more] = bare.match(/\d+|[a-z]+/g) ?? [];
   if (more) return undefined;

@@ -25,7 +25,11 @@ async function findProofs<T>(
   const proofs = new Set<T | undefined>();
   for (const { index, rule } of columns.values()) {
     if (rule.type === type)
-      await inTurns(rows, ({ cells }) => proofs.add(prove(cells[index] ?? '')));
+      await inTurns(
+        rows,
+        ({ cells, fractions }) =>
+          fractions?.includes(index) || proofs.add(prove(cells[index] ?? '')),
+      );
   }
   return [...proofs].filter((proof) => proof !== undefined);
 }
@@ -63,12 +67,18 @@ export async function readEntries(
     return { field, index, rule, spelling: { ...numbers, ...dates, hasZeroFractions } };
   });
   const checkAlignment = alignmentCheck(table);
-  return sift(table.rows, refused, ({ row, cells }) => {
+  return sift(table.rows, refused, ({ row, cells, fractions }) => {
     checkAlignment(cells);
     const values: Values = {};
     for (const { field, index, rule, spelling } of sources) {
       const cell = cells[index];
-      if (cell !== undefined) values[field] = readCell(cell, field, rule, spelling);
+      if (cell === undefined) continue;
+      values[field] = readCell(
+        cell,
+        field,
+        rule,
+        fractions?.includes(index) ? { decimalMark: '.' } : spelling,
+      );
     }
     return { row, values };
   });

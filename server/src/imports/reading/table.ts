@@ -3,13 +3,20 @@ import { overLimit, RowFault, unreadable } from '../faults.ts';
 
 export const HEADING_SEARCH_ROWS = 30;
 
-export type SheetRow = { row: number; cells: string[] };
+export type SheetRow = {
+  row: number;
+  cells: string[];
+  /** The cells that a workbook holds as numbers, where a point is beyond doubt the decimal mark. */
+  fractions?: number[];
+};
 
 /** What a file format's reader gives: the rows that are not empty. */
 export type Sheet = {
   rows: SheetRow[];
   /** Whether 1.234 is a fraction unless the file's other numbers say otherwise. */
   pointIsDecimal: boolean;
+  /** `rival` is another sheet that fits just as well. */
+  workbook?: { sheet: string; sheets: string[]; rival?: string };
 };
 
 /** The rows under the headings. `width` counts the heading row's cells, with empty ones at its end. */
@@ -62,7 +69,15 @@ export function findTable(sheet: Sheet, countHeadings: CountHeadings): Table {
 }
 
 /** Makes the check that a row's cells stand under their own headings. */
-export function alignmentCheck({ rows, headings, width }: Table): (cells: string[]) => void {
+export function alignmentCheck({
+  rows,
+  headings,
+  width,
+  workbook,
+}: Table): (cells: string[]) => void {
+  // A workbook's cells have addresses, and cannot slip.
+  if (workbook) return () => undefined;
+
   // Some programs end every row with a separator, and others drop a row's last empty cells.
   const endsEmpty = ({ cells }: SheetRow): boolean => usedWidth(cells) < cells.length;
   const padsRows = rows.length > 1 && rows.every(({ cells }) => cells.length > width);

@@ -1,11 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import { quote, RowFault, type RefusedRow } from '../faults.ts';
-import type { Entry, Kind, Values } from '../kinds/kind.ts';
+import type { Entry, Identified, Kind, Rows, Values } from '../kinds/kind.ts';
 import { inTurns, sift } from '../sift.ts';
-import { EMPTY_CELL, withDefaults } from './merge.ts';
-
-/** An entry, with the id of the stored record that it stands for, if there is one. */
-export type Identified = Entry & { id: string | undefined };
+import { EMPTY_CELL, NO_COLUMN, withDefaults } from './merge.ts';
 
 type Stored = { id: string; key: string };
 
@@ -35,13 +33,29 @@ async function idFinder(
   return (key) => exact.get(key) ?? anyCase.get(key.toLowerCase());
 }
 
-/** Pairs entries with stored records. Of several for one record, the first counts and the rest are refused. */
-export async function identify(
+/** Of several rows for one record, the first counts and the rest are refused. */
+function repeatCheck(): (
+  identity: string,
+  row: number,
+  cell?: { field: string; key: string },
+) => void {
+  const firstRows = new Map<string, number>();
+  return (identity, row, cell) => {
+    if (firstRows.has(identity)) {
+      throw new RowFault(
+        cell?.field ?? null,
+        `${cell ? quote(cell.key) : 'This record'} is already in row ${firstRows.get(identity)}. Only that row counts.`,
+      );
+    }
+    firstRows.set(identity, row);
+  };
+}
+
+/** Pairs entries with the stored records that have their keys. */
+export async function identifyByKey(
   manager: EntityManager,
   kind: Kind,
-  entries: Entry[],
-  defaults: Values,
-  refused: RefusedRow[],
+  { entries, defaults, refused }: Rows,
 ): Promise<Identified[]> {
   const keyOf = ({ values }: Entry): string => String(values[kind.key] ?? '');
   const findKey = entries.every(keyOf) ? undefined : await kind.keyFinder?.(manager, entries);
@@ -55,7 +69,7 @@ export async function identify(
     ...keyed.map(({ key }) => key),
     ...keyed.flatMap(({ key }) => withoutNumberMarks(key) ?? []),
   ]);
-  const firstRows = new Map<string, number>();
+  const checkFirst = repeatCheck();
   return sift(keyed, refused, ({ row, values, key }) => {
     const id = findId(key);
     const lookalike = !id && withoutNumberMarks(key);
@@ -65,15 +79,36 @@ export async function identify(
         `${quote(key)} looks like the existing ${lookalike} formatted as a number. Format the column as text.`,
       );
 
-    const identity = id ?? key.toLowerCase();
     const hasKey = Boolean(values[kind.key]);
-    if (firstRows.has(identity)) {
-      throw new RowFault(
-        hasKey ? kind.key : null,
-        `${hasKey ? quote(key) : 'This record'} is already in row ${firstRows.get(identity)}. Only that row counts.`,
-      );
-    }
-    firstRows.set(identity, row);
+    checkFirst(id ?? key.toLowerCase(), row, hasKey ? { field: kind.key, key } : undefined);
     return { row, id, values: hasKey ? values : { ...values, [kind.key]: key } };
   });
+}
+
+/** Gives each entry the id that its values lead to, whether or not that record exists. */
+export function identifyBy(
+  { entries, defaults, refused }: Rows,
+  idOf: (values: Values) => string,
+): Promise<(Entry & { id: string })[]> {
+  const checkFirst = repeatCheck();
+  return sift(entries, refused, ({ row, values }) => {
+    const id = idOf(withDefaults(values, defaults));
+    checkFirst(id, row);
+    return { row, values, id };
+  });
+}
+
+/** Gives a name the same id each time, making one up for a name that is new. */
+export function idMaker(known: [name: string, id: string][] = []): (name: string) => string {
+  const ids = new Map(known);
+  return (name) => {
+    const id = ids.get(name) ?? randomUUID();
+    ids.set(name, id);
+    return id;
+  };
+}
+
+export function needed(values: Values, field: string): string {
+  if (values[field]) return String(values[field]);
+  throw new RowFault(field, values[field] === null ? EMPTY_CELL : NO_COLUMN);
 }

@@ -1,20 +1,19 @@
 import type { EntityManager } from 'typeorm';
 import type { Kind, Values } from '../kinds/kind.ts';
+import { Directory } from '../kinds/references.ts';
 
-/** Loads a way to replace the codes and names of other records with their ids. */
+/** Loads a way to replace the codes and names of other records with their ids, in place. */
 export async function referenceResolver(
   manager: EntityManager,
   kind: Kind,
-): Promise<(values: Values) => Values> {
-  const finders = new Map<string, (text: string) => string>();
+): Promise<(values: Values) => void> {
+  const directories = new Map<string, Directory>();
   for (const [field, { refersTo }] of Object.entries(kind.fields)) {
-    if (refersTo) finders.set(field, await refersTo(manager, field));
+    if (refersTo) directories.set(field, await Directory.load(manager, refersTo));
   }
-  return (given) => {
-    let values = given;
-    for (const [field, find] of finders) {
-      if (values[field]) values = { ...values, [field]: find(String(values[field])) };
+  return (values) => {
+    for (const [field, directory] of directories) {
+      if (values[field]) values[field] = directory.idOf(String(values[field]), field);
     }
-    return values;
   };
 }

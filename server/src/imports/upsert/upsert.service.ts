@@ -1,24 +1,33 @@
-import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { chunks, type Fields, type ImportCounts } from '@shelfround/domain';
+import { chunks, type ImportCounts } from '@shelfround/domain';
 import { Mutex } from 'async-mutex';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource } from 'typeorm';
 import { withAdvisoryLock } from '../../database/advisory-lock.ts';
-import { insertRows, loadRows, upsertRows } from '../../database/bulk.ts';
-import type { RecordEntity } from '../../database/columns.ts';
 import { asRefusal } from '../../database/errors.ts';
+import { OpsService } from '../../sync/push/ops.service.ts';
 import type { RefusedRow } from '../faults.ts';
-import { checkingDefaults, type Entry, type Kind, type Values } from '../kinds/kind.ts';
+import {
+  checkingDefaults,
+  type Entry,
+  type Identified,
+  type Kind,
+  type Values,
+} from '../kinds/kind.ts';
 import { sift } from '../sift.ts';
-import { identify, type Identified } from './identify.ts';
-import { merge } from './merge.ts';
+import { applyChunk, type Outcome } from './apply-chunk.ts';
+import { identifyByKey } from './identify.ts';
 import { referenceResolver } from './references.ts';
 
 /** Bounds how long an import holds row locks that a phone's push may be waiting for. */
 const ROWS_PER_TRANSACTION = 1000;
 
-type Options = { defaults: Values; dryRun: boolean };
-type Outcome = ImportCounts & { refused: RefusedRow[] };
+type Options = {
+  defaults: Values;
+  dryRun: boolean;
+  /** In whose name stock is counted. */
+  userId: string;
+  onProgress?(rowsLeft: number): void;
+};
 
 function total(parts: Partial<Outcome>[]): Outcome {
   const sum = (count: keyof ImportCounts): number =>
@@ -31,101 +40,65 @@ function total(parts: Partial<Outcome>[]): Outcome {
   };
 }
 
-function differs(record: object, stored: object): boolean {
-  return Object.entries(record).some(
-    ([field, value]) =>
-      value !== (stored as Fields)[field] && !isDeepStrictEqual(value, (stored as Fields)[field]),
-  );
-}
-
-async function applyChunk(
-  manager: EntityManager,
-  kind: Kind,
-  chunk: Identified[],
-  { defaults, dryRun }: Options,
-): Promise<Outcome> {
-  const ids = chunk.flatMap(({ id }) => id ?? []);
-  const rows = await loadRows(manager, kind.entity, ids, { lock: !dryRun });
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  const now = new Date().toISOString();
-
-  const created: RecordEntity[] = [];
-  const updated: RecordEntity[] = [];
-  const refused: RefusedRow[] = [];
-  let unchanged = 0;
-  await sift(chunk, refused, ({ id = '', values }) => {
-    const stored = byId.get(id);
-    const record = merge(kind, values, stored, defaults, now);
-    if (!stored) created.push(record);
-    else if (differs(record, stored)) updated.push({ ...record, updatedAt: now });
-    else unchanged++;
-  });
-
-  if (!dryRun) {
-    await insertRows(manager, kind.entity, created);
-    await upsertRows(manager, kind.entity, updated);
-  }
-  return { created: created.length, updated: updated.length, unchanged, refused };
-}
-
-/** A row that the database refuses, such as a code just taken in the app, fails alone. */
-async function commitChunk(
-  manager: EntityManager,
-  kind: Kind,
-  chunk: Identified[],
-  options: Options,
-): Promise<Outcome> {
-  try {
-    return await manager.transaction((inner) => applyChunk(inner, kind, chunk, options));
-  } catch (error) {
-    const message = asRefusal(error)?.message;
-    if (!message) throw error;
-    if (chunk.length === 1)
-      return total([{ refused: chunk.map(({ row }) => ({ row, field: null, message })) }]);
-
-    const parts: Outcome[] = [];
-    for (const half of chunks(chunk, Math.ceil(chunk.length / 2)))
-      parts.push(await commitChunk(manager, kind, half, options));
-    return total(parts);
-  }
-}
-
-async function applyAll(
-  manager: EntityManager,
-  kind: Kind,
-  entries: Entry[],
-  options: Options,
-): Promise<Outcome> {
-  const refused: RefusedRow[] = [];
-  const resolve = await referenceResolver(manager, kind);
-  const defaults = checkingDefaults(() => resolve(options.defaults));
-  const resolved = await sift(entries, refused, ({ row, values }) => ({
-    row,
-    values: resolve(values),
-  }));
-  const identified = await identify(manager, kind, resolved, defaults, refused);
-
-  const parts: Partial<Outcome>[] = [{ refused }];
-  for (const chunk of chunks(identified, ROWS_PER_TRANSACTION))
-    parts.push(await commitChunk(manager, kind, chunk, { ...options, defaults }));
-  return total(parts);
-}
-
 /** Creates and updates records by their key, whatever the entries were read from. */
 @Injectable()
 export class UpsertService {
   /** Callers queue here, not on the database's lock, where each would hold a connection. */
   private readonly turn = new Mutex();
 
-  constructor(private readonly database: DataSource) {}
+  constructor(
+    private readonly database: DataSource,
+    private readonly ops: OpsService,
+  ) {}
 
   /** One at a time across all server processes, or a file sent twice could add its records twice. */
   upsert(kind: Kind, entries: Entry[], options: Options): Promise<Outcome> {
-    if (options.dryRun) return applyAll(this.database.manager, kind, entries, options);
+    const apply = (): Promise<Outcome> => this.applyAll(kind, entries, options);
+    if (options.dryRun) return apply();
     return this.turn.runExclusive(() =>
-      withAdvisoryLock(this.database, 'shelfround imports', (manager) =>
-        applyAll(manager, kind, entries, options),
-      ),
+      withAdvisoryLock(this.database, 'shelfround imports', apply),
     );
+  }
+
+  private async applyAll(kind: Kind, entries: Entry[], options: Options): Promise<Outcome> {
+    const { manager } = this.database;
+    const { defaults } = options;
+    const refused: RefusedRow[] = [];
+    const resolve = await referenceResolver(manager, kind);
+    checkingDefaults(() => resolve(defaults));
+    const resolved = await sift(entries, refused, (entry) => {
+      resolve(entry.values);
+      return entry;
+    });
+    const rows = { entries: resolved, defaults, refused };
+    const left = await (kind.identify?.(manager, rows) ?? identifyByKey(manager, kind, rows));
+
+    const parts: Partial<Outcome>[] = [{ refused }];
+    while (left.length > 0) {
+      parts.push(await this.commit(kind, left.splice(0, ROWS_PER_TRANSACTION), options));
+      options.onProgress?.(left.length);
+    }
+    return total(parts);
+  }
+
+  /** A row that the database refuses, such as a code just taken in the app, fails alone. */
+  private async commit(kind: Kind, chunk: Identified[], options: Options): Promise<Outcome> {
+    const { defaults, dryRun, userId } = options;
+    if (dryRun) return applyChunk(this.database.manager, kind, chunk, defaults);
+    try {
+      return await this.ops.writeAndWake((manager, provides) =>
+        applyChunk(manager, kind, chunk, defaults, { userId, provides }),
+      );
+    } catch (error) {
+      const message = asRefusal(error)?.message;
+      if (!message) throw error;
+      if (chunk.length === 1)
+        return total([{ refused: chunk.map(({ row }) => ({ row, field: null, message })) }]);
+
+      const parts: Outcome[] = [];
+      for (const half of chunks(chunk, Math.ceil(chunk.length / 2)))
+        parts.push(await this.commit(kind, half, options));
+      return total(parts);
+    }
   }
 }

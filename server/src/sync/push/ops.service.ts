@@ -28,6 +28,10 @@ class Undone extends Error {
   }
 }
 
+function waitingFor(manager: EntityManager, keys: string[]): Promise<Job[]> {
+  return openRefusals(manager, { waitsFor: Any(keys), withdrawn: false });
+}
+
 /** Commits ops, their ledger rows and the refused ops that they wake, all in one transaction. */
 @Injectable()
 export class OpsService {
@@ -55,13 +59,31 @@ export class OpsService {
   }
 
   /** Commits what `prepare` writes together with the ops that it gives. If one is refused, it throws that and commits nothing. */
-  async applyTogether(prepare: (manager: EntityManager) => Promise<Job[]>): Promise<void> {
-    const agenda: Agenda = async (manager) => {
-      const jobs = await prepare(manager).catch((error: unknown) => {
-        throw error instanceof Refusal ? new Undone(error) : error;
+  applyTogether(prepare: (manager: EntityManager) => Promise<Job[]>): Promise<void> {
+    return this.commitPrepared(async (manager) =>
+      (await prepare(manager)).map((job) => ({ ...job, isVital: true })),
+    );
+  }
+
+  /** Commits a write that is no op, with the refused ops that wait for what it provides. `write` may run more than once. */
+  async writeAndWake<T>(
+    write: (manager: EntityManager, provides: (key: string) => void) => Promise<T>,
+  ): Promise<T> {
+    let result!: T;
+    await this.commitPrepared(async (manager) => {
+      const provided = new Set<string>();
+      result = await write(manager, (key) => provided.add(key));
+      return waitingFor(manager, [...provided]);
+    });
+    return result;
+  }
+
+  private async commitPrepared(prepare: (manager: EntityManager) => Promise<Job[]>): Promise<void> {
+    const agenda: Agenda = (manager) =>
+      prepare(manager).catch((error: unknown) => {
+        const refusal = asRefusal(error);
+        throw refusal ? new Undone(refusal) : error;
       });
-      return jobs.map((job) => ({ ...job, isVital: true }));
-    };
     await this.commit(agenda).catch((error: unknown) => {
       throw error instanceof Undone ? error.refusal : error;
     });
@@ -108,7 +130,7 @@ export class OpsService {
         verdict instanceof Refusal ? [] : verdict.provided,
       );
       const overriddenBy = jobs[0]?.overriddenBy;
-      const woken = await openRefusals(manager, { waitsFor: Any(provided), withdrawn: false });
+      const woken = await waitingFor(manager, provided);
       jobs = woken.map((job) => ({ ...job, overriddenBy }));
     }
     return verdicts;
