@@ -15,8 +15,11 @@ export type ServerProcess = {
 };
 
 /** Starts the real server as its own process, and waits until it listens. */
-export function spawnServer(env: Record<string, string | undefined>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [...FROM_SOURCE, 'server/src/main.ts'], {
+export function spawnServer(
+  env: Record<string, string | undefined>,
+  nodeArgs = [...FROM_SOURCE, 'server/src/main.ts'],
+): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArgs, {
     cwd: ROOT,
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {

@@ -1,3 +1,6 @@
+import { readFile } from 'node:fs/promises';
+import { addDepot } from '../support/depot.ts';
+import { workbookOf } from '../support/imports.ts';
 import { expect, test } from '../support/journey.ts';
 
 const csv = (name, lines, encoding = 'utf8') => ({
@@ -60,4 +63,77 @@ test('an admin imports customers and products, and finds them on the phone', asy
   expect(await server.admin.records('product')).toMatchObject([
     { sku: 'W1', price: 30.99, unit: 'bottle' },
   ]);
+});
+
+test('an admin settles dates, picks a sheet, follows a long import and shares files', async ({
+  server,
+  openPhone,
+}) => {
+  const { customer, product, warehouse, levelOf } = await addDepot(server);
+  const phone = await openPhone(server.admin);
+  async function shared(button) {
+    const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(button)]);
+    return readFile(await file.path(), 'utf8');
+  }
+
+  await phone.tap('Import');
+  const template = (await shared('Invoices')).trim();
+  await phone.picture('import-templates');
+  await phone.pickFile(
+    /^Invoices.*Adds/,
+    csv('open.csv', [template, `F-1,${customer.code},80,,03/04/2020,03/05/2020`]),
+  );
+  await phone.tap('Preview');
+  await phone.sees(/could be 2020-04-03 or 2020-03-04/, 'Nothing to import');
+  await phone.picture('import-dates');
+  await phone.tap(/^Month first/, 'Import 1 row', 'Another file');
+  expect(await server.admin.records('invoice')).toMatchObject([
+    { issueDate: '2020-03-04', dueDate: '2020-03-05' },
+  ]);
+
+  const sheetOf = (qty) => [
+    ['SKU', 'On hand'],
+    [product.sku, qty],
+  ];
+  const buffer = await workbookOf({ November: sheetOf(5), December: sheetOf(48) });
+  await phone.pickFile(/^Opening stock.*Sets/, {
+    name: 'stocktake.xlsx',
+    mimeType: 'application/zip',
+    buffer,
+  });
+  await phone.tap('December');
+  await phone.sees('48');
+  await phone.tap(/^Where the stock is/, /^Main warehouse/);
+  await phone.picture('import-sheets');
+  await phone.tap('Preview', 'Import 1 row', 'Another file');
+  expect(await levelOf(warehouse, product)).toBe(48);
+
+  // The import waits at the locked product in its last row, so that its progress can be seen.
+  const rows = Array.from({ length: 2000 }, (_, n) => `S${n},Item ${n},1,case`);
+  await phone.pickFile(
+    /^Products.*Adds/,
+    csv('all.csv', ['sku,name,price,unit', ...rows, `${product.sku},Cola,2,case`]),
+  );
+  await phone.tap('Preview');
+  const holder = await server.pool.connect();
+  try {
+    await holder.query('BEGIN; SELECT FROM product FOR UPDATE');
+    await phone.tap('Import 2,001 rows');
+    await phone.sees('2,000 of 2,001 rows');
+    await phone.picture('import-progress');
+  } finally {
+    holder.release(true);
+  }
+  await phone.tap('Done', 'Menu', 'Export');
+  await phone.picture('export');
+  expect(await shared('Invoices')).not.toContain('F-1');
+  await phone.tap('All');
+  expect(await shared('Invoices')).toContain(`F-1,${customer.code}`);
+
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await phone.setAirplaneMode(true);
+  await phone.sees('Exporting needs a connection to the server.');
+  await phone.tap('Stock levels');
+  await phone.sees(/cannot be reached/);
+  await phone.picture('export-offline');
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import { quote, RowFault, type RefusedRow } from '../faults.ts';
 import type { Entry, Identified, Kind, Rows, Values } from '../kinds/kind.ts';
+import { plainText } from '../reading/cells.ts';
 import { inTurns, sift } from '../sift.ts';
 import { EMPTY_CELL, NO_COLUMN, withDefaults } from './merge.ts';
 
@@ -12,7 +13,7 @@ function withoutNumberMarks(key: string): string | undefined {
   return /^(\d{1,3}(\.\d{3})+|\d+[.,]00?)$/.test(key) ? key.replace(/[.,]00?$|\./g, '') : undefined;
 }
 
-/** Keys match in any letter case, an exact match first. */
+/** Keys match as `plainText` and in any letter case, an exact match first. */
 async function idFinder(
   manager: EntityManager,
   kind: Kind,
@@ -21,14 +22,15 @@ async function idFinder(
   const metadata = manager.dataSource.getMetadata(kind.entity);
   const stored = await manager.query<Stored[]>(
     `SELECT id, "${kind.key}" AS key FROM "${metadata.tableName}"
-     WHERE lower("${kind.key}") IN (SELECT lower(json_array_elements_text($1)))
+     WHERE lower(normalize(translate("${kind.key}", '\u00a0\u202f\r', '  ')))
+       IN (SELECT lower(json_array_elements_text($1)))
      ${metadata.hasColumnWithPropertyPath('deleted') ? 'AND NOT deleted' : ''} ORDER BY id`,
     [JSON.stringify(keys.filter((key) => !key.includes('\0')))],
   );
   const [exact, anyCase] = [new Map<string, string>(), new Map<string, string>()];
   await inTurns(stored, ({ id, key }) => {
     exact.set(key, id);
-    anyCase.set(key.toLowerCase(), id);
+    anyCase.set(plainText(key).toLowerCase(), id);
   });
   return (key) => exact.get(key) ?? anyCase.get(key.toLowerCase());
 }
