@@ -78,6 +78,18 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: ['mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/[^\\s]|^ +$/]', 'JSXExpressionContainer > Literal'].map((text) => ({
+          selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > ${text}`,
+          message: 'Text outside <Text> works in a browser, but is an error on a phone.',
+        })),
+      ],
+    },
+  },
   { files: ['dev/metro.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   restrict(['domain/**/*.ts'], {
     regex: '^(node:|react|expo|@nestjs|typeorm|@/)|/(server|mobile)/',

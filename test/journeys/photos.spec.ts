@@ -1,6 +1,7 @@
 import { CAMERA_ALLOWED, FAKE_CAMERA, pointCameraAt, untilCameraShows } from '../support/camera.ts';
 import { expect, test } from '../support/journey.ts';
 import { download, lookAt, sidewaysPortrait, trace } from '../support/media.ts';
+import { lineOf } from '../support/records.ts';
 import { question, startVisit } from '../support/shelf.ts';
 
 test.use(FAKE_CAMERA);
@@ -113,4 +114,22 @@ test('a sideways portrait ends upright at 1067 × 1600 with strokes in place, an
   await office.picture('attachments');
   await office.tap('Photo 1', 'Remove photo', 'Remove');
   await expect.poll(() => download(rep, upright.storageKey)).toBe(404);
+});
+
+test('a file from storage is attached to an order, and the office can fetch it', async ({
+  server,
+  openPhone,
+}) => {
+  const { rep, supervisor, customer, product } = await server.addTeam();
+  const order = await rep.create('order', { customerId: customer.id, lines: [lineOf(product)] });
+  const buffer = Buffer.from('%PDF-1.4\n');
+  const phone = await openPhone(rep);
+  await phone.tap('Menu', 'Orders', new RegExp(customer.name));
+  await phone.pickFile('File', { name: 'Purchase order.pdf', mimeType: 'application/pdf', buffer });
+  await phone.sees('Purchase order.pdf');
+  await phone.picture('order-attachment');
+
+  const [{ ownerId, storageKey }] = await uploadsOf(rep, 1);
+  expect(ownerId).toBe(order.id);
+  expect(await download(supervisor, storageKey)).toEqual(buffer);
 });

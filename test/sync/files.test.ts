@@ -5,7 +5,7 @@ import { countUnsent } from '@/services/core/outbox/status';
 import { attachFile, listAttachments } from '@/services/entities/attachments';
 import { heldFiles } from '@/services/tables/attachments';
 import { runScript } from '../support/command.ts';
-import { download, makePng } from '../support/media.ts';
+import { attachPng, download, makePng } from '../support/media.ts';
 import { answerHtml, dropReply, hang } from '../support/phone.ts';
 import { lineOf, minutesAgo } from '../support/records.ts';
 import { addPlanogram, shelfPicture } from '../support/shelf.ts';
@@ -82,6 +82,16 @@ test('after 7 days an uploaded file goes, but an unsent one and a planogram’s 
     photo.bytes.length,
     shelfPicture().length,
   ]);
+});
+
+test('a planogram’s image is fetched at sync, also when it is a photo of the store', async () => {
+  const { phone, supervisor, customer } = await setUp();
+  const imageId = await attachPng(supervisor, 'customer', customer.id);
+  const otherId = await attachPng(supervisor, 'customer', customer.id);
+  await supervisor.create('planogram', { customerId: customer.id, imageId, slots: [] });
+  await phone.sync();
+  expect((await openHeldFile(phone.store, imageId))?.content.size).toBe(photo.bytes.length);
+  expect(await openHeldFile(phone.store, otherId)).toBeNull();
 });
 
 test('files go again to a server that was restored without them', async () => {

@@ -38,10 +38,8 @@ export function OrderDetailScreen({
 
   const title = t('orders.numbered', { number: order.number ?? '' });
   const flags = order.status === 'submitted' ? order.flags : [];
-  const mayCancel =
-    (order.userId === user.id || isOffice(user)) &&
-    order.unsent !== 'failed' &&
-    mayCancelOrder(user, order.status);
+  const mayAct = (order.userId === user.id || isOffice(user)) && order.unsent !== 'failed';
+  const mayCancel = mayAct && mayCancelOrder(user, order.status);
 
   async function cancel(): Promise<void> {
     const question = {
@@ -76,7 +74,7 @@ export function OrderDetailScreen({
       </Section>
       <OrderDeliveries orderId={id} />
       <OrderHistory order={order} />
-      <Attachments owner={{ type: 'order', id, label: title }} readOnly />
+      <Attachments owner={{ type: 'order', id, label: title }} readOnly={!mayAct} />
       {mayCancel && <Button kind="danger" label={t('orders.cancel')} onPress={cancel} />}
     </Screen>
   );

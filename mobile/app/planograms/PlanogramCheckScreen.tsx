@@ -78,7 +78,6 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
           />
         )}
         <Stack flex={1}>
-          {' '}
           {done < total ? (
             <Button
               icon="done-all"
@@ -89,7 +88,7 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
             <Button label={t('common.done')} onPress={finish} />
           )}
         </Stack>
-      </Row>{' '}
+      </Row>
     </>
   );
   return (

@@ -1,9 +1,10 @@
 import { MAX_FILE_BYTES, Refusal } from '@shelfround/domain';
 import dayjs from 'dayjs';
-import { and, eq, inArray, lt, not, notInArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, not, notInArray, sql, type SQL } from 'drizzle-orm';
 import { t } from '@/locales';
 import type { OpenFile } from '../../device/files';
 import { attachments, heldFiles, type HeldFile } from '../../tables/attachments';
+import { planograms } from '../../tables/planograms';
 import { outbox } from '../../tables/sync';
 import type { Api } from '../api';
 import type { Db } from '../database';
@@ -17,7 +18,7 @@ const KEPT_DAYS = 7;
 
 /** Planogram images must open with no signal, so every phone fetches and keeps them. */
 const IS_NEEDED_OFFLINE = and(
-  eq(attachments.ownerType, 'planogram'),
+  sql`${attachments.id} IN (SELECT ${planograms.imageId} FROM ${planograms} WHERE NOT ${planograms.deleted})`,
   eq(attachments.uploaded, true),
   eq(attachments.deleted, false),
 );
