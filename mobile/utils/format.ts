@@ -81,3 +81,8 @@ export function moneyFormatter({
   });
   return (amount) => format.format(amount);
 }
+
+/** Those that there are, on one line. */
+export function joinFacts(...facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

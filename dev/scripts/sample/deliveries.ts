@@ -18,7 +18,7 @@ const SPARE_CASES = 10;
 
 /** What a store was out of, the depot is sometimes short of too. */
 function deliverable({ id, lines, missingIds }: SampleOrder): OrderLine[] {
-  if (chance(id, 'short') > 0.4) return lines;
+  if (chance(id, 'short') > 0.65) return lines;
   return lines.map((line) =>
     missingIds.includes(line.productId) ? { ...line, qty: Math.ceil(line.qty / 3) } : line,
   );
@@ -32,14 +32,12 @@ function planRounds(supervisor: Actor, orders: SampleOrder[]): Stop[] {
     return status === 'confirmed';
   });
   return [...groupBy(confirmed, ({ call }) => call.ago - 1)].flatMap(([ago, round]) =>
-    round
-      .slice(0, ago === 0 ? TODAY.stops : undefined)
-      .map((order, place) => ({
-        order,
-        ago,
-        place,
-        lines: ago === 0 ? order.lines : deliverable(order),
-      })),
+    round.slice(0, ago === 0 ? TODAY.stops : undefined).map((order, place) => ({
+      order,
+      ago,
+      place,
+      lines: ago === 0 ? order.lines : deliverable(order),
+    })),
   );
 }
 

@@ -161,7 +161,7 @@ const TASKS: [title: string, dueAgo: number, status: string][] = [
   ['Rotate short-dated juice', 6, 'done'],
 ];
 
-export function setUpTeam({ supervisor, reps, driver, clerk }: Cast): Promise<void> {
+export function setUpTeam({ admin, supervisor, reps, driver, clerk }: Cast): Promise<void> {
   addShelfWork(supervisor);
 
   for (const [at, { id: userId }] of reps.entries()) {
@@ -207,5 +207,19 @@ export function setUpTeam({ supervisor, reps, driver, clerk }: Cast): Promise<vo
     title: 'Count the juice aisle',
     dueDate: dayAt(0),
   });
+  supervisor.create('task', {
+    id: sampleId('task', 'prices'),
+    assigneeId: admin.id,
+    title: 'Import next quarter’s price list',
+    dueDate: dayAt(-3),
+  });
+  for (const [order, store] of STORES.slice(22, 24).entries())
+    supervisor.create('visit', {
+      id: sampleId('spot check', order),
+      customerId: store.id,
+      userId: supervisor.id,
+      plannedAt: timeAt(0, 8),
+      order,
+    });
   return supervisor.sync();
 }

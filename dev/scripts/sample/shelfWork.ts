@@ -70,7 +70,7 @@ export function checkShelves(
     steps.push({ type: 'monitoring', monitoringId: IDS.launch, title: NAMES.launch });
   }
 
-  if (roll('audit') < 0.25) {
+  if (roll('audit') < 0.15) {
     for (const { id: productId } of CORE) {
       const found = {
         place: pick(['main_shelf', 'main_shelf', 'cooler'], roll('place', productId) * 3),

@@ -80,6 +80,7 @@ function TaskForm({ task }: { task: Task | undefined }): ReactNode {
         <ManyPickerField
           control={control}
           name="customerIds"
+          affects="assigneeId"
           label={t('tasks.stores')}
           addLabel={t('tasks.addStores')}
           hint={t('tasks.storesHint')}

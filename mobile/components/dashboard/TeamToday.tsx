@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
 import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
-import { formatMoment, formatTime } from '@/utils/format';
+import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
+import { formatMoment, formatTime, joinFacts } from '@/utils/format';
 import { Meter } from '../data/Meter';
 import { ReportSection } from '../reports/ReportSection';
 import { Text } from '../ui/Text';
@@ -13,7 +14,7 @@ import { Text } from '../ui/Text';
 export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useProfile();
+  const format = useKpiFormat();
   const today = useCompanyToday();
   const filter = { from: today, to: today, territoryId };
   const query = useServerQuery<MemberProgress[]>('/reports/progress', filter);
@@ -24,28 +25,29 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
     else navigation.navigate('VisitReviews', { ...filter, userId: id });
   }
 
-  function noteOn({ role, sales, missed, nowAt }: MemberProgress): string {
-    return [
+  function figureOf({ role, sales, stops, done }: MemberProgress): string {
+    const progress = stops > 0 ? t('dashboard.stops', { done, stops }) : t('dashboard.noStops');
+    return joinFacts(sales !== 0 && format('sales_value', sales), role !== 'warehouse' && progress);
+  }
+
+  function noteOn({ role, missed, nowAt }: MemberProgress): string {
+    return joinFacts(
       role !== 'rep' && t(`roles.${role}`),
-      sales !== 0 && formatMoney(sales),
       missed > 0 && t('dashboard.missed', { count: missed }),
       nowAt && t('dashboard.nowAt', { name: nowAt }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   }
 
   return (
     <ReportSection title={t('today.title')} query={query} empty={t('dashboard.noTeam')}>
       {(team) =>
         team.map((member) => {
-          const { id, name, role, stops, done, phones } = member;
-          const idle = role === 'warehouse' ? '' : t('dashboard.noStops');
+          const { id, name, stops, done, phones } = member;
           return (
             <Meter
               key={id}
               title={name}
-              figure={stops > 0 ? t('dashboard.stops', { done, stops }) : idle}
+              figure={figureOf(member)}
               share={stops > 0 ? done / stops : undefined}
               note={noteOn(member)}
               onPress={() => open(member)}
@@ -77,7 +79,7 @@ function LastSyncs({
     const when = isFresh ? formatTime(syncedAt) : formatMoment(syncedAt);
     return (
       <Text key={index} variant="small" color={isFresh ? 'muted' : 'warning'}>
-        {[t('dashboard.synced', { when }), name].filter(Boolean).join(' · ')}
+        {joinFacts(t('dashboard.synced', { when }), name)}
       </Text>
     );
   });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
@@ -15,6 +15,8 @@ type Props<Values extends FieldValues, Output, T extends Named> = Bound<Values, 
   source: PickerSource<T>;
   addLabel: string;
   byTerritory?: boolean;
+  /** A field whose error depends on this one. */
+  affects?: FieldPath<Values>;
   /** More chips, for other ways to choose. */
   children?: ReactNode;
 };
@@ -26,12 +28,13 @@ export function ManyPickerField<Values extends FieldValues, Output, T extends Na
   source,
   addLabel,
   byTerritory,
+  affects,
   children,
   ...labelling
 }: Props<Values, Output, T>): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: affects } });
   const ids = field.value as string[];
   const change = (chosen: string[]): void => void field.onChange(chosen);
   return (

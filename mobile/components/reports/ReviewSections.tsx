@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useProfile } from '@/context/session';
 import { formatAnswer } from '@/utils/answers';
 import { formatDistance } from '@/utils/distance';
-import { formatPoint, formatTime } from '@/utils/format';
+import { formatPoint, formatTime, joinFacts } from '@/utils/format';
 import { Item } from '../data/Item';
 import { Meter } from '../data/Meter';
 import { Panel } from '../layout/Panel';
@@ -23,10 +23,6 @@ export const DOCUMENT_SCREENS = {
   return: 'ReturnDetail',
   payment: 'CollectionDetail',
 } as const;
-
-function joined(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** Where work was done: the furthest of its places from the store's pin. */
 function whereDone(store: Place, places: Place[]): string | null {
@@ -65,7 +61,10 @@ export function ReviewedAnswers({ review: { answers, customer } }: Props): React
                 : t('review.categoryTotal', { name: category })
             }
             figure={formatAnswer(type, value)}
-            note={joined(productName && label, source !== 'typed' && t(`review.sources.${source}`))}
+            note={joinFacts(
+              productName && label,
+              source !== 'typed' && t(`review.sources.${source}`),
+            )}
           >
             {photoIds.length > 0 && <PhotoRow ids={photoIds} />}
           </Meter>
@@ -85,7 +84,7 @@ export function ReviewedAudits({ review: { checks, locations, assets } }: Props)
               <Item
                 key={id}
                 title={name || t('planograms.one')}
-                subtitle={joined(
+                subtitle={joinFacts(
                   !finished && t('review.unfinished'),
                   wrongProducts.length > 0 &&
                     t('review.wrongSlots', { names: wrongProducts.join(', ') }),
@@ -103,7 +102,7 @@ export function ReviewedAudits({ review: { checks, locations, assets } }: Props)
               <Item
                 key={id}
                 title={productName}
-                subtitle={joined(
+                subtitle={joinFacts(
                   shelfLevel && t(`locationAudits.levels.${shelfLevel}`),
                   facings !== null && t('locationAudits.facingCount', { count: facings }),
                 )}
@@ -124,8 +123,8 @@ export function ReviewedAudits({ review: { checks, locations, assets } }: Props)
             {assets.map(({ id, type, barcode, condition, method, finding }) => (
               <Item
                 key={id}
-                title={joined(type, barcode)}
-                subtitle={joined(
+                title={joinFacts(type, barcode)}
+                subtitle={joinFacts(
                   finding !== 'expected' && t(`assets.findings.${finding}`),
                   method && t(`assets.methods.${method}`),
                 )}
@@ -154,8 +153,8 @@ export function ReviewedDocuments({ review: { documents, customer } }: Props): R
         {documents.map((one) => (
           <Item
             key={one.id}
-            title={joined(t(`review.kinds.${one.kind}`), one.number)}
-            subtitle={joined(formatTime(one.at), whereDone(customer, [one]))}
+            title={joinFacts(t(`review.kinds.${one.kind}`), one.number)}
+            subtitle={joinFacts(formatTime(one.at), whereDone(customer, [one]))}
             end={
               <Text variant="label" color="accent">
                 {formatMoney(one.amount)}

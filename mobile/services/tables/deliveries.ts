@@ -34,6 +34,7 @@ export const deliveries = sqliteTable(
   },
   (table) => [
     index('delivery_round').on(table.driverId, table.date),
+    index('delivery_customer').on(table.customerId),
     index('delivery_order').on(table.orderId),
   ],
 );

@@ -8,12 +8,13 @@ import { HandoverColumns } from './handover-columns.ts';
 
 @Entity('delivery')
 @Index(['driverId', 'date'])
+@Index(['customerId', 'deliveredAt'])
 export class DeliveryEntity extends HandoverColumns implements Delivery {
   @Index() @ReferenceColumn(() => OrderEntity) orderId!: string;
   @ReferenceColumn(() => UserEntity) driverId!: string;
   @Column('date') date!: string;
   @Column('integer') position!: number;
-  @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
+  @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @Column('text', { nullable: true }) orderNumber!: string | null;
   @Column('jsonb') lines!: OrderLine[];
   @Column('text') status!: DeliveryStatus;

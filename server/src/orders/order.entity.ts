@@ -13,9 +13,13 @@ import { HandoverColumns } from '../deliveries/handover-columns.ts';
 @Entity('order')
 @Index(['userId', 'orderedAt'])
 @Index(['orderedAt'], { where: `flags <> '[]'` })
+@Index(['orderedAt'])
+@Index(['customerId', 'updatedAt'])
+@Index(['customerId'], { where: `status IN ('submitted', 'confirmed')` })
+@Index(['customerId', 'orderedAt'], { where: '"vanId" IS NOT NULL' })
 export class OrderEntity extends HandoverColumns implements Order {
   @Column('text', { nullable: true }) number!: string | null;
-  @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
+  @ReferenceColumn(() => CustomerEntity) customerId!: string;
   /** Not a reference: an order stands even if its visit was refused. */
   @Index() @Column('uuid', { nullable: true }) visitId!: string | null;
   @ReferenceColumn(() => UserEntity) userId!: string;

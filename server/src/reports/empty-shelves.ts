@@ -35,25 +35,30 @@ const MISSING = `
     AND NOT EXISTS (SELECT FROM location_audit later WHERE ${SAME_SHELF} AND ${IS_RECENT}
       AND ${IS_LATER} AND NOT (later."visitId" = s."visitId" AND s."isAnswer"))`;
 
-/** Follows the store's latest order of the product as far as it got. A van sale has no delivery. */
+/** Follows the store's latest order of the product as far as it got. `orderAt` is when it was handed over, or else taken. */
 const EXPLAINED = `
-  SELECT s.*, o.id AS "orderId", o.lines, o."orderedAt", o.status, d."driverId", d."deliveredAt", d."deliveredLines",
+  SELECT s.*, o.id AS "orderId", o.lines, o."orderAt", o.status, d."driverId", d."deliveredLines",
     CASE
-      WHEN (SELECT true FROM location_audit
-        WHERE "visitId" = s."visitId" AND "productId" = s."productId" AND place = 'back_room' LIMIT 1) THEN 'not_shelved'
+      WHEN (s."visitId", s."productId") IN (SELECT "visitId", "productId" FROM location_audit
+        WHERE place = 'back_room' AND ${IS_RECENT}) THEN 'not_shelved'
       WHEN o.status = 'submitted' THEN 'awaiting_confirmation'
       WHEN o.status = 'confirmed' THEN 'not_delivered'
-      WHEN o.id IS NULL OR coalesce(d."deliveredAt", o."orderedAt") < s.at - ${SELLS_OUT_IN} THEN 'not_ordered'
+      WHEN o.id IS NULL OR o."orderAt" < s.at - ${SELLS_OUT_IN} THEN 'not_ordered'
       WHEN d.status = 'partial'
         AND ${unitsOf('d."deliveredLines"', 's."productId"')} < ${unitsOf('o.lines', 's."productId"')} THEN 'delivered_short'
       ELSE 'not_shelved'
     END AS cause
   FROM (${MISSING}) s
   LEFT JOIN LATERAL (
-    SELECT id, lines, status, "orderedAt" FROM "order"
+    SELECT id, lines, status,
+      CASE WHEN "deliveredTotal" IS NULL THEN "orderedAt" ELSE (history -> -1 ->> 'at')::timestamptz END AS "orderAt"
+    FROM "order"
     WHERE "customerId" = s."customerId" AND status <> 'cancelled' AND ${listsProduct('lines', 's."productId"')}
+      AND (status IN ('submitted', 'confirmed') OR "updatedAt" >= s.at - ${SELLS_OUT_IN})
     ORDER BY "orderedAt" DESC LIMIT 1) o ON true
-  LEFT JOIN LATERAL (SELECT * FROM delivery WHERE "orderId" = o.id AND status <> 'failed' LIMIT 1) d ON true`;
+  LEFT JOIN LATERAL (
+    SELECT * FROM delivery
+    WHERE o.status IN ('confirmed', 'partially_delivered') AND "orderId" = o.id AND status <> 'failed' LIMIT 1) d ON true`;
 
 /** The rep orders and shelves, and the driver delivers. The rest, and a leaver's share, falls to the office. */
 const FIXER = `coalesce((SELECT id FROM "user" WHERE active AND id = CASE g.cause
@@ -73,7 +78,7 @@ export async function listGaps(report: Report): Promise<ShelfGap[]> {
         (SELECT name FROM product WHERE id = g."productId") AS "productName",
         fixer.id AS "fixerId", fixer.name AS "fixerName",
         CASE WHEN g.cause <> 'not_ordered' AND g."orderId" IS NOT NULL THEN json_build_object(
-          'id', g."orderId", 'at', coalesce(g."deliveredAt", g."orderedAt"),
+          'id', g."orderId", 'at', g."orderAt",
           'ordered', ${unitsOf('g.lines', 'g."productId"')},
           'delivered', CASE WHEN g.status IN ('delivered', 'partially_delivered')
             THEN ${unitsOf('coalesce(g."deliveredLines", g.lines)', 'g."productId"')} END) END AS "order"

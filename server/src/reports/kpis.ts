@@ -23,15 +23,34 @@ const QUERIES = kpiQueries({
   dayNumber: (instant) => `width_bucket(${instant}, :dayStarts::timestamptz[])`,
   hasProduct: (lines, productId) => `${unitsOf(lines, productId)} > 0`,
   coverage: `SELECT DISTINCT u.id AS "userId", lineage.id AS "territoryId"
-    FROM "user" u, unnest(u."territoryIds") own, ${LINEAGE} WHERE u.id = ANY(:userIds) AND "topId" = own`,
+    FROM "user" u, unnest(u."territoryIds") own, ${LINEAGE} WHERE u.id = ANY(:userIds) AND "topId" = own
+      AND get_byte(uuid_send(lineage.id), 15) % :slices = :slice`,
 });
+
+const [USERS_A_SLICE, MAX_SLICES] = [40, 4];
+
+/** Distribution is the costly one. Its tallies add up, so a large team's territories are counted side by side. */
+async function tally(
+  report: Report,
+  kpi: Kpi,
+  parameters: object,
+  users: number,
+): Promise<KpiTally[]> {
+  const slices =
+    kpi === 'numeric_distribution' ? Math.min(MAX_SLICES, Math.ceil(users / USERS_A_SLICE)) : 1;
+  const parts = Array.from({ length: slices }, (_, slice) =>
+    report.rows<KpiTally>(QUERIES[kpi], { ...parameters, slices, slice }),
+  );
+  return (await Promise.all(parts)).flat();
+}
 
 /** Gives a way to read each of the users' figures. */
 async function measure<K extends Kpi>(
-  { database, company, filter, rows }: Report,
+  report: Report,
   kpis: readonly K[],
   userIds: string[],
 ): Promise<(userId: string) => Pick<Kpis, K>> {
+  const { database, company, filter } = report;
   const parameters = kpiParameters({
     userIds,
     month: monthOf(filter.from),
@@ -41,7 +60,7 @@ async function measure<K extends Kpi>(
   });
   const tallies = await Promise.all(
     kpis.map(async (kpi) =>
-      groupBy(await rows<KpiTally>(QUERIES[kpi], parameters), ({ userId }) => userId),
+      groupBy(await tally(report, kpi, parameters, userIds.length), ({ userId }) => userId),
     ),
   );
   return (userId) =>

@@ -2,10 +2,12 @@ import { VISIT_TIME_SQL, type ReportedVisit, type StoreScores } from '@shelfroun
 import { named, PAGE, whereAsked } from './fragments.ts';
 import type { Report } from './report.ts';
 
-export function listVisits({ rows }: Report): Promise<ReportedVisit[]> {
+/** Visits not yet begun show only in a single day's list: elsewhere next week's plan would bury the rest. */
+export function listVisits({ rows, filter }: Report): Promise<ReportedVisit[]> {
+  const isListed = filter.from === filter.to ? 'true' : `v.status <> 'planned'`;
   return rows(
     named(`SELECT v.id, ${VISIT_TIME_SQL} AS at, v."customerId", v."userId", v.status, v."storeScore", v.flags
-      FROM visit v ${whereAsked('v', VISIT_TIME_SQL)} ORDER BY at DESC, v.id ${PAGE}`),
+      FROM visit v ${whereAsked('v', VISIT_TIME_SQL)} AND ${isListed} ORDER BY at DESC, v.id ${PAGE}`),
   );
 }
 

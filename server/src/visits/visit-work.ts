@@ -23,7 +23,7 @@ export abstract class VisitWorkEntity extends RecordEntity implements VisitWork 
   @Index() @ReferenceColumn(() => VisitEntity) visitId!: string;
   @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @ReferenceColumn(() => UserEntity) userId!: string;
-  @InstantColumn() createdAt!: string;
+  @Index() @InstantColumn() createdAt!: string;
 }
 
 const withVisitId = z.object({ visitId: id });

@@ -1,0 +1,1 @@
+CREATE INDEX `delivery_customer` ON `delivery` (`customerId`);
