@@ -37,6 +37,10 @@ export class LocalDatabase {
     await connection.query('PRAGMA journal_mode = WAL', []);
     // A submitted order must outlive a flat battery.
     await connection.query('PRAGMA synchronous = FULL', []);
+    // A pull touches every index page, so a small cache or log would write each many times over.
+    await connection.query('PRAGMA cache_size = -12000', []);
+    await connection.query('PRAGMA wal_autocheckpoint = 8000', []);
+    await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
     await database.migrate();
     return database;

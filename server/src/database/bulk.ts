@@ -22,12 +22,12 @@ export async function loadRows<T extends ObjectLiteral>(
   manager: EntityManager,
   entity: EntityTarget<T>,
   ids: readonly string[],
-  { lock = false } = {},
+  { lock = false, by = 'id', where = 'true' } = {},
 ): Promise<T[]> {
   const metadata = manager.dataSource.getMetadata(entity);
   const [{ rows }] = await manager.query<[{ rows: T[] | null }]>(
     `SELECT json_agg(found) AS rows FROM (
-       SELECT ${wireColumns(metadata)} FROM "${metadata.tableName}" r WHERE r.id = ANY($1)
+       SELECT ${wireColumns(metadata)} FROM "${metadata.tableName}" r WHERE r."${by}" = ANY($1) AND ${where}
        ${lock ? 'ORDER BY r.id FOR NO KEY UPDATE' : ''}) found`,
     [ids],
   );

@@ -11,6 +11,8 @@ export function createDataSource(url: string): DataSource {
     entities: [join(import.meta.dirname, `../**/*.entity${extension}`)],
     migrations: [join(import.meta.dirname, `migrations/*${extension}`)],
     installExtensions: false,
+    // Compiling a query takes longer than any of ours runs.
+    extra: { options: '-c jit=off' },
     poolSize: 20,
     connectTimeoutMS: 30_000,
   });

@@ -22,15 +22,19 @@ export async function lockInvoice(manager: EntityManager, invoiceId: string): Pr
 }
 
 /** The one way that a payment, a reversal or credit changes a locked invoice. */
+export function paidMore(invoice: Invoice, delta: number): Partial<InvoiceEntity> {
+  return {
+    // The office may have accepted an imported figure below our own payments.
+    paid: Math.max(0, sumMoney([invoice.paid, delta])),
+    hasOwnPayments: true,
+    updatedAt: new Date().toISOString(),
+  };
+}
+
 export async function addToPaid(
   manager: EntityManager,
   invoice: Invoice,
   delta: number,
 ): Promise<void> {
-  await manager.update(InvoiceEntity, invoice.id, {
-    // The office may have accepted an imported figure below our own payments.
-    paid: Math.max(0, sumMoney([invoice.paid, delta])),
-    hasOwnPayments: true,
-    updatedAt: new Date().toISOString(),
-  });
+  await manager.update(InvoiceEntity, invoice.id, paidMore(invoice, delta));
 }

@@ -1,12 +1,15 @@
 import {
   creditExcess,
-  creditIdOf,
   delistedRefusal,
+  openAmount,
+  subtractMoney,
+  sumMoney,
   type Customer,
   type Order,
   type OrderFlag,
 } from '@shelfround/domain';
 import { AssortmentItemEntity } from '../assortments/assortment-item.entity.ts';
+import { CreditEntity } from '../credit/credit.entity.ts';
 import { InvoiceEntity } from '../invoices/invoice.entity.ts';
 import { ProductEntity } from '../products/product.entity.ts';
 import type { OpContext } from '../sync/record-type.ts';
@@ -17,12 +20,12 @@ export async function checkListed(
   op: OpContext,
 ): Promise<void> {
   if (!assortmentId || op.overridden) return;
-  const [delisted] = await (
-    await op.read(AssortmentItemEntity)
-  ).query<{ productId: string }[]>(
-    `SELECT "productId" FROM assortment_item
-     WHERE "assortmentId" = $1 AND status = 'delisted' AND "productId" = ANY($2) LIMIT 1`,
-    [assortmentId, lines.map(({ productId }) => productId)],
+  const items = await op.findBy(AssortmentItemEntity, 'assortmentId', assortmentId, {
+    sql: `r.status = 'delisted'`,
+    holds: ({ status }) => status === 'delisted',
+  });
+  const delisted = items.find((item) =>
+    lines.some(({ productId }) => productId === item.productId),
   );
   if (delisted) throw delistedRefusal((await op.need(ProductEntity, delisted.productId)).name);
 }
@@ -33,14 +36,16 @@ async function isOverLimit(
   op: OpContext,
 ): Promise<boolean> {
   if (creditLimit === null) return false;
-  const [{ balance }] = await (
-    await op.read(InvoiceEntity)
-  ).query<[{ balance: string }]>(
-    `SELECT coalesce(sum(amount - paid), 0) - coalesce((SELECT amount FROM credit WHERE id = $2), 0) AS balance
-     FROM invoice WHERE "customerId" = $1`,
-    [id, creditIdOf(id)],
-  );
-  return creditExcess(creditLimit, Number(balance), total) > 0;
+  const open = await op.findBy(InvoiceEntity, 'customerId', id, {
+    sql: 'r.paid < r.amount',
+    holds: ({ paid, amount }) => paid < amount,
+  });
+  const [credit] = await op.findBy(CreditEntity, 'customerId', id, {
+    sql: 'true',
+    holds: () => true,
+  });
+  const balance = subtractMoney(sumMoney(open.map(openAmount)), credit?.amount ?? 0);
+  return creditExcess(creditLimit, balance, total) > 0;
 }
 
 /** The order stands as it was quoted. These only bring it before a supervisor. */

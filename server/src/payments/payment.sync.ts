@@ -1,7 +1,8 @@
 import { checkPayment, openAmount, paymentSchema, SELLERS, type Payment } from '@shelfround/domain';
 import { addCredit } from '../credit/credit-ledger.ts';
 import { CUSTOMER_SCOPE, requireCustomer } from '../customers/customer-access.ts';
-import { addToPaid, lockInvoice, namedInvoice } from '../invoices/paid.ts';
+import { InvoiceEntity } from '../invoices/invoice.entity.ts';
+import { namedInvoice, paidMore } from '../invoices/paid.ts';
 import { companyOf } from '../settings/company.ts';
 import { timeOfWork } from '../sync/push/decide.ts';
 import type { RecordType } from '../sync/record-type.ts';
@@ -30,11 +31,10 @@ export const paymentSync: RecordType<Payment> = {
     },
     async apply({ invoiceId, customerId, amount }, op) {
       const { digits } = await companyOf(op);
-      const manager = await op.database();
-      const invoice = invoiceId ? await lockInvoice(manager, invoiceId) : null;
+      const invoice = invoiceId ? await op.lock(InvoiceEntity, invoiceId) : null;
       checkPayment(amount, invoice && openAmount(invoice), digits);
-      if (invoice) await addToPaid(manager, invoice, amount);
-      else await addCredit(manager, customerId, amount);
+      if (invoice) op.change(InvoiceEntity, { ...invoice, ...paidMore(invoice, amount) });
+      else await addCredit(await op.database(), customerId, amount);
     },
   },
 };

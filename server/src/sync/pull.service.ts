@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { HISTORY_DAYS, type PullPage, type PullRequest } from '@shelfround/domain';
+import { chunks, HISTORY_DAYS, type PullPage, type PullRequest } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
 import type { Caller } from '../auth/caller.ts';
 import { noteSync } from '../auth/note-sync.ts';
@@ -11,6 +11,8 @@ import { isPulledBy, isVisibleSql, visibleScopes } from './visibility.ts';
 
 const DEFAULT_LIMIT = 2000;
 const MAX_LIMIT = 10_000;
+/** A large page is read on several connections at once. */
+const IDS_PER_QUERY = 1500;
 
 type Entries = { entity: string; count: number; ids: string[] | null; evictedIds: string[] | null };
 type LogPage = { head: string; epoch: string; last: string | null; groups: Entries[] | null };
@@ -105,14 +107,23 @@ export class PullService {
     const type = this.types.get('name', entity);
     const { table, columnsSql, closedWhen = 'false', outdatedWhen = 'false' } = type;
     const isOld = `(${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${type.keptDays ?? HISTORY_DAYS} days'`;
-    const [{ json, oldIds }] = await this.database.query<
-      [{ json: string | null; oldIds: string[] | null }]
-    >(
-      `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
+    const parts = await Promise.all(
+      chunks([...new Set(ids)], IDS_PER_QUERY).map((part) =>
+        this.database.query<[{ json: string | null; oldIds: string[] | null }]>(
+          `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
          array_agg(r.id) FILTER (WHERE ${isOld}) AS "oldIds"
        FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE ${isVisibleSql(type, caller)}`,
-      [ids, visibleScopes(type, caller)],
+          [part, visibleScopes(type, caller)],
+        ),
+      ),
     );
-    return { entity, json, removed: [...new Set([...(evictedIds ?? []), ...(oldIds ?? [])])] };
+    const json = parts.flatMap(([part]) => part.json ?? []).join();
+    return {
+      entity,
+      json,
+      removed: [
+        ...new Set([...(evictedIds ?? []), ...parts.flatMap(([part]) => part.oldIds ?? [])]),
+      ],
+    };
   }
 }

@@ -50,6 +50,9 @@ export type WriteRules<T extends SyncedRecord = SyncedRecord> = {
   apply?(record: T, op: OpContext<T>): unknown;
 };
 
+/** One test, as SQL over `r` for stored rows and as a function for those not yet written. */
+export type Condition<R> = { sql: string; holds(record: R): boolean };
+
 /** What a handler may know and do while one op is judged. */
 export type OpContext<T = unknown> = {
   readonly caller: Caller;
@@ -68,10 +71,21 @@ export type OpContext<T = unknown> = {
   find<R extends ObjectLiteral>(entity: ObjectType<R>, id: string): Promise<R | undefined>;
   /** Like `find`, but refuses the op until the record arrives. */
   need<R extends ObjectLiteral>(entity: ObjectType<R>, id: string): Promise<R>;
+  /** Like `need`, but nobody else can change the record until the push commits. */
+  lock<R extends ObjectLiteral>(entity: ObjectType<R>, id: string): Promise<R>;
+  /** Changes a record got by `lock`, if the op is taken. The op stays in the batch. */
+  change<R extends ObjectLiteral>(entity: ObjectType<R>, record: R): void;
+  /** The records whose `field` holds an id, read together with those of the push's other ids. */
+  findBy<R extends ObjectLiteral>(
+    entity: ObjectType<R>,
+    field: keyof R & string,
+    id: string,
+    condition: Condition<R>,
+  ): Promise<R[]>;
   /** Every row of a small table, read once. */
   all<R extends ObjectLiteral>(entity: ObjectType<R>): Promise<R[]>;
-  /** The transaction, for a query that only reads this entity's table. The op stays in the batch. */
-  read(entity: ObjectType<ObjectLiteral>): Promise<EntityManager>;
+  /** The transaction with all earlier ops written, for a query that only reads. */
+  read(): Promise<EntityManager>;
   /** The transaction, under a savepoint of this op's own. Slower: the op leaves the batch. */
   database(): Promise<EntityManager>;
   /** Wakes the ops that were refused with a `Waiting` for this key. */

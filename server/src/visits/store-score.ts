@@ -25,7 +25,7 @@ export async function storeScoreOf(visit: Visit, op: OpContext<Visit>): Promise<
   if (!stored || visit.status !== 'completed') return null;
   if (stored.status === 'completed') return stored.storeScore;
 
-  const manager = await op.database();
+  const manager = await op.read();
   const [findings] = await manager.query<[StoreFindings]>(FINDINGS, [visit.id, visit.customerId]);
   const questions = (await op.all(MonitoringEntity)).flatMap((one) => one.questions);
   return scoreStore({ ...findings, questions })?.score ?? null;

@@ -1,5 +1,4 @@
 import { hasPin, isVisitOpen, judgeArrival, VISIT_FLAGS, type Visit } from '@shelfround/domain';
-import { Not } from 'typeorm';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import { companyOf } from '../settings/company.ts';
 import type { OpContext } from '../sync/record-type.ts';
@@ -26,16 +25,18 @@ export async function flagBreaches(visit: Visit, op: OpContext<Visit>): Promise<
   }
   if (entered === 'paused' && !allowPause) flags.add('pause_not_allowed');
   if (entered === 'in_progress') {
-    const manager = await op.database();
-    if (await manager.existsBy(VisitEntity, { userId, status: 'in_progress', id: Not(id) }))
-      flags.add('overlapping');
+    const open = await op.findBy(VisitEntity, 'userId', userId, {
+      sql: `r.status = 'in_progress'`,
+      holds: ({ status }) => status === 'in_progress',
+    });
+    if (open.some((other) => other.id !== id)) flags.add('overlapping');
   }
   if (entered === 'completed' && op.stored) {
-    const manager = await op.database();
-    if (
-      await manager.existsBy(ActivityStepEntity, { visitId: id, mandatory: true, status: 'todo' })
-    )
-      flags.add('steps_missing');
+    const undone = await op.findBy(ActivityStepEntity, 'visitId', id, {
+      sql: `r.status = 'todo'`,
+      holds: ({ status }) => status === 'todo',
+    });
+    if (undone.some(({ mandatory }) => mandatory)) flags.add('steps_missing');
   }
   visit.flags = VISIT_FLAGS.filter((flag) => flags.has(flag));
 }

@@ -14,7 +14,9 @@ import { lastSyncedAt, pullPosition } from './position';
 import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 
 /** A tap waits behind at most one page being applied. */
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 500;
+/** Nobody can tap during the first sync, and fewer commits make it quicker. */
+const FIRST_PAGE_SIZE = 4000;
 
 async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
   if (!(await db.select().from(unconfirmed).limit(1).get())) return;
@@ -37,18 +39,46 @@ async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
   if (!more) await lastSyncedAt.set(db, clock.now());
 }
 
-/** Fetches one page, and saves it together with its cursor. */
-export async function pullPage(store: Store, api: Api): Promise<Pick<PullPage, 'more' | 'pages'>> {
-  const { cursor, view, epoch } = await pullPosition.get(store.db);
+async function fetchPage(
+  { db, clock }: Store,
+  api: Api,
+  since: string | undefined,
+): Promise<PullPage> {
+  const limit = (await lastSyncedAt.get(db)) ? PAGE_SIZE : FIRST_PAGE_SIZE;
   const sentAt = Date.now();
-  const page = await api.get<PullPage>('/sync', { since: cursor, limit: PAGE_SIZE });
+  const page = await api.get<PullPage>('/sync', { since, limit });
   if (typeof page.cursor !== 'string') throw new Unreachable('foreign');
-  store.clock.measure(page.serverTime, sentAt);
+  clock.measure(page.serverTime, sentAt);
+  return page;
+}
 
-  return store.transaction(async (tx) => {
-    if (epoch && epoch !== page.epoch) await startNewEpoch(tx.db);
-    else if (view && view !== page.view) await restartPull(tx.db);
-    else return applyPage(tx, page).then(() => page);
+export type Pulled = Pick<PullPage, 'more' | 'pages'> & {
+  /** The following page, already on its way. A push makes it stale. */
+  next?: Promise<PullPage>;
+};
+
+/** Saves one page together with its cursor, while the next is fetched. */
+export async function pullPage(
+  store: Store,
+  api: Api,
+  fetched?: Promise<PullPage>,
+): Promise<Pulled> {
+  const { cursor, view, epoch } = await pullPosition.get(store.db);
+  const page = await (fetched ?? fetchPage(store, api, cursor));
+
+  const isRestored = epoch && epoch !== page.epoch;
+  if (isRestored || (view && view !== page.view)) {
+    await store.transaction(({ db }) => (isRestored ? startNewEpoch(db) : restartPull(db)));
     return { more: true };
-  });
+  }
+
+  const next = page.more ? fetchPage(store, api, page.cursor) : undefined;
+  // Gives the request a moment to leave before the work of saving starts. Its failure shows when it is awaited.
+  if (next)
+    await Promise.race([
+      next.catch(() => undefined),
+      new Promise((resolve) => setTimeout(resolve, 1)),
+    ]);
+  await store.transaction((tx) => applyPage(tx, page));
+  return { more: page.more, pages: page.pages, next };
 }

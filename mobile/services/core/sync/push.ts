@@ -101,9 +101,11 @@ async function pushBatch(store: Store, api: Api, { ids, json }: Batch): Promise<
   if (verdicts.length < ids.length) throw new Unreachable('busy');
 }
 
-/** Sends the queue in order. It returns only when every op sent has its verdict. */
-export async function pushQueue(store: Store, api: Api): Promise<void> {
+/** Sends the queue in order. It returns only when every op sent has its verdict, and tells whether any was sent. */
+export async function pushQueue(store: Store, api: Api): Promise<boolean> {
+  let hasSent = false;
   for (let batch = await nextBatch(store); batch.ids.length > 0; batch = await nextBatch(store)) {
+    hasSent = true;
     try {
       await pushBatch(store, api, batch);
     } catch (error) {
@@ -111,4 +113,5 @@ export async function pushQueue(store: Store, api: Api): Promise<void> {
       await store.transaction(({ db }) => startNewEpoch(db));
     }
   }
+  return hasSent;
 }

@@ -12,7 +12,7 @@ import {
 } from 'typeorm';
 import type { Caller } from '../../auth/caller.ts';
 import { asRefusal } from '../../database/errors.ts';
-import type { OpContext, SyncedRecord } from '../record-type.ts';
+import type { Condition, OpContext, SyncedRecord } from '../record-type.ts';
 import type { KnownType, RecordTypes } from '../record-types.ts';
 import type { RecordRef } from './applied-op.entity.ts';
 import { cappedTime, decide, kindOf, targetOf } from './decide.ts';
@@ -51,6 +51,8 @@ function refusalFor(error: unknown): Refusal | undefined {
  */
 export class OpRunner {
   private readonly rows: RowBuffer;
+  /** The other records that the op being judged changes. */
+  private changed: (Target & { row: ObjectLiteral })[] = [];
   private readonly takenOpIds = new Set<string>();
   /** While an op has a savepoint: the last change note written before it. */
   private noteMark: string | undefined;
@@ -113,6 +115,10 @@ export class OpRunner {
         (ref) => ref[0] !== type.name || ref[1] !== id,
       );
       provided.push(...others.map(([, otherId]) => otherId));
+      for (const change of this.changed) {
+        this.rows.set(change.type, change.id, change.row);
+        others.push([change.type.name, change.id]);
+      }
       this.takenOpIds.add(job.op.id);
       return { touched: [[type.name, id], ...others], provided };
     } catch (error) {
@@ -123,11 +129,13 @@ export class OpRunner {
       if (this.noteMark !== undefined) {
         await this.manager.query('ROLLBACK TO SAVEPOINT op; RELEASE SAVEPOINT op');
         this.rows.forget(type, id);
+        this.rows.forgetLocks();
       }
       if (refusal instanceof Waiting && job.op.op === 'create') this.awaitedIds.add(id);
       return refusal;
     } finally {
       this.noteMark = undefined;
+      this.changed = [];
     }
   }
 
@@ -170,10 +178,24 @@ export class OpRunner {
       },
       all: <R>(entity: ObjectType<R>) =>
         this.rows.all(this.types.get('entity', entity)) as Promise<R[]>,
-      read: async (entity) => {
-        if (this.rows.hasUnwritten(this.types.get('entity', entity))) await this.rows.flush();
-        return this.manager;
+      lock: async <R extends ObjectLiteral>(entity: ObjectType<R>, wanted: string) => {
+        const other = this.types.get('entity', entity);
+        const row = await this.rows.lock(other, wanted);
+        if (!row) throw missingRecord(other.table, wanted);
+        return row as R;
       },
+      change: (entity, row) =>
+        this.changed.push({ type: this.types.get('entity', entity), id: row.id as string, row }),
+      findBy: <R extends ObjectLiteral>(
+        entity: ObjectType<R>,
+        field: string,
+        wanted: string,
+        condition: Condition<R>,
+      ) =>
+        this.rows.findBy(this.types.get('entity', entity), field, wanted, condition) as Promise<
+          R[]
+        >,
+      read: () => this.rows.flush().then(() => this.manager),
       takenOpIds: this.takenOpIds,
       database: () => this.openSavepoint(),
       provides: (key) => provided.push(key),

@@ -20,7 +20,7 @@ import type { Verdict } from './op-runner.ts';
 import { OpsService } from './ops.service.ts';
 
 /** Bounds how long a push holds its row locks. */
-const OPS_PER_TRANSACTION = 250;
+const OPS_PER_TRANSACTION = 500;
 
 const TRY_AGAIN = {
   status: 503,

@@ -1,6 +1,7 @@
 import { id as idSchema, type Op } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral } from 'typeorm';
 import { loadRows, upsertRows } from '../../database/bulk.ts';
+import type { Condition } from '../record-type.ts';
 import type { KnownType } from '../record-types.ts';
 
 /** Rows by id. Undefined marks one that does not exist. */
@@ -23,6 +24,9 @@ export class RowBuffer {
   /** Ids that are likely to be wanted together, such as every `productId` in the batch. */
   private readonly idsByField = new Map<string, Set<string>>();
 
+  /** What has been read with a lock, and by `findBy`, for each type. */
+  private readonly asked = new Map<KnownType, Set<string>>();
+
   constructor(private readonly manager: EntityManager) {}
 
   /** Locks and reads the records that the ops write, in an order that all pushes share. */
@@ -35,15 +39,39 @@ export class RowBuffer {
 
   async find(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
     const known = rowsOf(this.known, type);
-    if (!known.has(id)) {
-      const alike = [...this.idsByField.values()].find((ids) => ids.has(id)) ?? [id];
+    if (!known.has(id))
       await this.load(
         type,
-        [...alike].filter((other) => !known.has(other)),
+        this.alike(id).filter((other) => !known.has(other)),
         false,
       );
-    }
     return known.get(id);
+  }
+
+  async lock(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
+    const ids = this.notYetAsked(type, 'lock', id).filter(
+      (other) => !this.unwritten.get(type)?.has(other),
+    );
+    if (ids.length > 0) await this.load(type, ids, true);
+    return this.find(type, id);
+  }
+
+  async findBy(
+    type: KnownType,
+    field: string,
+    id: string,
+    { sql, holds }: Condition<ObjectLiteral>,
+  ): Promise<ObjectLiteral[]> {
+    const known = rowsOf(this.known, type);
+    const ids = this.notYetAsked(type, field + sql, id);
+    const stored =
+      ids.length > 0
+        ? await loadRows(this.manager, type.entity, ids, { by: field, where: sql })
+        : [];
+    for (const row of stored) if (!known.has(row.id as string)) known.set(row.id as string, row);
+    return [...known.values()].filter(
+      (row): row is ObjectLiteral => row?.[field] === id && holds(row),
+    );
   }
 
   async all(type: KnownType): Promise<ObjectLiteral[]> {
@@ -67,12 +95,14 @@ export class RowBuffer {
   /** For a row that was changed, or rolled back, behind the buffer's back. */
   forget(type: KnownType, id: string): void {
     this.known.get(type)?.delete(id);
+    this.asked.delete(type);
     this.unwritten.get(type)?.delete(id);
     this.wholeTables.delete(type);
   }
 
-  hasUnwritten(type: KnownType): boolean {
-    return Boolean(this.unwritten.get(type)?.size);
+  /** Rolling back to a savepoint releases the locks taken since. */
+  forgetLocks(): void {
+    this.asked.clear();
   }
 
   async flush(): Promise<void> {
@@ -86,6 +116,20 @@ export class RowBuffer {
       );
     }
     this.unwritten.clear();
+  }
+
+  private alike(id: string): string[] {
+    return [...([...this.idsByField.values()].find((ids) => ids.has(id)) ?? [id])];
+  }
+
+  /** Nothing if this has been asked about the id before. Otherwise the id, and those like it. */
+  private notYetAsked(type: KnownType, question: string, id: string): string[] {
+    const asked = this.asked.get(type) ?? new Set();
+    this.asked.set(type, asked);
+    if (asked.has(question + id)) return [];
+    return this.alike(id).filter(
+      (other) => !asked.has(question + other) && asked.add(question + other),
+    );
   }
 
   private async load(type: KnownType, ids: string[], lock: boolean): Promise<ObjectLiteral[]> {
