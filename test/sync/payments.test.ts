@@ -167,3 +167,37 @@ test('the statement runs from nothing to the open balance', async () => {
     ]);
   }
 });
+
+test('a return of goods that someone else returned first is kept, and applied on no invoice', async () => {
+  const { rep, supervisor, customer, product } = await server.addTeam();
+  const [customerId, productId] = [customer.id, product.id];
+  const invoice = await server.admin.create('invoice', {
+    customerId,
+    lines: [{ productId, qty: 2, price: 4 }],
+  });
+  const goods = {
+    customerId,
+    productId,
+    qty: 2,
+    reason: 'expired',
+    invoiceId: invoice.id,
+    note: '',
+  };
+  const phone = await phoneOf(rep);
+  const { id } = await takeReturn(phone.store, goods);
+  await supervisor.create('return', goods);
+  await phone.sync();
+
+  await expect(discardOp(phone.store, (await phone.unsent())[0].id)).rejects.toThrow(
+    'until the office',
+  );
+  await decide(supervisor, (await needsAttention(supervisor))[0], 'apply');
+  await phone.sync();
+
+  expect(await phone.unsent()).toEqual([]);
+  expect(await phone.record('return', id)).toMatchObject({
+    invoiceId: null,
+    amount: 10,
+    status: 'pending',
+  });
+});

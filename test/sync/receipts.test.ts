@@ -16,6 +16,7 @@ const server = await serverForSuite();
 const folder = await mkdtemp(join(tmpdir(), 'shelfround-pdf-'));
 afterAll(() => rm(folder, { recursive: true }));
 await server.admin.set('companyName', 'Café Müller 12,50 €');
+await server.admin.set('receiptFooter', 'Dziękujemy! 5 €');
 await server.admin.set('currency', 'INR');
 
 /** The "PDF" is the page that the phone would lay out. */
@@ -66,7 +67,7 @@ test.each([
     await print();
 
     expect(original).toMatch(
-      /Café Müller 12,50 €.*-R1.*Żabka Łódź Продукты.*─{32}.*─{32}\s+Total INR +1,500\.00/s,
+      /Café Müller 12,50 €.*-R1.*Żabka Łódź Продукты.*─{32}.*─{32}\s+Total INR +1,500\.00.*Dziękujemy! 5 €/s,
     );
     expect(Math.max(...original.split('\n').map(({ length }) => length))).toBe(columns);
     expect([original, paper()].map((text) => text.includes('COPY'))).toEqual([false, true]);

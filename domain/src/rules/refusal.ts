@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Fields } from '../models/sync.ts';
 
 /** A rule said no. The message is for the user; the code is for programs and translations. */
 export class Refusal extends Error {
@@ -14,6 +15,20 @@ export class Refusal extends Error {
 
 export function forbidden(message = 'Your role may not do this.'): Refusal {
   return new Refusal('forbidden', message, 403);
+}
+
+/** Cash or goods have changed hands, so if this op is refused only the office can settle it. */
+export function awaitsOffice({
+  entity,
+  op,
+  payload,
+}: {
+  entity: string;
+  op: string;
+  payload: Fields;
+}): boolean {
+  if (entity === 'payment' || entity === 'delivery') return true;
+  return op === 'create' && (entity === 'return' || (entity === 'order' && Boolean(payload.vanId)));
 }
 
 /** Parses a value, or refuses it in words that name the fields at fault. */

@@ -20,8 +20,6 @@ export type SyncedTable<T extends Fields = Fields, Input = unknown> = {
   closedWhen?: SQL;
   /** In place of `HISTORY_DAYS`. */
   keptDays?: number;
-  /** Its author cannot discard a refused op: only the office settles it. */
-  awaitsOffice?: boolean;
 };
 
 type Same<A, B> = [A, keyof A] extends [B, keyof B] ? ([B] extends [A] ? unknown : never) : never;

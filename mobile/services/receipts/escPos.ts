@@ -56,7 +56,7 @@ export function encodeEscPos({ heading, sections, footer }: Page, width: PaperWi
     }
   }
 
-  if (footer) paper.newline().align('center');
+  if (footer) paper.newline().codepage(codePageFor(footer)).align('center');
   for (const text of footer.split('\n').filter(Boolean)) paper.line(printable(text));
   return paper.cut().encode();
 }

@@ -32,7 +32,6 @@ export const paymentType = syncedTable({
   name: 'payment',
   schema: paymentSchema,
   table: payments,
-  awaitsOffice: true,
   closedWhen: sql`true`,
 });
 

@@ -8,7 +8,7 @@ const server = await serverForSuite();
 const { admin } = server;
 
 describe('a refused payment', () => {
-  async function overpaid() {
+  async function overpaid(amount = 60) {
     const team = await server.addTeam();
     const { id: invoiceId } = await admin.create('invoice', {
       customerId: team.customer.id,
@@ -17,7 +17,7 @@ describe('a refused payment', () => {
     const op = makeOp(
       'payment',
       'create',
-      makeRecord('payment', { invoiceId, amount: 60, method: 'cash' }),
+      makeRecord('payment', { invoiceId, amount, method: 'cash' }),
     );
     await team.rep.push(op);
     return { ...team, op, item: (await needsAttention(team.supervisor))[0] };
@@ -66,6 +66,14 @@ describe('a refused payment', () => {
     ]);
   });
 
+  test('that ends in part of a coin can still be kept as credit', async () => {
+    const { rep, supervisor, item } = await overpaid(10.005);
+
+    expect(await decide(supervisor, item, 'keep_as_credit')).toEqual({ status: 200, body: [] });
+
+    expect(await rep.records('credit')).toMatchObject([{ amount: 10.005 }]);
+  });
+
   test('that is refunded stays on record, and leaves no credit', async () => {
     const { rep, supervisor, item } = await overpaid();
 
@@ -78,6 +86,35 @@ describe('a refused payment', () => {
 });
 
 describe('other refused work', () => {
+  test('stays when its author withdraws it only if goods changed hands', async () => {
+    const { rep, supervisor, customer, product } = await server.addTeam();
+    const van = await admin.create('location', {
+      code: 'V-1',
+      name: 'Van',
+      kind: 'van',
+      userId: rep.id,
+    });
+    await supervisor.attempt('customer', 'delete', { id: customer.id });
+    const lines = [lineOf(product)];
+    const ops = [
+      ['order', { lines, number: 'Order' }],
+      ['order', { lines, number: 'Van sale', vanId: van.id }],
+      ['return', { productId: product.id, qty: 3, reason: 'damaged' }],
+    ].map(([entity, fields]) =>
+      makeOp(entity, 'create', makeRecord(entity, { customerId: customer.id, ...fields })),
+    );
+
+    for (const op of ops) {
+      await rep.push(op);
+      await rep.update('refusedOp', op.id, { withdrawn: true });
+    }
+
+    expect((await needsAttention(supervisor)).map(({ label }) => label).sort()).toEqual([
+      `3 × ${product.name}`,
+      'Van sale',
+    ]);
+  });
+
   test("for a moved customer is applied by its new supervisor, in its author's name", async () => {
     const [{ rep, supervisor, customer, product }, next] = [
       await server.addTeam(),

@@ -1,4 +1,11 @@
-import { checkPayment, openAmount, paymentSchema, SELLERS, type Payment } from '@shelfround/domain';
+import {
+  checkPayment,
+  decimalPlaces,
+  openAmount,
+  paymentSchema,
+  SELLERS,
+  type Payment,
+} from '@shelfround/domain';
 import { addCredit } from '../credit/credit-ledger.ts';
 import { CUSTOMER_SCOPE, requireCustomer } from '../customers/customer-access.ts';
 import { InvoiceEntity } from '../invoices/invoice.entity.ts';
@@ -30,7 +37,8 @@ export const paymentSync: RecordType<Payment> = {
       if (op.stored?.userId !== op.caller.id) await requireCustomer(op, payment.customerId);
     },
     async apply({ invoiceId, customerId, amount }, op) {
-      const { digits } = await companyOf(op);
+      // The office settles the sum that was taken, even one that ends in part of a coin.
+      const digits = op.overridden ? decimalPlaces(amount) : (await companyOf(op)).digits;
       const invoice = invoiceId ? await op.lock(InvoiceEntity, invoiceId) : null;
       checkPayment(amount, invoice && openAmount(invoice), digits);
       if (invoice) op.change(InvoiceEntity, { ...invoice, ...paidMore(invoice, amount) });

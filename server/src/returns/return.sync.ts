@@ -2,6 +2,7 @@ import {
   OFFICE,
   Refusal,
   RETURN_STATUSES,
+  returnableQty,
   returnMoves,
   returnSchema,
   returnValue,
@@ -35,11 +36,14 @@ async function takeBack(goods: Return, op: OpContext): Promise<void> {
   if (papers.some((paper) => paper && paper.customerId !== customerId))
     throw new Refusal('other_customer', 'That sale was to another customer.');
 
+  const sale = invoiceId ? await saleOf(op, invoiceId) : null;
+  // The office may take back more than the invoice has left, as a return on no invoice.
+  if (op.overridden && qty > (returnableQty(productId, sale) ?? qty)) goods.invoiceId = null;
   goods.sellerId = order?.userId ?? null;
   goods.amount = returnValue(
     await op.need(ProductEntity, productId),
     qty,
-    invoiceId ? await saleOf(op, invoiceId) : null,
+    goods.invoiceId ? sale : null,
     (await companyOf(op)).digits,
   );
   goods.vanId = await vanOf(op, goods.vanId);

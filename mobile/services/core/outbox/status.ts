@@ -1,6 +1,5 @@
-import { Refusal } from '@shelfround/domain';
+import { awaitsOffice, Refusal } from '@shelfround/domain';
 import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
-import { SYNCED_TABLES } from '../../tables';
 import { heldFiles } from '../../tables/attachments';
 import { localChanges, outbox, refusedOpType, type OutboxOp } from '../../tables/sync';
 import type { Db } from '../database';
@@ -75,8 +74,8 @@ export async function withdraw(tx: Store, { id, label }: OutboxOp): Promise<void
   });
 }
 
-export function mayDiscard({ entity, code }: OutboxOp): boolean {
-  return code === 'settled' || !SYNCED_TABLES.find(({ name }) => name === entity)?.awaitsOffice;
+export function mayDiscard(op: OutboxOp): boolean {
+  return op.code === 'settled' || !awaitsOffice(op);
 }
 
 export function discardOp(store: Store, id: string): Promise<void> {

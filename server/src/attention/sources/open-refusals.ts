@@ -1,4 +1,4 @@
-import { id as idSchema, type Fields } from '@shelfround/domain';
+import { awaitsOffice, id as idSchema, type Fields } from '@shelfround/domain';
 import { coversTerritory } from '../../auth/caller.ts';
 import { loadRows } from '../../database/bulk.ts';
 import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
@@ -45,9 +45,6 @@ export async function listOpenRefusals(desk: Desk): Promise<OpenRefusal[]> {
     order: { position: 'ASC' },
   });
   const ops = rows
-    .filter(
-      ({ entity, withdrawn }) => !withdrawn || REFUSED_DOCUMENTS.get(entity)?.outlivesWithdrawal,
-    )
     .map((row) => {
       const payload = JSON.parse(row.payload) as Fields;
       return {
@@ -56,7 +53,8 @@ export async function listOpenRefusals(desk: Desk): Promise<OpenRefusal[]> {
         links: linksOf(payload),
         recordId: idSchema.safeParse(payload.id).data ?? null,
       };
-    });
+    })
+    .filter((op) => !op.withdrawn || awaitsOffice(op));
   const homes = await findHomes(
     desk,
     ops.flatMap(({ links }) => links),

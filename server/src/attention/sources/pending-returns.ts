@@ -1,17 +1,11 @@
-import { loadRows } from '../../database/bulk.ts';
-import { ProductEntity } from '../../products/product.entity.ts';
 import { ReturnEntity } from '../../returns/return.entity.ts';
 import { ownJob, selectWaiting, type AttentionSource } from '../source.ts';
+import { goodsLabels } from './goods-labels.ts';
 
 export const pendingReturns: AttentionSource = {
   async list(desk, id) {
     const returns = await selectWaiting(desk, ReturnEntity, `r.status = 'pending'`, id).getMany();
-    const products = await loadRows(
-      desk.manager,
-      ProductEntity,
-      returns.map(({ productId }) => productId),
-    );
-    const names = new Map(products.map((product) => [product.id, product.name]));
+    const labels = await goodsLabels(desk.manager, returns);
     return returns.map((goods) => ({
       id: goods.id,
       entity: 'return',
@@ -19,7 +13,7 @@ export const pendingReturns: AttentionSource = {
       at: goods.returnedAt,
       userId: goods.userId,
       customerId: goods.customerId,
-      label: `${goods.qty} × ${names.get(goods.productId)}`,
+      label: labels.get(goods.id) ?? null,
       amount: goods.amount,
       reasons: [{ code: goods.reason, message: goods.note }],
       actions: ['approve', 'reject'],

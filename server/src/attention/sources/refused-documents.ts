@@ -2,8 +2,6 @@ import { linesTotal, money, orderSchema, type Fields } from '@shelfround/domain'
 
 type Document = {
   amountOf(payload: Fields, digits: number): unknown;
-  /** It stays before the office even if its author discards it. */
-  outlivesWithdrawal?: boolean;
 };
 
 const withAmount: Document = { amountOf: ({ amount }) => amount };
@@ -14,7 +12,7 @@ const withAmount: Document = { amountOf: ({ amount }) => amount };
  */
 export const REFUSED_DOCUMENTS = new Map<string, Document>([
   ['creditUse', withAmount],
-  ['delivery', { amountOf: () => null, outlivesWithdrawal: true }],
+  ['delivery', { amountOf: () => null }],
   ['invoice', withAmount],
   [
     'order',
@@ -23,7 +21,7 @@ export const REFUSED_DOCUMENTS = new Map<string, Document>([
         linesTotal(orderSchema.shape.lines.safeParse(lines).data ?? [], digits),
     },
   ],
-  ['payment', { ...withAmount, outlivesWithdrawal: true }],
+  ['payment', withAmount],
   ['paymentReversal', withAmount],
   ['return', withAmount],
 ]);

@@ -2,6 +2,7 @@ import {
   groupBy,
   readCompany,
   Refusal,
+  returnSchema,
   text,
   type AttentionAction,
   type Ruling,
@@ -13,13 +14,16 @@ import { openRefusals } from '../../sync/push/ledger.ts';
 import type { Job } from '../../sync/push/op-runner.ts';
 import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
 import { ownJob, type AttentionSource, type Desk, type Found } from '../source.ts';
+import { goodsLabels } from './goods-labels.ts';
 import { listOpenRefusals, type OpenRefusal } from './open-refusals.ts';
 import { REFUSED_DOCUMENTS, refusedAmount } from './refused-documents.ts';
 
 type Item = Found & { ops: OpenRefusal[] };
 
 /** Refusals of an op that is wrong in itself. */
-const FAULTY = ['invalid', 'unknown_entity', 'part_of_a_coin'];
+const FAULTY = ['invalid', 'unknown_entity'];
+
+const returnedGoods = returnSchema.pick({ id: true, productId: true, qty: true });
 
 function groupOf({ entity, op, recordId, id, userId, customerId, code }: OpenRefusal): string {
   return (
@@ -81,6 +85,13 @@ export const refusedWork: AttentionSource<Item> = {
   async list(desk) {
     const refusals = await listOpenRefusals(desk);
     const { digits } = readCompany(await desk.manager.find(SettingEntity));
+    const goods = await goodsLabels(
+      desk.manager,
+      refusals.flatMap(
+        ({ entity, payload }) =>
+          (entity === 'return' && returnedGoods.safeParse(payload).data) || [],
+      ),
+    );
     return [...groupBy(refusals, groupOf).values()].map((ops) => {
       const first = ops[0] as OpenRefusal;
       const { id, entity, recordId, userId, customerId, payload, code, message } = first;
@@ -95,6 +106,7 @@ export const refusedWork: AttentionSource<Item> = {
         count,
         at: first.refusedAt,
         label:
+          goods.get(recordId) ||
           (count === 1 &&
             text(200).safeParse(payload.number ?? payload.name ?? payload.title).data) ||
           null,
