@@ -1,17 +1,17 @@
 import { IMPORT_KINDS, IMPORT_LIMITS, Refusal } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '@/hooks/core/useSyncState';
 import { withOptions, type Importer } from '@/hooks/imports/useImport';
 import { useShareCsv } from '@/hooks/imports/useShareCsv';
 import { describeError } from '@/services/core/errors';
 import type { ImportJob } from '@/services/entities/imports';
+import { space } from '@/styles/theme';
 import { Item } from '../data/Item';
 import { Panel } from '../layout/Panel';
 import { Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
-import { Row } from '../layout/Stack';
 import { Banner } from '../ui/Banner';
 import { Chip, Chips } from '../ui/Chips';
 import { Text } from '../ui/Text';
@@ -81,7 +81,7 @@ export function ChooseStep({ importer, unread }: Props): ReactNode {
         <Text variant="small" color="muted">
           {t('imports.templatesHint')}
         </Text>
-        <Row style={styles.templates}>
+        <View style={styles.templates}>
           {IMPORT_KINDS.map((kind) => (
             <Chip
               key={kind}
@@ -90,12 +90,12 @@ export function ChooseStep({ importer, unread }: Props): ReactNode {
               onPress={() => shareCsv(`${kind}-template`, `/imports/${kind}/template`)}
             />
           ))}
-        </Row>
+        </View>
       </Section>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  templates: { flexWrap: 'wrap', rowGap: 0 },
+  templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

@@ -36,7 +36,11 @@ export function PreviewStep({ importer, job, result }: Props): ReactNode {
     >
       <FileCard job={job} />
       <Tally result={result} />
-      <Banner tone="info" message={t(count ? 'imports.notSavedYet' : 'imports.changesNothing')} />
+      {result.errors.some(({ option }) => option) ? (
+        <Banner tone="warning" message={t('imports.needsChoice')} />
+      ) : (
+        <Banner tone="info" message={t(count ? 'imports.notSavedYet' : 'imports.changesNothing')} />
+      )}
       {asks('decimalMark') && (
         <Field label={t('imports.decimalMark')}>
           <Chips

@@ -98,6 +98,7 @@ export const imports = {
   skipped: 'Skipped',
   notSavedYet: 'Nothing is saved until you import.',
   changesNothing: 'This file would change nothing.',
+  needsChoice: 'Some rows can be read in two ways. Choose the one that this file uses.',
   decimalMark: 'Decimal mark in this file',
   decimalPoint: 'Point: 1,234.50',
   decimalComma: 'Comma: 1.234,50',

@@ -11,18 +11,18 @@ import { cellText } from './reading/cells.ts';
 import { checkColumns, type Columns } from './reading/columns.ts';
 import { readDefaults, readEntries } from './reading/entries.ts';
 import { openFile } from './reading/open-file.ts';
+import type { RowList } from './row-list.ts';
 import type { Upload } from './upload.ts';
 import { UpsertService } from './upsert/upsert.service.ts';
-
-const SAMPLE_ROWS = 3;
 
 /** A function of its own, so that the file's cells are freed before the saving starts. */
 async function readFile(
   kind: Kind,
   upload: Upload,
   unread: RefusedRow[],
-): Promise<{ entries: Entry[]; columns: Columns }> {
-  const { table, columns } = await openFile(kind, upload);
+): Promise<{ entries: RowList<Entry>; columns: Columns }> {
+  const file = await openFile(kind, upload);
+  const { table, columns } = file;
   const { workbook } = table;
   checkColumns(kind, columns, table.headings, upload.options);
   if (workbook?.rival) {
@@ -31,7 +31,7 @@ async function readFile(
       `Both ${quote(workbook.sheet)} and ${quote(workbook.rival)} could be the sheet to import. Choose one.`,
     );
   }
-  return { entries: await readEntries(table, columns, upload.options, unread), columns };
+  return { entries: await readEntries(file, upload.options, unread), columns };
 }
 
 @Injectable()
@@ -42,15 +42,14 @@ export class ImportsService {
   constructor(private readonly upserts: UpsertService) {}
 
   async outline(kind: Kind, upload: Upload): Promise<ImportOutline> {
-    const { table, columns } = await openFile(kind, upload);
-    const firstRows = table.rows.slice(0, SAMPLE_ROWS);
+    const { table, columns, survey } = await openFile(kind, upload);
     return {
-      rowCount: table.rows.length,
+      rowCount: survey.rowCount,
       sheet: table.workbook?.sheet,
       sheets: table.workbook?.sheets,
       columns: table.headings.map((heading, index) => ({
         heading,
-        samples: firstRows.map(({ cells }) => cellText(cells[index] ?? '')),
+        samples: survey.samples.map((cells) => cellText(cells[index] ?? '')),
       })),
       mapping: Object.fromEntries(
         Object.keys(kind.fields).map((field) => [field, columns.get(field)?.heading ?? null]),

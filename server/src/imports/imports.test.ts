@@ -114,11 +114,12 @@ describe('upserting', () => {
     const { url } = await server.addProcess();
     const elsewhere = Object.assign(Object.create(admin), { url });
     const file = ['name,address', 'Alba,1 Mill Rd', 'Brio,2 Elm St', 'Brio,3 Oak St'];
-    await Promise.all(
+    const replies = await Promise.all(
       [admin, elsewhere].map((user) =>
         sendFile(user, 'customers', file, { defaults: DEFAULTS.customers }),
       ),
     );
+    expect(replies.map(({ body }) => body.created).sort()).toEqual([0, 2]);
     const made = { code: expect.stringMatching(/^C-\w{8}$/) };
     expect(await stored('customer')).toMatchObject([{ code: 'K', name: 'Alba' }, made, made]);
   });

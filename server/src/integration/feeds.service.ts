@@ -26,11 +26,12 @@ export class FeedsService {
     const limit = Math.min(Math.floor(request.limit ?? DEFAULT_LIMIT), MAX_LIMIT);
     const caughtUp = await this.publisher.publish(MAX_LIMIT);
     // A record is logged once a scope, and only its last row counts. In one statement, the head
-    // and the rows are of the same moment.
+    // and the rows are of the same moment. OFFSET 0 keeps the check from running past the page's end.
     const [{ head, last, ids }] = await this.database.query<[LogPage]>(
       `WITH page AS (
-         SELECT "recordId", stamp FROM change_log l
-         WHERE entity = $1 AND stamp > $2 AND (
+         SELECT "recordId", stamp FROM (
+           SELECT "recordId", stamp FROM change_log WHERE entity = $1 AND stamp > $2 ORDER BY stamp OFFSET 0) l
+         WHERE (
            SELECT max(other.stamp) <= l.stamp FROM change_log other
            WHERE other."recordId" = l."recordId" AND other.entity = $1 GROUP BY other."recordId")
          ORDER BY stamp LIMIT $3)

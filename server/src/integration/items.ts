@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { quote, type RefusedRow } from '../imports/faults.ts';
 import { fieldOf, type Entry, type Kind, type Values } from '../imports/kinds/kind.ts';
 import { readJsonValue } from '../imports/reading/cells.ts';
+import type { RowList } from '../imports/row-list.ts';
 import { sift } from '../imports/sift.ts';
 import { CODES } from './codes.ts';
 
@@ -24,7 +25,7 @@ export function readItems(
   kind: Kind,
   items: UpsertRequest['items'],
   refused: RefusedRow[],
-): Promise<Entry[]> {
+): Promise<RowList<Entry>> {
   const ours = Object.keys(kind.fields);
   const fields = new Map(
     ours.flatMap((field) => [

@@ -19,16 +19,21 @@ function placeOf(name: string, address: string): string {
 }
 
 /** Customers by code, as they will be after the rows that have one: a second run then sees the same. */
-async function loadKnown(manager: EntityManager, entries: Entry[]): Promise<Map<string, Known>> {
+async function loadKnown(
+  manager: EntityManager,
+  entries: Iterable<Entry>,
+): Promise<Map<string, Known>> {
   const known = new Map<string, Known>();
   await inTurns(
     await manager.query<Known[]>('SELECT code, name, address FROM customer WHERE NOT deleted'),
     (customer) => known.set(customer.code.toUpperCase(), customer),
   );
-  // Backwards, because the first row with a code is the one that counts.
-  await inTurns(entries.toReversed(), ({ values }) => {
-    if (!values.code) return;
-    const code = String(values.code);
+  const seen = new Set<string>();
+  await inTurns(entries, ({ values }) => {
+    const code = String(values.code ?? '');
+    // The first row with a code is the one that counts.
+    if (!code || seen.has(code.toUpperCase())) return;
+    seen.add(code.toUpperCase());
     const stored = known.get(code.toUpperCase());
     const name = String(values.name ?? stored?.name ?? '');
     known.set(code.toUpperCase(), { code, name, address: composeAddress(values, stored) });
@@ -39,7 +44,7 @@ async function loadKnown(manager: EntityManager, entries: Entry[]): Promise<Map<
 /** Finds a row's customer by name and address, or makes a code for a new one. */
 export async function customerCodeFinder(
   manager: EntityManager,
-  entries: Entry[],
+  entries: Iterable<Entry>,
 ): Promise<(values: Values) => string> {
   const known = await loadKnown(manager, entries);
   const usedCodes = new Set(known.keys());

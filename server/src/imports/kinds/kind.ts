@@ -3,6 +3,7 @@ import type { EntityManager, ObjectType } from 'typeorm';
 import type { z } from 'zod';
 import type { RecordEntity } from '../../database/columns.ts';
 import { quote, RowFault, type RefusedRow } from '../faults.ts';
+import type { RowList } from '../row-list.ts';
 import type { Reference } from './references.ts';
 
 /** Null is an empty cell. */
@@ -17,7 +18,7 @@ export type Entry = { row: number; values: Values };
 export type Identified = Entry & { id: string | undefined };
 
 /** The entries still in play, and the list that takes those that drop out. */
-export type Rows = { entries: Entry[]; defaults: Values; refused: RefusedRow[] };
+export type Rows = { entries: RowList<Entry>; defaults: Values; refused: RefusedRow[] };
 
 /** A record to save, with the values that it came from. */
 export type Change<T = RecordEntity> = { record: T; values: Values };
@@ -51,11 +52,11 @@ export type Kind<T extends RecordEntity = RecordEntity, Field extends string = s
   identifiedBy: Field[];
   fields: Record<Field, FieldRule>;
   /** Loads a way to give a key to the rows that have none. */
-  keyFinder?(manager: EntityManager, entries: Entry[]): Promise<(values: Values) => string>;
+  keyFinder?(manager: EntityManager, entries: Iterable<Entry>): Promise<(values: Values) => string>;
   /** The record's fields that are built from several values. */
   compose?(values: Values, stored: T | undefined): Fields;
   /** Pairs rows with records, where `key` alone cannot. They are saved in the order given. */
-  identify?(manager: EntityManager, rows: Rows): Promise<Identified[]>;
+  identify?(manager: EntityManager, rows: Rows): Promise<RowList<Identified>>;
   /** What rows are compared with, if not the entity's own rows. */
   load?(manager: EntityManager, ids: string[]): Promise<T[]>;
   /** In place of a plain write to the entity's table. */

@@ -1,6 +1,7 @@
 import { groupBy, territorySchema, withDescendants, type Territory } from '@shelfround/domain';
 import type { EntityManager } from 'typeorm';
 import { quote, RowFault, type RefusedRow } from '../faults.ts';
+import type { RowList } from '../row-list.ts';
 import { sift } from '../sift.ts';
 import { identifyBy, idMaker, needed } from '../upsert/identify.ts';
 import { checked } from '../upsert/merge.ts';
@@ -41,7 +42,11 @@ function matcher(stored: Branch[]): (values: Values) => string {
 }
 
 /** Puts each row after its parent's, so that the tree is whole wherever the import stops. */
-function topDown(stored: Branch[], rows: Placed[], refused: RefusedRow[]): Promise<Placed[]> {
+function topDown(
+  stored: Branch[],
+  rows: Placed[],
+  refused: RefusedRow[],
+): Promise<RowList<Placed>> {
   const wanted = overlay(stored, rows);
   const rootIds = wanted.filter(({ parentId }) => !parentId).map(({ id }) => id);
   const ranks = new Map(withDescendants(wanted, rootIds).map((id, rank) => [id, rank]));
@@ -75,7 +80,7 @@ function topDown(stored: Branch[], rows: Placed[], refused: RefusedRow[]): Promi
 export async function identifyTerritories(
   manager: EntityManager,
   rows: Rows,
-): Promise<Identified[]> {
+): Promise<RowList<Identified>> {
   const { refused, defaults } = rows;
   const stored = await manager.query<Branch[]>('SELECT id, code, name, "parentId" FROM territory');
   const before = byId(stored);
@@ -86,12 +91,12 @@ export async function identifyTerritories(
     return { ...row, branch: { id, parentId, ...names } };
   });
 
-  const directory = new Directory(TERRITORY, overlay(stored, named));
+  const directory = new Directory(TERRITORY, overlay(stored, [...named]));
   const placed = await sift(named, refused, (row) => {
     const parent = row.values.parentId ?? (before.has(row.branch.id) ? null : defaults.parentId);
     if (!parent) return row;
     const parentId = directory.idOf(String(parent), 'parentId');
     return { ...row, values: { ...row.values, parentId }, branch: { ...row.branch, parentId } };
   });
-  return topDown(stored, placed, refused);
+  return topDown(stored, [...placed], refused);
 }

@@ -123,7 +123,7 @@ export function readJsonValue(value: Value, field: string, { type }: FieldRule):
   const text = plainText(String(value ?? '')).trim();
   if (!text) return null;
   if (type === 'number' || type === 'coordinate') {
-    if (typeof value === 'number' || /^-?\d+(\.\d+)?$/.test(text)) return Number(text);
+    if (typeof value === 'number' || /^-?\d{1,20}(\.\d+)?$/.test(text)) return Number(text);
     throw new RowFault(field, `${quote(text)} is not a number.`);
   }
   if (type === 'date' && !day.safeParse(text).success)

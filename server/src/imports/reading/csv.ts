@@ -3,6 +3,7 @@ import { ReadableStream, TextDecoderStream } from 'node:stream/web';
 import { Refusal } from '@shelfround/domain';
 import Papa from 'papaparse';
 import { quote, unreadable } from '../faults.ts';
+import { RowList } from '../row-list.ts';
 import { SheetSize } from './sheet-size.ts';
 import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } from './table.ts';
 
@@ -34,8 +35,8 @@ function findSeparator(text: string, countHeadings: CountHeadings): string {
   return SEPARATORS[counts.indexOf(Math.max(2, ...counts))] ?? parseStart().meta.delimiter;
 }
 
-function parseRows(text: string, delimiter: string): Promise<SheetRow[]> {
-  const rows: SheetRow[] = [];
+function parseRows(text: string, delimiter: string): Promise<RowList<SheetRow>> {
+  const rows = new RowList<SheetRow>();
   const size = new SheetSize();
   let row = 0;
 
@@ -83,5 +84,8 @@ export async function readCsv(
   // Excel does not show a leading "sep=;" line, so it must not count as a row.
   const text = (await decode(bytes, encoding)).replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
   const separator = findSeparator(text, countHeadings);
-  return { rows: text ? await parseRows(text, separator) : [], pointIsDecimal: separator === ',' };
+  return {
+    rows: text ? await parseRows(text, separator) : new RowList(),
+    pointIsDecimal: separator === ',',
+  };
 }

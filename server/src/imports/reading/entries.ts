@@ -1,74 +1,54 @@
-import { Refusal, type DateOrder, type DecimalMark, type ImportOptions } from '@shelfround/domain';
-import type { RefusedRow } from '../faults.ts';
-import {
-  checkingDefaults,
-  fieldOf,
-  type Entry,
-  type FieldRule,
-  type Kind,
-  type Values,
-} from '../kinds/kind.ts';
-import { inTurns, sift } from '../sift.ts';
-import { readCell, ZERO_FRACTION, type Spelling } from './cells.ts';
-import type { Columns } from './columns.ts';
-import { provenOrder } from './dates.ts';
-import { provenMark } from './numbers.ts';
-import { alignmentCheck, type Table } from './table.ts';
+import { Refusal, type ImportOptions } from '@shelfround/domain';
+import { RowFault, type RefusedRow } from '../faults.ts';
+import { checkingDefaults, fieldOf, type Entry, type Kind, type Values } from '../kinds/kind.ts';
+import type { RowList } from '../row-list.ts';
+import { sift } from '../sift.ts';
+import { readCell, type Spelling } from './cells.ts';
+import type { OpenFile } from './open-file.ts';
+import { usedWidth } from './table.ts';
 
-/** All that the cells of one type prove about how the file is written. */
-async function findProofs<T>(
-  { rows }: Table,
-  columns: Columns,
-  type: FieldRule['type'],
-  prove: (cell: string) => T | undefined,
-): Promise<T[]> {
-  const proofs = new Set<T | undefined>();
-  for (const { index, rule } of columns.values()) {
-    if (rule.type === type)
-      await inTurns(
-        rows,
-        ({ cells, fractions }) =>
-          fractions?.includes(index) || proofs.add(prove(cells[index] ?? '')),
-      );
+function soleOf<T>([first, another]: Set<T>): T | undefined {
+  return another ? undefined : first;
+}
+
+/** What the user chose, or else what the file's cells agree on. */
+function spellingOf({ table, survey }: OpenFile, options: ImportOptions): Spelling {
+  return {
+    decimalMark: options.decimalMark ?? soleOf(survey.decimalMarks),
+    pointIsDecimal: table.pointIsDecimal && survey.decimalMarks.size === 0,
+    dateOrder: options.dateOrder ?? soleOf(survey.dateOrders),
+  };
+}
+
+/** Refuses a row whose cells may not stand under their own headings. */
+function checkAlignment(cells: string[], { table: { headings, width }, survey }: OpenFile): void {
+  // Some programs end every row with a separator, and others drop a row's last empty cells.
+  const most = survey.rowCount > 1 ? Math.max(survey.fewestCells, width) : width;
+  const least = survey.someEndEmpty ? headings.length : Math.min(2, headings.length);
+  if (cells.length > most || usedWidth(cells) > headings.length) {
+    throw new RowFault(
+      null,
+      'This row has more cells than there are headings. Text with a comma or other separator in it needs quote marks around it.',
+    );
   }
-  return [...proofs].filter((proof) => proof !== undefined);
-}
-
-async function findDateOrder(table: Table, columns: Columns): Promise<DateOrder | undefined> {
-  const [order, another] = await findProofs(table, columns, 'date', provenOrder);
-  return another ? undefined : order;
-}
-
-/** Coordinates are no evidence: they are pasted from maps with a point in every country. */
-async function findSpelling(table: Table, columns: Columns): Promise<Spelling> {
-  const [decimalMark, another] = await findProofs<DecimalMark>(
-    table,
-    columns,
-    'number',
-    provenMark,
-  );
-  if (!decimalMark) return { pointIsDecimal: table.pointIsDecimal };
-  return another ? {} : { decimalMark };
+  if (cells.length < least)
+    throw new RowFault(null, 'This row has fewer cells than there are headings.');
 }
 
 /** Turns rows of cells into typed values under our field names. */
-export async function readEntries(
-  table: Table,
-  columns: Columns,
-  { decimalMark, dateOrder }: ImportOptions,
+export function readEntries(
+  file: OpenFile,
+  options: ImportOptions,
   refused: RefusedRow[],
-): Promise<Entry[]> {
-  const numbers = decimalMark ? { decimalMark } : await findSpelling(table, columns);
-  const dates = { dateOrder: dateOrder ?? (await findDateOrder(table, columns)) };
+): Promise<RowList<Entry>> {
+  const { table, columns, survey } = file;
   const sources = [...columns].map(([field, { index, rule }]) => {
-    const hasZeroFractions = table.rows.every(
-      ({ cells }) => !cells[index] || ZERO_FRACTION.test(cells[index].trim()),
-    );
-    return { field, index, rule, spelling: { ...numbers, ...dates, hasZeroFractions } };
+    const hasZeroFractions = survey.zeroFractions.has(index);
+    return { field, index, rule, spelling: { ...spellingOf(file, options), hasZeroFractions } };
   });
-  const checkAlignment = alignmentCheck(table);
-  return sift(table.rows, refused, ({ row, cells, fractions }) => {
-    checkAlignment(cells);
+  return sift(table.rows(), refused, ({ row, cells, fractions }) => {
+    // A workbook's cells have addresses, and cannot slip.
+    if (!table.workbook) checkAlignment(cells, file);
     const values: Values = {};
     for (const { field, index, rule, spelling } of sources) {
       const cell = cells[index];

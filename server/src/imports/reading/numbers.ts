@@ -1,5 +1,8 @@
 import type { DecimalMark } from '@shelfround/domain';
 
+/** Far longer text could spell infinity. */
+const MAX_CHARACTERS = 100;
+
 // Groups of two are India's: 1,00,000.
 const SPELLINGS: Record<DecimalMark, RegExp> = {
   '.': /^[-+]?(?=\.?\d)(\d*|[1-9]\d{0,2}([,\s'’]\d{2,3})*[,\s'’]\d{3})(\.\d*)?(e[-+]?\d{1,2})?$/i,
@@ -8,6 +11,7 @@ const SPELLINGS: Record<DecimalMark, RegExp> = {
 
 /** The number that the text spells with this decimal mark, if it spells one. */
 export function spelledNumber(text: string, mark: DecimalMark): number | undefined {
+  if (text.trim().length > MAX_CHARACTERS) return undefined;
   // Most cells are plain, and need none of the work below.
   if (mark === '.' && /^-?\d+(\.\d+)?$/.test(text)) return Number(text);
 

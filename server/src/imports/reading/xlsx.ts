@@ -1,5 +1,6 @@
 import { IMPORT_LIMITS, Refusal } from '@shelfround/domain';
 import { overLimit, quote, unreadable } from '../faults.ts';
+import { RowList } from '../row-list.ts';
 import { dayOfSerial } from './dates.ts';
 import { SheetSize } from './sheet-size.ts';
 import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } from './table.ts';
@@ -30,8 +31,12 @@ function textOf(book: Workbook, { t: type = 'n', s = '0' }: Attributes, value: s
   return String(Number(Number(value).toPrecision(15))).padStart(style, '0');
 }
 
-async function readRows(book: Workbook, path: string, enough = Infinity): Promise<SheetRow[]> {
-  const rows: SheetRow[] = [];
+async function readRows(
+  book: Workbook,
+  path: string,
+  enough = Infinity,
+): Promise<RowList<SheetRow>> {
+  const rows = new RowList<SheetRow>();
   const size = new SheetSize();
   let [cells, fractions]: [string[], number[]] = [[], []];
   let cell: Attributes = {};
@@ -54,7 +59,7 @@ async function readRows(book: Workbook, path: string, enough = Infinity): Promis
     rows.push({
       row,
       cells: Array.from({ length: width }, (_, at) => cells[at] ?? ''),
-      fractions: fractions.slice(),
+      fractions,
     });
     [cells, fractions] = [[], []];
   }
@@ -76,7 +81,7 @@ async function readRows(book: Workbook, path: string, enough = Infinity): Promis
     },
     isDone: () => rows.length >= enough,
   });
-  return rows.slice(0, enough);
+  return rows;
 }
 
 /** The sheets whose headings name most of our fields. */
@@ -87,7 +92,9 @@ async function bestSheets(
   const counts: number[] = [];
   for (const { path } of book.sheets) {
     const top = await readRows(book, path, HEADING_SEARCH_ROWS);
-    counts.push(Math.max(-1, ...top.map(({ cells }) => countHeadings(cells))));
+    counts.push(
+      Math.max(-1, ...top.first(HEADING_SEARCH_ROWS).map(({ cells }) => countHeadings(cells))),
+    );
   }
   const most = Math.max(...counts);
   return book.sheets.filter((_, at) => counts[at] === most);

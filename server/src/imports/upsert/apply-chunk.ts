@@ -4,7 +4,7 @@ import { insertRows, loadRows, upsertRows } from '../../database/bulk.ts';
 import type { RefusedRow } from '../faults.ts';
 import type { Change, Identified, Kind, Values, Writer } from '../kinds/kind.ts';
 import { plainText } from '../reading/cells.ts';
-import { sift } from '../sift.ts';
+import { eachRow } from '../sift.ts';
 import { merge } from './merge.ts';
 
 export type Outcome = ImportCounts & { refused: RefusedRow[] };
@@ -36,8 +36,7 @@ export async function applyChunk(
 
   const changes: Change[] = [];
   const refused: RefusedRow[] = [];
-  // A copy, since a transaction that fails tries the same chunk again.
-  await sift([...chunk], refused, (entry) => {
+  await eachRow(chunk, refused, (entry) => {
     const stored = byId.get(entry.id ?? '');
     const record = merge(kind, entry, stored, defaults, now);
     if (!isAlike(record, stored)) changes.push({ record, values: entry.values });

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
-import { quote, RowFault, type RefusedRow } from '../faults.ts';
+import { quote, RowFault } from '../faults.ts';
 import type { Entry, Identified, Kind, Rows, Values } from '../kinds/kind.ts';
 import { plainText } from '../reading/cells.ts';
-import { inTurns, sift } from '../sift.ts';
+import type { RowList } from '../row-list.ts';
+import { eachRow, inTurns, sift } from '../sift.ts';
 import { EMPTY_CELL, NO_COLUMN, withDefaults } from './merge.ts';
 
 type Stored = { id: string; key: string };
@@ -58,21 +59,28 @@ export async function identifyByKey(
   manager: EntityManager,
   kind: Kind,
   { entries, defaults, refused }: Rows,
-): Promise<Identified[]> {
-  const keyOf = ({ values }: Entry): string => String(values[kind.key] ?? '');
-  const findKey = entries.every(keyOf) ? undefined : await kind.keyFinder?.(manager, entries);
-  const keyed = await sift(entries, refused, (entry) => {
-    const key = keyOf(entry) || findKey?.(withDefaults(entry.values, defaults));
+): Promise<RowList<Identified>> {
+  const keys: string[] = [];
+  await inTurns(entries, ({ values }) => values[kind.key] && keys.push(String(values[kind.key])));
+  const findKey =
+    keys.length < entries.length ? await kind.keyFinder?.(manager, entries) : undefined;
+  function keyOf(values: Values): string {
+    const key = values[kind.key] || findKey?.(withDefaults(values, defaults));
     if (!key) throw new RowFault(kind.key, EMPTY_CELL);
-    return { row: entry.row, values: entry.values, key };
-  });
+    return String(key);
+  }
+  // A row for which no key is found is reported below.
+  if (findKey)
+    await eachRow(entries, [], ({ values }) => values[kind.key] || keys.push(keyOf(values)));
 
-  const findId = await idFinder(manager, kind, [
-    ...keyed.map(({ key }) => key),
-    ...keyed.flatMap(({ key }) => withoutNumberMarks(key) ?? []),
-  ]);
+  const findId = await idFinder(
+    manager,
+    kind,
+    keys.concat(keys.flatMap((key) => withoutNumberMarks(key) ?? [])),
+  );
   const checkFirst = repeatCheck();
-  return sift(keyed, refused, ({ row, values, key }) => {
+  return sift(entries, refused, ({ row, values }) => {
+    const key = keyOf(values);
     const id = findId(key);
     const lookalike = !id && withoutNumberMarks(key);
     if (lookalike && findId(lookalike))
@@ -91,7 +99,7 @@ export async function identifyByKey(
 export function identifyBy(
   { entries, defaults, refused }: Rows,
   idOf: (values: Values) => string,
-): Promise<(Entry & { id: string })[]> {
+): Promise<RowList<Entry & { id: string }>> {
   const checkFirst = repeatCheck();
   return sift(entries, refused, ({ row, values }) => {
     const id = idOf(withDefaults(values, defaults));

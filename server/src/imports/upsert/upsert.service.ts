@@ -13,6 +13,7 @@ import {
   type Kind,
   type Values,
 } from '../kinds/kind.ts';
+import type { RowList } from '../row-list.ts';
 import { sift } from '../sift.ts';
 import { applyChunk, type Outcome } from './apply-chunk.ts';
 import { identifyByKey } from './identify.ts';
@@ -52,7 +53,7 @@ export class UpsertService {
   ) {}
 
   /** One at a time across all server processes, or a file sent twice could add its records twice. */
-  upsert(kind: Kind, entries: Entry[], options: Options): Promise<Outcome> {
+  upsert(kind: Kind, entries: RowList<Entry>, options: Options): Promise<Outcome> {
     const apply = (): Promise<Outcome> => this.applyAll(kind, entries, options);
     if (options.dryRun) return apply();
     return this.turn.runExclusive(() =>
@@ -60,7 +61,7 @@ export class UpsertService {
     );
   }
 
-  private async applyAll(kind: Kind, entries: Entry[], options: Options): Promise<Outcome> {
+  private async applyAll(kind: Kind, entries: RowList<Entry>, options: Options): Promise<Outcome> {
     const { manager } = this.database;
     const { defaults } = options;
     const refused: RefusedRow[] = [];
@@ -71,13 +72,20 @@ export class UpsertService {
       return entry;
     });
     const rows = { entries: resolved, defaults, refused };
-    const left = await (kind.identify?.(manager, rows) ?? identifyByKey(manager, kind, rows));
+    const identified = await (kind.identify?.(manager, rows) ?? identifyByKey(manager, kind, rows));
 
     const parts: Partial<Outcome>[] = [{ refused }];
-    while (left.length > 0) {
-      parts.push(await this.commit(kind, left.splice(0, ROWS_PER_TRANSACTION), options));
-      options.onProgress?.(left.length);
-    }
+    const queue = identified.chunks(ROWS_PER_TRANSACTION);
+    let left = identified.length;
+    // One chunk is prepared while another is written. A kind that saves by itself needs their order.
+    const lanes = Array.from({ length: kind.save ? 1 : 2 }, async () => {
+      for (const chunk of queue) {
+        parts.push(await this.commit(kind, chunk, options));
+        left -= chunk.length;
+        options.onProgress?.(left);
+      }
+    });
+    await Promise.all(lanes).finally(() => Promise.allSettled(lanes));
     return total(parts);
   }
 
