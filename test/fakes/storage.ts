@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
+import { reusingStatements } from '@/services/core/statements';
 import type { KeyValueStore } from '@/services/device/preferences';
 import type { Sqlite } from '@/services/device/sqlite';
 
@@ -18,15 +19,20 @@ export function sqliteIn(folder: string): Sqlite {
   return {
     async open(fileName) {
       const database = new Database(join(folder, fileName));
-      return {
-        async query(sql, params) {
+      return reusingStatements(
+        async (sql) => {
           const statement = database.prepare<unknown[], unknown[]>(sql);
-          if (statement.reader) return statement.raw().all(params);
-          statement.run(params);
-          return [];
+          return {
+            async run(params) {
+              if (statement.reader) return statement.raw().all(params);
+              statement.run(params);
+              return [];
+            },
+            release: async () => undefined,
+          };
         },
-        close: async () => void database.close(),
-      };
+        async () => void database.close(),
+      );
     },
   };
 }

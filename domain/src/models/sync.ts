@@ -6,6 +6,9 @@ export const MAX_OPS_PER_PUSH = 1000;
 /** How long a closed document stays on phones. */
 export const HISTORY_DAYS = 90;
 
+/** A phone that has not pulled for longer starts afresh, since the server forgets old evictions. */
+export const LONGEST_ABSENCE_DAYS = 90;
+
 export type Fields = Record<string, unknown>;
 /** Records by entity name. */
 export type RecordSet = Record<string, Fields[]>;

@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { reusingStatements } from '../core/statements';
 
 export type SqlValue = string | number | null;
 
@@ -13,18 +14,18 @@ export type Sqlite = { open(fileName: string): Promise<SqlConnection> };
 export const sqlite: Sqlite = {
   async open(fileName) {
     const database = await openDatabaseAsync(fileName);
-    return {
-      async query(sql, params) {
+    return reusingStatements(
+      async (sql) => {
         const statement = await database.prepareAsync(sql);
-        try {
-          return await (
-            await statement.executeForRawResultAsync<Record<string, unknown>>(params)
-          ).getAllAsync();
-        } finally {
-          await statement.finalizeAsync();
-        }
+        return {
+          run: async (params) =>
+            (
+              await statement.executeForRawResultAsync<Record<string, unknown>>(params)
+            ).getAllAsync(),
+          release: () => statement.finalizeAsync(),
+        };
       },
-      close: () => database.closeAsync(),
-    };
+      () => database.closeAsync(),
+    );
   },
 };

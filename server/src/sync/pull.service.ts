@@ -23,6 +23,13 @@ function isForCaller(alias: string): string {
   return `($1::text[] IS NULL OR ${alias}.scope = ANY($1)) AND (${alias}.entity <> ALL($2) OR ${alias}.scope = $3)`;
 }
 
+/** The caller's rows after the stamp in $4, at most $5 a scope. Reading scope by scope costs nothing for other people's rows. */
+function rowsFor([scopes]: unknown[]): string {
+  const first = (which: string): string =>
+    `(SELECT entity, "recordId", stamp, evicted FROM change_log l WHERE ${which} AND stamp > $4 AND ${isForCaller('l')} ORDER BY stamp LIMIT $5) found`;
+  return scopes ? `unnest($1::text[]) held, LATERAL ${first('l.scope = held')}` : first('true');
+}
+
 @Injectable()
 export class PullService {
   constructor(
@@ -76,8 +83,7 @@ export class PullService {
   ): Promise<LogPage> {
     const [page] = await this.database.query<[LogPage]>(
       `WITH page AS (
-         SELECT entity, "recordId", stamp, evicted FROM change_log l
-         WHERE stamp > $4 AND ${isForCaller('l')} ORDER BY stamp LIMIT $5
+         SELECT entity, "recordId", stamp, evicted FROM ${rowsFor(audience)} ORDER BY stamp LIMIT $5
        ), judged AS (
          SELECT entity, "recordId", evicted AND (
            SELECT bool_and(other.evicted) FROM change_log other
@@ -96,8 +102,8 @@ export class PullService {
 
   private async countLog(audience: unknown[]): Promise<number> {
     const [{ count }] = await this.database.query<[{ count: number }]>(
-      `SELECT count(*)::int FROM change_log l WHERE ${isForCaller('l')}`,
-      audience,
+      `SELECT count(*)::int FROM ${rowsFor(audience)}`,
+      [...audience, 0, null],
     );
     return count;
   }

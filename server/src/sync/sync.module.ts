@@ -5,6 +5,7 @@ import { OpsService } from './push/ops.service.ts';
 import { PushService } from './push/push.service.ts';
 import { refusedOpSync } from './push/refused-op.sync.ts';
 import { RecordTypes, syncs } from './record-types.ts';
+import { RetentionService } from './retention.service.ts';
 import { SyncController } from './sync.controller.ts';
 
 @Global()
@@ -16,6 +17,7 @@ import { SyncController } from './sync.controller.ts';
     PullService,
     PushService,
     OpsService,
+    RetentionService,
     syncs(refusedOpSync),
   ],
   exports: [RecordTypes, PublisherService, OpsService],

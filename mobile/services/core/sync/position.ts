@@ -2,7 +2,7 @@ import { stateValue } from '../localState';
 import type { Store } from '../store';
 
 /** How far this phone has pulled, and under which view and epoch. */
-export type PullPosition = { cursor?: string; view?: string; epoch?: string };
+export type PullPosition = { cursor?: string; view?: string; epoch?: string; pulledAt?: string };
 
 export const pullPosition = stateValue<PullPosition>('pullPosition', {});
 

@@ -1,4 +1,5 @@
-import type { PullPage } from '@shelfround/domain';
+import { LONGEST_ABSENCE_DAYS, type PullPage } from '@shelfround/domain';
+import dayjs from 'dayjs';
 import { and, eq } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
 import { unconfirmed } from '../../tables/sync';
@@ -34,7 +35,7 @@ async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
   const { changes, removed, cursor, view, epoch, more } = page;
   await reconcile(db, { records: changes, removed });
   await confirm(db, page);
-  await pullPosition.set(db, { cursor, view, epoch });
+  await pullPosition.set(db, { cursor, view, epoch, pulledAt: clock.now() });
   await savedClockOffset.set(db, clock.offsetMs);
   if (!more) await lastSyncedAt.set(db, clock.now());
 }
@@ -63,11 +64,13 @@ export async function pullPage(
   api: Api,
   fetched?: Promise<PullPage>,
 ): Promise<Pulled> {
-  const { cursor, view, epoch } = await pullPosition.get(store.db);
+  const { cursor, view, epoch, pulledAt } = await pullPosition.get(store.db);
+  const wasLongAway =
+    pulledAt && dayjs(store.clock.now()).diff(pulledAt, 'day') > LONGEST_ABSENCE_DAYS;
   const page = await (fetched ?? fetchPage(store, api, cursor));
 
   const isRestored = epoch && epoch !== page.epoch;
-  if (isRestored || (view && view !== page.view)) {
+  if (isRestored || wasLongAway || (view && view !== page.view)) {
     await store.transaction(({ db }) => (isRestored ? startNewEpoch(db) : restartPull(db)));
     return { more: true };
   }
