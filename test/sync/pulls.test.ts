@@ -161,7 +161,7 @@ test('an order submitted while a page is being applied survives that page failin
       if (sql.includes('into "customer"')) {
         submitting ??= phone.submitOrder(customer, [lineOf(product)]);
         await new Promise(setImmediate);
-        if (++inserts === 3) throw new Error('disk I/O error');
+        if (++inserts === 2) throw new Error('disk I/O error');
       }
       return connection.query(sql, params);
     }
