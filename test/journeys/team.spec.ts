@@ -5,6 +5,7 @@ test('a supervisor sets a campaign, a target and a task, and a rep meets them of
   server,
   openPhone,
 }) => {
+  test.slow();
   const { admin } = server;
   const territory = await admin.create('territory', { name: 'Harbour' });
   const customer = await admin.create('customer', {

@@ -6,6 +6,7 @@ import { ListScreen } from '@/components/data/ListScreen';
 import { GapCard } from '@/components/reports/GapCard';
 import { ScopeChips } from '@/components/reports/ScopeChips';
 import { Chips } from '@/components/ui/Chips';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { useReportList } from '@/hooks/reports/useReportList';
@@ -13,6 +14,7 @@ import { useReportList } from '@/hooks/reports/useReportList';
 export function EmptyShelvesScreen({
   route,
 }: StaticScreenProps<ReportFilter | undefined>): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const filtering = useReportFilter(route.params);
   const { territoryId, userId, cause } = filtering.filter;

@@ -11,12 +11,14 @@ import { DOCUMENT_SCREENS } from '@/components/reports/ReviewSections';
 import { ScopeChips } from '@/components/reports/ScopeChips';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/context/session';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { useReportList } from '@/hooks/reports/useReportList';
 import { formatMoment } from '@/utils/format';
 
 /** The orders and returns behind a sales figure. */
 export function SalesScreen({ route }: StaticScreenProps<ReportFilter>): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useProfile();

@@ -17,6 +17,7 @@ import { Stack } from '@/components/layout/Stack';
 import { PeriodChips } from '@/components/reports/PeriodChips';
 import { TerritoryChip } from '@/components/reports/ScopeChips';
 import { useSession } from '@/context/session';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useIsOffline } from '@/hooks/core/useSyncState';
 import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { space } from '@/styles/theme';
@@ -25,6 +26,7 @@ const TWO_COLUMNS_FROM = 720;
 
 /** How things stand now, then how a period went. A tablet has them side by side. */
 export function TeamBoardScreen(): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const { sync } = useSession();
   const client = useQueryClient();

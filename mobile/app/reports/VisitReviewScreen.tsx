@@ -13,10 +13,12 @@ import {
 import { StepList } from '@/components/visits/StepList';
 import { VisitPill } from '@/components/visits/VisitPill';
 import { VisitSummary } from '@/components/visits/VisitSummary';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { formatNumber, formatWeekday } from '@/utils/format';
 
 export function VisitReviewScreen({ route }: StaticScreenProps<{ id: string }>): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useServerQuery<VisitReview>(`/reports/visits/${route.params.id}`);

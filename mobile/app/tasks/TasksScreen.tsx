@@ -5,6 +5,7 @@ import { Card } from '@/components/data/Card';
 import { ListScreen } from '@/components/data/ListScreen';
 import { TaskPill } from '@/components/tasks/TaskPill';
 import { Chips } from '@/components/ui/Chips';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useList } from '@/hooks/core/useList';
 import { useToday } from '@/hooks/core/useToday';
 import { listTeamTasks } from '@/services/entities/teamTasks';
@@ -13,6 +14,7 @@ import { formatWeekday } from '@/utils/format';
 const FILTERS = ['open', 'overdue', 'done'] as const;
 
 export function TasksScreen(): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();

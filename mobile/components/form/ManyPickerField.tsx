@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { space } from '@/styles/theme';
 import { ManyPicker } from '../dialogs/ManyPicker';
 import type { Named, PickerSource } from '../dialogs/pickerSources';
-import { Row } from '../layout/Stack';
 import { Chip } from '../ui/Chips';
 import { Field, type Bound } from './Field';
 
-const NAMES_SHOWN = 6;
+const NAMES_SHOWN = 4;
 
 type Props<Values extends FieldValues, Output, T extends Named> = Bound<Values, Output> & {
   source: PickerSource<T>;
@@ -39,7 +39,7 @@ export function ManyPickerField<Values extends FieldValues, Output, T extends Na
   const change = (chosen: string[]): void => void field.onChange(chosen);
   return (
     <Field {...labelling} error={fieldState.error?.message}>
-      <Row style={styles.chips}>
+      <View style={styles.chips}>
         {ids.slice(0, NAMES_SHOWN).map((id) => (
           <ChosenChip
             key={id}
@@ -57,7 +57,7 @@ export function ManyPickerField<Values extends FieldValues, Output, T extends Na
         )}
         <Chip icon="add" label={addLabel} onPress={() => setIsOpen(true)} />
         {children}
-      </Row>
+      </View>
       {isOpen && (
         <ManyPicker
           title={labelling.label}
@@ -81,4 +81,6 @@ function ChosenChip({
   return <Chip role="checkbox" selected icon="close" label={name} onPress={onRemove} />;
 }
 
-const styles = StyleSheet.create({ chips: { flexWrap: 'wrap', rowGap: 0 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

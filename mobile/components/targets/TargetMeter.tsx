@@ -32,7 +32,8 @@ export function TargetMeter({ target, actual, owner, onPress }: Props): ReactNod
   const { metric } = target;
   const name = t(`kpis.names.${metric}`);
   const goal = format(metric, target.goal);
-  if (actual === undefined) return <Meter title={name} figure={goal} onPress={onPress} />;
+  if (actual === undefined)
+    return <Meter title={name} figure={t('targets.goalOnly', { goal })} onPress={onPress} />;
 
   function need(): string | null {
     if (perDay === null)
@@ -47,7 +48,10 @@ export function TargetMeter({ target, actual, owner, onPress }: Props): ReactNod
   return (
     <Meter
       title={owner ?? name}
-      figure={t('targets.progress', { actual: format(metric, actual), goal })}
+      figure={t(actual === null ? 'targets.goalOnly' : 'targets.progress', {
+        actual: format(metric, actual),
+        goal,
+      })}
       share={share}
       color={PACE_COLORS[state]}
       onPress={onPress}

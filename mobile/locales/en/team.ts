@@ -51,6 +51,7 @@ export const targets = {
   one: 'this target',
   deleteMessage: 'The work done towards it is kept.',
   progress: '{{actual}} of {{goal}}',
+  goalOnly: 'Goal {{goal}}',
   perDay: 'Needs {{amount}} a day',
   pointsShort: '{{points}} points to go',
   states: {
