@@ -1,4 +1,5 @@
 import { differencesOf } from '@shelfround/domain';
+import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { checkDay, closeDay, findDayClose, getOpenDay } from '@/services/entities/dayCloses';
 import { deliver } from '@/services/entities/deliveries';
@@ -8,6 +9,7 @@ import { collect } from '@/services/entities/payments';
 import { listPickLists, loadVan } from '@/services/entities/pickLists';
 import { takeReturn } from '@/services/entities/returns';
 import { levelsAt } from '@/services/entities/stock';
+import { outbox } from '@/services/tables/sync';
 import { addDepot } from '../support/depot.ts';
 import { dropReply } from '../support/phone.ts';
 import { lineOf, minutesAgo } from '../support/records.ts';
@@ -179,6 +181,57 @@ test('a day is checked once, never by its collector or by a supervisor of anothe
     await check(clerk),
     await check(server.admin),
   ]).toEqual([403, 403, 403, 200, 409]);
+});
+
+test('a van that changes hands is counted in full for the driver who closed with it, and opens at that count', async () => {
+  const { driver, clerk, territory, van, stocked, loadVan: load, levelOf } = await addDepot(server);
+  const relief = await server.addUser('driver', [territory]);
+  const product = await stocked(10);
+  await load(product, 10);
+  const day = { date: '2027-01-08', openedAt: minutesAgo(60), documents: [], cash: 0, cheques: 0 };
+  const { id } = await driver.create('dayClose', day);
+  await server.admin.update('location', van.id, { userId: relief.id });
+
+  expect(await clerk.attempt('dayClose', 'update', { id, cashReceived: 0 })).toMatchObject({
+    code: 'count_unfinished',
+  });
+  await clerk.update('dayClose', id, {
+    vanCount: [{ productId: product.id, qty: 9 }],
+    reason: 'One broke',
+  });
+
+  const checked = await driver.record('dayClose', id);
+  expect(differencesOf(checked, checked.review).stock).toEqual([
+    { productId: product.id, qty: -1 },
+  ]);
+  expect(await levelOf(van, product)).toBe(9);
+  const next = await relief.create('dayClose', day);
+  expect((await relief.record('dayClose', next.id)).review.van).toEqual([
+    { productId: product.id, expected: 9, figures: { opening: 9 } },
+  ]);
+});
+
+test('the cash and documents of a refused close are declared by the next one', async () => {
+  const { rep, customer } = await server.addTeam();
+  const invoice = await server.admin.create('invoice', { customerId: customer.id, amount: 60 });
+  const phone = await phoneOf(rep);
+  await takeCash(phone, customer, invoice.id, 60);
+  await phone.sync();
+  await closeDay(phone.store, { cash: 60, cheques: 0 });
+  await phone.store.db
+    .update(outbox)
+    .set({ payload: sql`json_remove(${outbox.payload}, '$.date')` })
+    .where(eq(outbox.entity, 'dayClose'));
+  await phone.sync();
+  expect(await rep.records('dayClose')).toEqual([]);
+
+  const { id } = await closeDay(phone.store, { cash: 60, cheques: 0 });
+  await phone.sync();
+
+  expect(await rep.record('dayClose', id)).toMatchObject({
+    documents: [{ entity: 'payment' }],
+    review: { cash: 60, problems: [] },
+  });
 });
 
 test('a pick list sums the stops, shows what is short, and loads only once', async () => {

@@ -10,9 +10,9 @@ import { changeAt, sumByProduct, type Quantity } from './stock.ts';
 
 export const DAY_CHECKERS: readonly Role[] = ['warehouse', ...OFFICE];
 
-export function takings(
-  payments: readonly Pick<Payment, 'amount' | 'method'>[],
-): Pick<DayReview, 'cash' | 'cheques'> {
+export type Takings = Pick<DayReview, 'cash' | 'cheques'>;
+
+export function takings(payments: readonly Pick<Payment, 'amount' | 'method'>[]): Takings {
   const sumOf = (method: Payment['method']): number =>
     sumMoney(payments.filter((payment) => payment.method === method).map(({ amount }) => amount));
   return { cash: sumOf('cash'), cheques: sumOf('cheque') };
@@ -67,6 +67,12 @@ export function checkHandIn(
   review: DayReview,
 ): void {
   if (userId === checkerId) throw forbidden('Someone else must check your day.');
+  const counted = sumByProduct(handIn.vanCount);
+  if (review.van.some(({ productId, expected }) => expected > 0 && !counted.has(productId)))
+    throw new Refusal(
+      'count_unfinished',
+      'The van holds a product that was not counted. Count it too.',
+    );
   if (!differencesOf(handIn, review).isBalanced && !handIn.reason)
     throw new Refusal('reason_needed', 'A difference needs a reason.');
 }

@@ -1,4 +1,11 @@
-import { groupBy, sumMoney, type Payment, type PaymentMethod } from '@shelfround/domain';
+import {
+  groupBy,
+  sumMoney,
+  takings,
+  type Payment,
+  type PaymentMethod,
+  type Takings,
+} from '@shelfround/domain';
 import { and, between, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import { dayBounds } from '@/utils/days';
 import { unsentState, type UnsentState } from '../core/outbox/status';
@@ -87,17 +94,20 @@ export async function findCollection(store: Store, id: string): Promise<Collecti
   return (await listCollections(store, { id }))[0];
 }
 
-/** What this user took on a day and has to hand in. A payment that the server refused counts too. */
+/** What this user took in a period and has to hand in. A payment that the server refused counts too. */
+export async function sumTakings(store: Store, period: SQL): Promise<Takings> {
+  const taken = await selectPayments(store, and(eq(payments.userId, store.userId), period));
+  // A reversal with no refund means that the money was never taken.
+  return takings(taken.filter(({ refunded }) => refunded !== false));
+}
+
 export async function getTakings(
   store: Store,
   day: string,
 ): Promise<Record<PaymentMethod, number>> {
-  const taken = await selectPayments(
+  const { cash, cheques } = await sumTakings(
     store,
-    and(eq(payments.userId, store.userId), between(payments.receivedAt, ...dayBounds(day))),
+    between(payments.receivedAt, ...dayBounds(day)),
   );
-  const held = taken.filter(({ reversalReason, refunded }) => !reversalReason || refunded);
-  const sumOf = (method: PaymentMethod): number =>
-    sumMoney(held.filter((payment) => payment.method === method).map(({ amount }) => amount));
-  return { cash: sumOf('cash'), cheque: sumOf('cheque') };
+  return { cash, cheque: cheques };
 }

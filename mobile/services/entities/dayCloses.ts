@@ -1,37 +1,27 @@
 import {
   checkHandIn,
   DECLARED_ENTITIES,
-  takings,
   type DayClose,
   type DayReview,
   type DeclaredDocument,
   type HandIn,
 } from '@shelfround/domain';
-import {
-  and,
-  desc,
-  eq,
-  getTableColumns,
-  gt,
-  inArray,
-  isNull,
-  or,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { dayBounds, dayOf } from '@/utils/days';
 import { formatDate } from '@/utils/format';
 import { stateValue } from '../core/localState';
 import { createRecord, updateRecord } from '../core/outbox/records';
+import { listFailuresOf } from '../core/outbox/status';
 import { currentPlace } from '../core/position';
 import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { dayCloses, dayCloseType } from '../tables/dayCloses';
 import { deliveries } from '../tables/deliveries';
-import { paymentReversals, payments } from '../tables/payments';
+import { payments } from '../tables/payments';
 import { outbox, type OutboxOp } from '../tables/sync';
 import { users } from '../tables/users';
+import { sumTakings } from './collections';
 
 export type OwnDocument = DeclaredDocument & Pick<OutboxOp, 'status' | 'label'>;
 
@@ -68,33 +58,25 @@ function listOwnDocuments({ db }: Store, which: SQL): Promise<OwnDocument[]> {
     .orderBy(outbox.position);
 }
 
-export async function getOpenDay(store: Store): Promise<OpenDay> {
+async function getOpeningTime(store: Store): Promise<string> {
   const { db, userId } = store;
   const [last] = await db
-    .select({ closedAt: dayCloses.closedAt })
+    .select({ id: dayCloses.id, openedAt: dayCloses.openedAt, closedAt: dayCloses.closedAt })
     .from(dayCloses)
     .where(eq(dayCloses.userId, userId))
     .orderBy(desc(dayCloses.closedAt))
     .limit(1);
-  const openedAt =
-    last?.closedAt ?? (await lastClosedAt.get(db)) ?? dayBounds(dayOf(store.clock.now()))[0];
-  const collected = await db
-    .select({ amount: payments.amount, method: payments.method })
-    .from(payments)
-    .leftJoin(
-      paymentReversals,
-      and(eq(paymentReversals.paymentId, payments.id), eq(paymentReversals.refunded, false)),
-    )
-    .where(
-      and(
-        eq(payments.userId, userId),
-        gt(payments.receivedAt, openedAt),
-        isNull(paymentReversals.id),
-      ),
-    );
+  if (!last) return (await lastClosedAt.get(db)) ?? dayBounds(dayOf(store.clock.now()))[0];
+  // A close that the server refused has closed nothing.
+  const isRefused = (await listFailuresOf(store, last.id)).length > 0;
+  return isRefused ? last.openedAt : last.closedAt;
+}
+
+export async function getOpenDay(store: Store): Promise<OpenDay> {
+  const openedAt = await getOpeningTime(store);
   return {
     openedAt,
-    ...takings(collected),
+    ...(await sumTakings(store, gt(payments.receivedAt, openedAt))),
     documents: await listOwnDocuments(store, gt(outbox.createdAt, openedAt)),
   };
 }

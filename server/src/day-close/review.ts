@@ -9,7 +9,7 @@ import {
   type Payment,
   type Quantity,
 } from '@shelfround/domain';
-import { Any, MoreThan, type EntityManager } from 'typeorm';
+import { Any, MoreThan, Raw, type EntityManager } from 'typeorm';
 import { PaymentEntity } from '../payments/payment.entity.ts';
 import { LocationEntity } from '../stock/location.entity.ts';
 import { StockItemEntity } from '../stock/stock-item.entity.ts';
@@ -67,29 +67,35 @@ async function findRefusedPayments(
 /** A van's account runs from its last check, since it is unloaded and counted after its driver has closed. */
 async function reviewVan(
   manager: EntityManager,
-  { userId, openedAt, checkedAt }: DayClose,
+  { userId, openedAt, checkedAt, review }: DayClose,
 ): Promise<Pick<DayReview, 'vanId' | 'van'>> {
-  const van = await manager.findOneBy(LocationEntity, { kind: 'van', userId });
-  if (!van) return { vanId: null, van: [] };
+  // A close keeps the van that it was declared with, which may change hands before the check.
+  const vanId = review
+    ? review.vanId
+    : (await manager.findOneBy(LocationEntity, { kind: 'van', userId }))?.id;
+  if (!vanId) return { vanId: null, van: [] };
 
   const lastCheck = await manager.findOne(DayCloseEntity, {
-    where: { userId, status: 'checked' },
+    where: {
+      status: 'checked',
+      review: Raw((column) => `${column} ->> 'vanId' = :vanId`, { vanId }),
+    },
     order: { checkedAt: 'DESC' },
   });
   const movedAt = MoreThan(lastCheck?.checkedAt ?? openedAt);
   // The lock keeps the levels and their moves of one moment.
   const levels = await manager.find(StockItemEntity, {
-    where: { locationId: van.id },
+    where: { locationId: vanId },
     order: { id: 'ASC' },
     lock: { mode: 'for_no_key_update' },
   });
   const moves = await manager.findBy(StockMoveEntity, [
-    { from: van.id, movedAt },
-    { to: van.id, movedAt },
+    { from: vanId, movedAt },
+    { to: vanId, movedAt },
   ]);
   return {
-    vanId: van.id,
-    van: vanLines(van.id, sumByProduct(levels), moves, checkedAt ?? new Date().toISOString()),
+    vanId,
+    van: vanLines(vanId, sumByProduct(levels), moves, checkedAt ?? new Date().toISOString()),
   };
 }
 

@@ -118,6 +118,22 @@ describe('delivering', () => {
     expect(await levelOf(van, product)).toBe(10);
   });
 
+  test('the rest later, with no signature either time, is a second delivery and no repeat', async () => {
+    const product = await onVan(10);
+    const { id } = await dispatched([lineOf(product, 10)]);
+    const send = async (qty) =>
+      (
+        await driver.attempt('delivery', 'update', {
+          id,
+          status: 'partial',
+          deliveredLines: [{ productId: product.id, qty }],
+        })
+      ).status;
+
+    expect([await send(7), await send(7), await send(3)]).toEqual([200, 200, 409]);
+    expect(await levelOf(van, product)).toBe(3);
+  });
+
   test('makes no invoice where the ERP does the invoicing', async () => {
     const delivery = await dispatched([lineOf(await onVan(1))]);
     await admin.set('invoicing', 'erp');
@@ -198,6 +214,23 @@ test('a signed delivery overrides a reassignment, and the second delivery goes t
     expect.objectContaining({ kind: 'refused', userId: relief.id }),
   );
   expect(await invoicesOf(delivery)).toHaveLength(1);
+});
+
+test('a reassignment made offline survives the driver’s later reordering', async () => {
+  const relief = await server.addUser('driver', [territory]);
+  const { id } = await dispatched([lineOf(await onVan(1))]);
+  const offline = makeOp('delivery', 'update', {
+    id,
+    driverId: relief.id,
+    updatedAt: new Date().toISOString(),
+  });
+  await driver.pull();
+  await driver.update('delivery', id, { position: 5 });
+  expect(await driver.record('delivery', id)).toMatchObject({ position: 5 });
+
+  await supervisor.apply([offline]);
+
+  expect(await supervisor.record('delivery', id)).toMatchObject({ driverId: relief.id });
 });
 
 test('a van sale of 2 sent on two connections at once takes 2, and only from its holder’s van', async () => {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   DELIVERY_STATUSES,
   deliveryOutcomeSchema,
@@ -6,6 +7,8 @@ import {
   isHandedOver,
   isOffice,
   OFFICE,
+  parseOrRefuse,
+  pricedDelivered,
   type Delivery,
   type Fields,
 } from '@shelfround/domain';
@@ -19,12 +22,25 @@ import { dispatch, fieldsFromOrder, reassign } from './dispatch.ts';
 
 const OUTCOME = Object.keys(deliveryOutcomeSchema.shape);
 
+/** With no signature to tell two reports apart, only the goods can. */
+function isSameHandover(stored: Delivery, payload: Fields): boolean {
+  const { signatureId, deliveredLines } = parseOrRefuse(deliveryOutcomeSchema, payload);
+  const sent = {
+    lines: stored.lines,
+    deliveredLines: deliveredLines.length > 0 ? deliveredLines : stored.lines,
+  };
+  return (
+    signatureId === stored.signatureId &&
+    isDeepStrictEqual(pricedDelivered(sent), pricedDelivered(stored))
+  );
+}
+
 /** The office says who goes and when; a driver says what happened. Once goods are handed over, nothing changes. */
 function openFields(stored: Delivery, { caller, payload }: OpContext): string[] {
   const isDriver = stored.driverId === caller.id;
   if (isHandedOver(stored.status)) {
-    const isRepeat = isDriver && (payload.signatureId ?? null) === stored.signatureId;
-    if (isHandedOver(payload.status) && !isRepeat) throw alreadyDelivered();
+    if (isHandedOver(payload.status) && !(isDriver && isSameHandover(stored, payload)))
+      throw alreadyDelivered();
     return [];
   }
   if (isOffice(caller)) return stored.status === 'assigned' ? ['driverId', 'date', 'position'] : [];
@@ -32,12 +48,20 @@ function openFields(stored: Delivery, { caller, payload }: OpContext): string[] 
   return isDriver ? ['position'] : [];
 }
 
+/** Reordering a round does not make a stop newer, or it would outrank the office's offline reassignment. */
+function timeOfEdit({ updatedAt }: Delivery, { caller, payload }: OpContext): string {
+  const isReordering = !isOffice(caller) && (payload.status ?? 'assigned') === 'assigned';
+  return isReordering && payload.updatedAt > updatedAt ? updatedAt : payload.updatedAt;
+}
+
 function keptFields(stored: Delivery, op: OpContext): Fields {
   const open = openFields(stored, op);
-  const kept = Object.entries(stored).filter(
-    ([field]) => field !== 'updatedAt' && !open.includes(field),
-  );
-  return { deliveredAt: timeOfWork(op, 'deliveredAt'), ...Object.fromEntries(kept) };
+  const kept = Object.entries(stored).filter(([field]) => !open.includes(field));
+  return {
+    deliveredAt: timeOfWork(op, 'deliveredAt'),
+    ...Object.fromEntries(kept),
+    ...(open.length > 0 && { updatedAt: timeOfEdit(stored, op) }),
+  };
 }
 
 export const deliverySync: RecordType<Delivery> = {
