@@ -7,8 +7,7 @@ import { RecordTypes } from '../sync/record-types.ts';
 import { codesOf } from './codes.ts';
 import { FEEDS, type Feed } from './feeds.ts';
 
-const DEFAULT_LIMIT = 1000;
-const MAX_LIMIT = 5000;
+const MAX_LIMIT = 1000;
 
 export type FeedPage = { items: Fields[]; cursor: string; more: boolean };
 type LogPage = { head: string; last: string; ids: string[] };
@@ -23,7 +22,7 @@ export class FeedsService {
   ) {}
 
   async page(feed: Feed, request: PullRequest): Promise<FeedPage> {
-    const limit = Math.min(Math.floor(request.limit ?? DEFAULT_LIMIT), MAX_LIMIT);
+    const limit = Math.min(Math.floor(request.limit ?? MAX_LIMIT), MAX_LIMIT);
     const caughtUp = await this.publisher.publish(MAX_LIMIT);
     // A record is logged once a scope, and only its last row counts. In one statement, the head
     // and the rows are of the same moment. OFFSET 0 keeps the check from running past the page's end.
