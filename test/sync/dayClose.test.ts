@@ -1,6 +1,7 @@
 import { differencesOf } from '@shelfround/domain';
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { lastFix } from '@/services/core/position';
 import { checkDay, closeDay, findDayClose, getOpenDay } from '@/services/entities/dayCloses';
 import { deliver } from '@/services/entities/deliveries';
 import { saveLogEntry } from '@/services/entities/driverLog';
@@ -267,7 +268,7 @@ test('a pick list sums the stops, shows what is short, and loads only once', asy
   expect([await levelOf(van, plenty), await levelOf(van, scarce)]).toEqual([12, 4]);
 });
 
-test('a log sums its fuel, refuses a reading that runs backwards, and reaches the driver’s supervisor alone', async () => {
+test('a log sums its fuel, keeps its place, refuses a reading that runs backwards, and reaches the driver’s supervisor alone', async () => {
   const { driver, supervisor, rep } = await addDepot(server);
   const phone = await phoneOf(driver);
   const entry = {
@@ -276,6 +277,7 @@ test('a log sums its fuel, refuses a reading that runs backwards, and reaches th
     odoEnd: 180,
     fuel: [{ litres: 20.1 }, { litres: 10.2 }],
   };
+  lastFix.setState({ fix: { lat: 51.5, lng: -0.1, takenAt: Date.now() } });
   await saveLogEntry(phone.store, undefined, entry);
   await phone.sync();
 
@@ -285,5 +287,5 @@ test('a log sums its fuel, refuses a reading that runs backwards, and reaches th
   expect([
     await supervisor.records('driverLogEntry'),
     await rep.records('driverLogEntry'),
-  ]).toMatchObject([[{ fuelLitres: 30.3 }], []]);
+  ]).toMatchObject([[{ fuelLitres: 30.3, lat: 51.5, lng: -0.1 }], []]);
 });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
-import { day, id, maybe, money, recordFields, requiredText, text } from './fields.ts';
+import { day, id, maybe, money, placeFields, recordFields, requiredText, text } from './fields.ts';
 
 const odometer = z.int().min(0).max(9_999_999);
 
 export const driverLogEntrySchema = z.object({
   ...recordFields,
+  ...placeFields,
   userId: id,
   date: day,
   odoStart: odometer,

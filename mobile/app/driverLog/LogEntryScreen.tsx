@@ -28,7 +28,7 @@ import { findLastReading, findLogEntry, saveLogEntry } from '@/services/entities
 import { formatTime } from '@/utils/format';
 
 const schema = driverLogEntrySchema
-  .omit({ id: true, updatedAt: true, userId: true, fuelLitres: true })
+  .omit({ id: true, updatedAt: true, userId: true, fuelLitres: true, lat: true, lng: true })
   .refine(readingsAreInOrder, { path: ['odoEnd'], error: ODOMETER_BACKWARDS });
 
 export function LogEntryScreen({

@@ -2,12 +2,16 @@ import { checkReadings, totalLitres, type DriverLogEntry } from '@shelfround/dom
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 import { formatDate } from '@/utils/format';
 import { createRecord, findRecord, updateRecord } from '../core/outbox/records';
+import { currentPlace } from '../core/position';
 import { matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { driverLog, driverLogEntryType } from '../tables/driverLog';
 import { users } from '../tables/users';
 
-export type LogValues = Omit<DriverLogEntry, 'id' | 'updatedAt' | 'userId' | 'fuelLitres'>;
+export type LogValues = Omit<
+  DriverLogEntry,
+  'id' | 'updatedAt' | 'userId' | 'fuelLitres' | 'lat' | 'lng'
+>;
 
 const NEWEST_FIRST = [desc(driverLog.date), desc(driverLog.odoStart)];
 
@@ -48,5 +52,5 @@ export async function saveLogEntry(
   const details = { label: formatDate(values.date) };
   return id
     ? updateRecord(store, driverLogEntryType, id, entry, details)
-    : createRecord(store, driverLogEntryType, entry, details);
+    : createRecord(store, driverLogEntryType, { ...entry, ...currentPlace() }, details);
 }

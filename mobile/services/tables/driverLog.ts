@@ -2,10 +2,11 @@ import { driverLogEntrySchema, type DriverLogEntry } from '@shelfround/domain';
 import { sql } from 'drizzle-orm';
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import { recordColumns } from './columns';
+import { placeColumns, recordColumns } from './columns';
 
 export const driverLog = sqliteTable('driver_log_entry', {
   ...recordColumns,
+  ...placeColumns,
   userId: text().notNull(),
   date: text().notNull(),
   odoStart: integer().notNull(),

@@ -1,6 +1,6 @@
 import type { DriverLogEntry } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
-import { RecordEntity, ReferenceColumn } from '../database/columns.ts';
+import { CoordinateColumn, RecordEntity, ReferenceColumn } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('driver_log_entry')
@@ -13,4 +13,6 @@ export class DriverLogEntryEntity extends RecordEntity implements DriverLogEntry
   @Column('jsonb') fuel!: DriverLogEntry['fuel'];
   @Column('jsonb') trips!: DriverLogEntry['trips'];
   @Column('text') notes!: string;
+  @CoordinateColumn() lat!: number | null;
+  @CoordinateColumn() lng!: number | null;
 }
