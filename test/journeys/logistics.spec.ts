@@ -102,6 +102,12 @@ test('an order goes from rep to supervisor, clerk and driver, and the day closes
   expect(await depot.supervisor.record('attachment', signatureId)).toMatchObject({
     uploaded: true,
   });
+
+  // Nobody opened a map, and still each document has its place.
+  for (const rows of ['delivery', 'day_close', `stock_move WHERE type = 'load'`])
+    expect(await server.sql(`SELECT DISTINCT lat, lng FROM ${rows}`)).toEqual([
+      { lat: 41.6, lng: -93.6 },
+    ]);
 });
 
 test('a driver optimises the round, delivers in full in three taps, sells from the van and keeps the log', async ({

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useProfile, useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
+import { usePositionWatch } from '@/hooks/map/usePosition';
 import { closeDay, getOpenDay, type OpenDay } from '@/services/entities/dayCloses';
 import { listDrafts } from '@/services/entities/orderDrafts';
 import { formatMoment } from '@/utils/format';
@@ -18,6 +19,7 @@ import { formatMoment } from '@/utils/format';
 const schema = dayCloseSchema.pick({ cash: true, cheques: true });
 
 export function CloseDayScreen(): ReactNode {
+  usePositionWatch();
   const { t } = useTranslation();
   const query = useLocalQuery(getOpenDay);
   return query.data ? (

@@ -23,6 +23,7 @@ import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { useToday } from '@/hooks/core/useToday';
+import { usePositionWatch } from '@/hooks/map/usePosition';
 import { listStopsMade } from '@/services/entities/deliveries';
 import { findLastReading, findLogEntry, saveLogEntry } from '@/services/entities/driverLog';
 import { formatTime } from '@/utils/format';
@@ -34,6 +35,7 @@ const schema = driverLogEntrySchema
 export function LogEntryScreen({
   route,
 }: StaticScreenProps<{ id: string } | undefined>): ReactNode {
+  usePositionWatch();
   const { t } = useTranslation();
   const lastReading = useLocalQuery(findLastReading);
   if (lastReading.data === undefined)

@@ -14,10 +14,12 @@ import { Text } from '@/components/ui/Text';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { usePositionWatch } from '@/hooks/map/usePosition';
 import { listPickLists, loadVan, type PickRequest } from '@/services/entities/pickLists';
 import { formatNumber } from '@/utils/format';
 
 export function PickListScreen({ route }: StaticScreenProps<Required<PickRequest>>): ReactNode {
+  usePositionWatch();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();

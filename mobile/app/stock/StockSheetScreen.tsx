@@ -14,6 +14,7 @@ import { useFaults } from '@/hooks/core/useFaults';
 import { useList } from '@/hooks/core/useList';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useProductScanner } from '@/hooks/scanning/useProductScanner';
+import { usePositionWatch } from '@/hooks/map/usePosition';
 import { useStockSheet } from '@/hooks/stock/useStockSheet';
 import { findLocation } from '@/services/entities/locations';
 import { listStock } from '@/services/entities/stock';
@@ -22,6 +23,7 @@ import { getSheet, type SheetKind, type StockSheet } from '@/services/entities/s
 export function StockSheetScreen({
   route,
 }: StaticScreenProps<{ kind: SheetKind; locationId: string }>): ReactNode {
+  usePositionWatch();
   const { t } = useTranslation();
   const query = useLocalQuery(getSheet, route.params);
   const location = useLocalQuery(findLocation, route.params.locationId).data;

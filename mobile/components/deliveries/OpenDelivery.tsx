@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/context/device';
 import { useProfile, useSession } from '@/context/session';
 import { useFaults } from '@/hooks/core/useFaults';
+import { usePositionWatch } from '@/hooks/map/usePosition';
 import { deliver, failDelivery, type DeliveryDetail } from '@/services/entities/deliveries';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -31,6 +32,7 @@ const REASONS = {
 
 /** A stop that its driver has still to make. Quantities start at what was ordered. */
 export function OpenDelivery({ delivery }: { delivery: DeliveryDetail }): ReactNode {
+  usePositionWatch();
   const { t } = useTranslation();
   const { store } = useSession();
   const { company, formatMoney } = useProfile();
