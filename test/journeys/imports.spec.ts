@@ -128,6 +128,8 @@ test('an admin settles dates, picks a sheet, follows a long import and shares fi
   await phone.picture('export');
   expect(await shared('Invoices')).not.toContain('F-1');
   await phone.tap('All');
+  // Any sooner, a second tap on the same row counts as half of a double tap.
+  await phone.page.waitForTimeout(450);
   expect(await shared('Invoices')).toContain(`F-1,${customer.code}`);
 
   await phone.page.emulateMedia({ colorScheme: 'dark' });
