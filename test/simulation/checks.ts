@@ -30,9 +30,11 @@ export async function expectEachDocumentOnce({ server, actors }) {
     for (const { phone, documents } of actors) {
       const failed = new Set((await phone.unsent()).map(({ payload }) => payload[field]));
       const astray = documents.filter(
-        ([made, id]) => made === kind && copies.get(id) !== 1 && !(kept.has(id) && failed.has(id)),
+        ([made, id]) =>
+          made === kind &&
+          (failed.has(id) ? copies.has(id) || !kept.has(id) : copies.get(id) !== 1),
       );
-      expect(astray, 'on the server once, or refused and shown on both sides').toEqual([]);
+      expect(astray, 'on the server once, or else refused and shown on both sides').toEqual([]);
     }
   }
 }
