@@ -1,4 +1,6 @@
+import { addFieldTeam } from '../support/fieldWork.ts';
 import { expect, test } from '../support/journey.ts';
+import { minutesAgo } from '../support/records.ts';
 import { choose, question, startVisit, stock } from '../support/shelf.ts';
 
 test('a supervisor sets a campaign, a target and a task, and a rep meets them offline', async ({
@@ -87,4 +89,24 @@ test('a supervisor sets a campaign, a target and a task, and a rep meets them of
   await office.sees('2 answers');
   await office.tap(/On shelf · Water/);
   await office.sees('Score 50', 'Cola', 'Yes', 'Water', 'No');
+});
+
+test('a sales figure opens documents that have left the phone', async ({ server, openPhone }) => {
+  const { rep, supervisor, customer, ...team } = await addFieldTeam(server);
+  const order = await team.order(rep, customer, minutesAgo(0), [4, 2]);
+  const invoice = await team.deliver(order, minutesAgo(0), [3, 2]);
+  await team.takeBack(rep, customer, minutesAgo(0), { invoiceId: invoice.id });
+  // Their dates stay in this month's report, but a phone goes by their last change.
+  for (const table of ['order', 'return'])
+    await server.sql(`UPDATE "${table}" SET "updatedAt" = now() - interval '100 days'`);
+  expect(await supervisor.records('order')).toEqual([]);
+
+  const office = await openPhone(supervisor);
+  await office.tap('Team dashboard', /^Total/, /Order /);
+  await office.sees('Value delivered', 'Cola', 'Water');
+  await office.picture('archived-order');
+  await office.back();
+  await office.tap(/Return /);
+  await office.sees('Approved', 'Cola', 'Damaged');
+  await office.picture('archived-return');
 });

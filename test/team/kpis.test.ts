@@ -1,6 +1,7 @@
 import { addMonths, dayInZone, KPIS, monthOf, monthRange } from '@shelfround/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { countUnsent } from '@/services/core/outbox/status';
 import { getKpis } from '@/services/entities/kpis';
 import { addFieldTeam, report } from '../support/fieldWork.ts';
 import { lineOf } from '../support/records.ts';
@@ -154,6 +155,19 @@ test('an order counts on its phone before it is sent, and once after', async () 
 
   await phone.sync();
   expect([await sales(), (await report(rep, 'kpis')).sales_value]).toEqual([0.3, 0.3]);
+});
+
+test('an order that the server refused stops counting on its phone', async () => {
+  const { rep, customer, product } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  await phone.submitOrder(customer, [lineOf(product)]);
+  await server.admin.update('customer', customer.id, { deleted: true });
+  await phone.sync();
+
+  expect(await countUnsent(phone.store)).toMatchObject({ failed: 1 });
+  expect(await getKpis(phone.store, { month: thisMonth, kpis: KPIS })).toEqual(
+    await report(rep, 'kpis'),
+  );
 });
 
 test('phone and server agree on any month of work', async () => {

@@ -1,5 +1,6 @@
 import { dayInZone, monthOf } from '@shelfround/domain';
 import { expect, test } from 'vitest';
+import { listInvoices } from '@/services/entities/invoices';
 import { makeGapTask } from '@/services/entities/shelfGaps';
 import { addFieldTeam, report } from '../support/fieldWork.ts';
 import { attachPng, download } from '../support/media.ts';
@@ -171,4 +172,49 @@ test('an empty shelf’s cause follows its order, and its task goes to whoever c
     place: 'back_room',
   });
   expect(await gaps()).toEqual([['not_shelved', rep.id]]);
+});
+
+test('documents of any age open for their rep and supervisor, and nobody else', async () => {
+  const { rep, driver, supervisor, territory, customer, ...team } = await addFieldTeam(server);
+  const order = await team.order(rep, customer, daysAgo(200), [4, 2]);
+  const invoice = await team.deliver(order, daysAgo(199), [3, 2]);
+  await team.takeBack(driver, customer, daysAgo(198), { invoiceId: invoice.id });
+  const [goods] = await report(rep, 'sales', { from: daysAgo(201).slice(0, 10), to: recent.to });
+  const payment = await rep.create('payment', {
+    invoiceId: invoice.id,
+    amount: 7,
+    method: 'cash',
+    receivedAt: daysAgo(197),
+  });
+  await supervisor.create('paymentReversal', { paymentId: payment.id, reason: 'Wrong store' });
+  const [{ collectionId }] = await server.sql('SELECT * FROM payment WHERE id = $1', [payment.id]);
+  const paths = [order.id, goods.id, collectionId].map((id) => `documents/${id}`);
+
+  for (const user of [rep, supervisor])
+    expect(await Promise.all(paths.map((path) => report(user, path)))).toMatchObject([
+      {
+        amount: 30,
+        content: { deliveredTotal: 25, lines: [{ qty: 4, product: { name: 'Cola' } }, { qty: 2 }] },
+      },
+      { amount: 5, content: { status: 'approved', productName: 'Cola' } },
+      { amount: 7, content: { method: 'cash', payments: [{ reversalReason: 'Wrong store' }] } },
+    ]);
+  for (const user of [
+    await server.addUser('rep', [territory]),
+    (await server.addTeam()).supervisor,
+  ])
+    for (const path of paths) expect(await statusOf(user, path)).toBe(404);
+});
+
+test('a territory’s overdue total opens that territory’s invoices', async () => {
+  const [{ territory, customer }, other] = [await server.addTeam(), await server.addTeam()];
+  for (const { id } of [customer, other.customer])
+    await server.admin.create('invoice', { customerId: id, dueDate: recent.from });
+  const supervisor = await server.addUser('supervisor', [territory, other.territory]);
+  const filter = { territoryId: territory.id };
+
+  expect(await report(supervisor, 'overdue', filter)).toMatchObject({ invoices: 1 });
+  expect(await listInvoices((await phoneOf(supervisor)).store, filter)).toMatchObject([
+    { customerId: customer.id },
+  ]);
 });

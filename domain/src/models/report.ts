@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { day, id, text } from './fields.ts';
 import type { LocationAudit } from './locationAudit.ts';
 import type { Answer, Question } from './monitoring.ts';
+import type { Order, OrderLine } from './order.ts';
+import type { PaymentMethod } from './payment.ts';
+import type { Return } from './return.ts';
 import type { ActivityStep } from './step.ts';
 import type { TargetMetric } from './target.ts';
 import type { AssetAudit } from './tradeAsset.ts';
@@ -113,6 +116,28 @@ export type VisitReview = {
     at: string;
   })[];
   photos: (Place & { id: string })[];
+};
+
+export type ReportedDocument = Work & {
+  number: string | null;
+  amount: number;
+  note: string;
+  content:
+    | (Pick<Order, 'status' | 'deliveredTotal'> & {
+        kind: 'order';
+        lines: (OrderLine & { product: { name: string; price: number } | null })[];
+      })
+    | (Pick<Return, 'status' | 'qty' | 'reason'> & { kind: 'return'; productName: string })
+    | {
+        kind: 'payment';
+        method: PaymentMethod;
+        payments: {
+          id: string;
+          amount: number;
+          invoiceNumber: string | null;
+          reversalReason: string | null;
+        }[];
+      };
 };
 
 /** A mandatory product that was missing when last looked for. */

@@ -11,6 +11,8 @@ export type KpiDialect = {
   dayNumber(instant: string): string;
   /** A JSON list of lines has one or more units of the product. */
   hasProduct(lines: string, productId: string): string;
+  /** The record with this id is not one that the server refused to create. */
+  stands(id: string): string;
   /** A query of `userId` and `territoryId`: each of `:userIds` with each territory that they cover. */
   coverage: string;
 };
@@ -31,7 +33,7 @@ export function inPeriodSql(instant: string): string {
   return `${instant} >= :start AND ${instant} < :end`;
 }
 
-function distribution({ isIn, hasProduct, coverage }: KpiDialect): string {
+function distribution({ isIn, hasProduct, stands, coverage }: KpiDialect): string {
   // An answer that was cleared gives way to the one before it.
   return `
     WITH covered AS (${coverage}),
@@ -52,7 +54,7 @@ function distribution({ isIn, hasProduct, coverage }: KpiDialect): string {
           WHERE d."customerId" = pair."customerId" AND d.status IN ('delivered', 'partial')
             AND ${inPeriodSql('d."deliveredAt"')} AND ${hasProduct('d."deliveredLines"', 'pair."productId"')})
         OR EXISTS (SELECT 1 FROM "order" o
-          WHERE o."customerId" = pair."customerId" AND o."vanId" IS NOT NULL
+          WHERE o."customerId" = pair."customerId" AND o."vanId" IS NOT NULL AND ${stands('o.id')}
             AND ${inPeriodSql('o."orderedAt"')} AND ${hasProduct('o.lines', 'pair."productId"')}))) AS present
       FROM pair WHERE age = 1 GROUP BY 1)
     SELECT "userId", 100 * sum(present) AS part, sum(pairs) AS whole
@@ -61,7 +63,7 @@ function distribution({ isIn, hasProduct, coverage }: KpiDialect): string {
 
 /** Each gives a `KpiTally` for every user with data, and takes `kpiParameters`. */
 export function kpiQueries(dialect: KpiDialect): Record<Kpi, string> {
-  const isTheirs = dialect.isIn('"userId"', ':userIds');
+  const isTheirs = `${dialect.isIn('"userId"', ':userIds')} AND ${dialect.stands('id')}`;
   const completedVisits = `"visit" v
     WHERE ${isTheirs} AND v.status = 'completed' AND ${inPeriodSql(VISIT_TIME_SQL)}`;
   return {
@@ -90,7 +92,7 @@ export function kpiQueries(dialect: KpiDialect): Record<Kpi, string> {
     strike_rate: `
       SELECT "userId", 100 * count(*) FILTER (WHERE EXISTS (
         SELECT 1 FROM "order" o WHERE o."customerId" = v."customerId" AND o."visitId" = v.id
-          AND o.status NOT IN ('draft', 'cancelled'))) AS part, count(*) AS whole
+          AND o.status NOT IN ('draft', 'cancelled') AND ${dialect.stands('o.id')})) AS part, count(*) AS whole
       FROM ${completedVisits} GROUP BY 1`,
     // A visit planned for a day still to come has not been missed.
     route_adherence: `

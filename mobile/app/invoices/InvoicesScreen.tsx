@@ -14,7 +14,9 @@ type Filter = (typeof FILTERS)[number];
 
 export function InvoicesScreen({
   route,
-}: StaticScreenProps<{ customerId?: string; filter?: Filter } | undefined>): ReactNode {
+}: StaticScreenProps<
+  { customerId?: string; territoryId?: string; filter?: Filter } | undefined
+>): ReactNode {
   const customerId = route.params?.customerId;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,6 +25,7 @@ export function InvoicesScreen({
   const [filter, setFilter] = useState(route.params?.filter ?? 'open');
   const list = useList(listInvoices, {
     customerId,
+    territoryId: route.params?.territoryId,
     state: filter === 'closed' ? 'paid' : 'open',
     dueBefore: filter === 'overdue' ? today : undefined,
   });

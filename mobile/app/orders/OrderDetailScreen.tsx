@@ -16,6 +16,7 @@ import { OrderHistory } from '@/components/orders/OrderHistory';
 import { OrderPill } from '@/components/orders/OrderPill';
 import { PricedLines } from '@/components/products/PricedLines';
 import { ReceiptActions } from '@/components/receipts/ReceiptActions';
+import { ArchivedDocument } from '@/components/reports/ArchivedDocument';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useNotices } from '@/context/notices';
@@ -34,6 +35,7 @@ export function OrderDetailScreen({
   const { confirm } = useNotices();
   const query = useLocalQuery(findOrderDetail, id);
   const order = query.data;
+  if (order === null) return <ArchivedDocument id={id} title={t('orders.one')} />;
   if (!order) return <PendingScreen title={t('orders.one')} query={query} />;
 
   const title = t('orders.numbered', { number: order.number ?? '' });

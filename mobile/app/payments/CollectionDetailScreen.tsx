@@ -11,6 +11,7 @@ import { Attachments } from '@/components/media/Attachments';
 import { PaymentItem } from '@/components/payments/PaymentItem';
 import { PaymentPill } from '@/components/payments/PaymentPill';
 import { ReceiptActions } from '@/components/receipts/ReceiptActions';
+import { ArchivedDocument } from '@/components/reports/ArchivedDocument';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
@@ -26,6 +27,7 @@ export function CollectionDetailScreen({
   const { formatMoney } = useProfile();
   const query = useLocalQuery(findCollection, id);
   const collection = query.data;
+  if (collection === null) return <ArchivedDocument id={id} title={t('payments.one')} />;
   if (!collection) return <PendingScreen title={t('payments.one')} query={query} />;
 
   const { payments, chequeNumber, chequeDate, collectorName } = collection;

@@ -9,6 +9,7 @@ import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { Attachments } from '@/components/media/Attachments';
 import { ReceiptActions } from '@/components/receipts/ReceiptActions';
+import { ArchivedDocument } from '@/components/reports/ArchivedDocument';
 import { ReturnPill } from '@/components/returns/ReturnPill';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { useProfile } from '@/context/session';
@@ -26,6 +27,7 @@ export function ReturnDetailScreen({
   const { user, formatMoney } = useProfile();
   const query = useLocalQuery(findReturn, id);
   const goods = query.data;
+  if (goods === null) return <ArchivedDocument id={id} title={t('returns.one')} />;
   if (!goods) return <PendingScreen title={t('returns.one')} query={query} />;
 
   const { invoiceId, invoiceNumber, authorName, note } = goods;

@@ -77,7 +77,7 @@ export function OverdueReceivables({ territoryId }: { territoryId?: string }): R
   const { formatMoney } = useProfile();
   const query = useServerQuery<Overdue>('/reports/overdue', { territoryId });
   const open = (customerId?: string): void =>
-    navigation.navigate('Invoices', { customerId, filter: 'overdue' });
+    navigation.navigate('Invoices', { customerId, territoryId, filter: 'overdue' });
   return (
     <ReportSection title={t('dashboard.overdue')} query={query} empty={t('dashboard.noneOverdue')}>
       {({ amount, invoices, customers }) =>

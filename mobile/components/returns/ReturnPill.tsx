@@ -6,7 +6,11 @@ import { Pill } from '../ui/Pill';
 
 const TONES = { pending: 'info', approved: 'success', rejected: 'neutral' } as const;
 
-export function ReturnPill({ goods: { status, unsent } }: { goods: ReturnSummary }): ReactNode {
+export function ReturnPill({
+  goods: { status, unsent },
+}: {
+  goods: Pick<ReturnSummary, 'status' | 'unsent'>;
+}): ReactNode {
   const { t } = useTranslation();
   return unsent ? (
     <UnsentPill state={unsent} />

@@ -44,6 +44,8 @@ export const review = {
   emptyTitle: 'No visits here',
   score: 'Score {{score}}',
   documents: 'Documents',
+  date: 'Date',
+  deliveredValue: 'Value delivered',
   kinds: { order: 'Order', return: 'Return', payment: 'Collection' },
   away: '{{distance}} from the store',
   wrongSlots: 'Wrong: {{names}}',

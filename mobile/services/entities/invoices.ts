@@ -8,6 +8,7 @@ import { nextNumber, type Store } from '../core/store';
 import { credits } from '../tables/credit';
 import { customers } from '../tables/customers';
 import { invoices, invoiceType } from '../tables/invoices';
+import { territoryWithChildren } from './territories';
 
 export type InvoiceValues = Pick<
   Invoice,
@@ -16,6 +17,7 @@ export type InvoiceValues = Pick<
 export type InvoiceFilter = {
   id?: string;
   customerId?: string;
+  territoryId?: string;
   orderId?: string;
   state?: 'open' | 'paid';
   dueBefore?: string;
@@ -37,19 +39,23 @@ export function listOpenInvoices({ db }: Store, customerIds: string[]): Promise<
 }
 
 /** Open invoices come oldest first, and any other list newest first. */
-export function listInvoices(
-  { db }: Store,
+export async function listInvoices(
+  store: Store,
   {
     search = '',
     limit = -1,
     id,
     customerId,
+    territoryId,
     orderId,
     state,
     dueBefore,
   }: Partial<ListRequest> & InvoiceFilter,
 ): Promise<InvoiceSummary[]> {
-  return db
+  const inTerritory = territoryId
+    ? isIn(customers.territoryId, await territoryWithChildren(store, territoryId))
+    : undefined;
+  return store.db
     .select({
       ...getTableColumns(invoices),
       customerName: customers.name,
@@ -61,6 +67,7 @@ export function listInvoices(
       and(
         id === undefined ? undefined : eq(invoices.id, id),
         customerId ? eq(invoices.customerId, customerId) : undefined,
+        inTerritory,
         orderId ? eq(invoices.orderId, orderId) : undefined,
         dueBefore ? lt(invoices.dueDate, dueBefore) : undefined,
         state && STATES[state],

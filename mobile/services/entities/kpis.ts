@@ -9,6 +9,8 @@ const QUERIES = kpiQueries({
   dayNumber: (instant) => `(SELECT count(*) FROM json_each(:dayStarts) WHERE value <= ${instant})`,
   hasProduct: (lines, productId) =>
     `EXISTS (SELECT 1 FROM json_each(${lines}) WHERE value ->> 'productId' = ${productId} AND value ->> 'qty' > 0)`,
+  stands: (id) =>
+    `${id} NOT IN (SELECT "recordId" FROM "outbox" WHERE status = 'failed' AND op = 'create')`,
   // A phone holds its user's territories and no others.
   coverage: `SELECT u.value AS "userId", t.id AS "territoryId" FROM "territory" t, json_each(:userIds) u`,
 });

@@ -22,6 +22,7 @@ const QUERIES = kpiQueries({
   isIn: (value, list) => `${value} = ANY(${list})`,
   dayNumber: (instant) => `width_bucket(${instant}, :dayStarts::timestamptz[])`,
   hasProduct: (lines, productId) => `${unitsOf(lines, productId)} > 0`,
+  stands: () => 'true',
   coverage: `SELECT DISTINCT u.id AS "userId", lineage.id AS "territoryId"
     FROM "user" u, unnest(u."territoryIds") own, ${LINEAGE} WHERE u.id = ANY(:userIds) AND "topId" = own
       AND get_byte(uuid_send(lineage.id), 15) % :slices = :slice`,

@@ -17,6 +17,7 @@ import {
   type Overdue,
   type ProductSales,
   type ReportedAnswer,
+  type ReportedDocument,
   type ReportedPhoto,
   type ReportedVisit,
   type ReportFilter,
@@ -31,6 +32,7 @@ import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { listAnswers, summariseAnswers } from './answers.ts';
 import { campaignCoverage } from './coverage.ts';
+import { readDocument } from './documents.ts';
 import { countGaps, listGaps } from './empty-shelves.ts';
 import { teamKpis, userKpis } from './kpis.ts';
 import { overdueReceivables } from './overdue.ts';
@@ -163,6 +165,15 @@ export class ReportsController {
     @Param('id', { schema: id }) visitId: string,
   ): Promise<VisitReview> {
     return reviewVisit(await this.open(caller, {}), visitId);
+  }
+
+  @Get('documents/:id')
+  @Allow(...ROLES)
+  async document(
+    @CurrentCaller() caller: Caller,
+    @Param('id', { schema: id }) documentId: string,
+  ): Promise<ReportedDocument> {
+    return readDocument(await this.open(caller, {}), documentId);
   }
 
   @Get('campaigns/:id')
