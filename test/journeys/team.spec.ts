@@ -110,3 +110,19 @@ test('a sales figure opens documents that have left the phone', async ({ server,
   await office.sees('Approved', 'Cola', 'Damaged');
   await office.picture('archived-return');
 });
+
+test('a visit’s review says where an audit was made', async ({ server, openPhone }) => {
+  const { rep, supervisor, customer } = await addFieldTeam(server);
+  await server.admin.update('customer', customer.id, { lat: 41.6003, lng: -93.6 });
+  const phone = await openPhone(rep);
+  await startVisit(phone, customer);
+  await phone.tap('Location audit');
+  await choose(phone, 'Cola', 'Main shelf');
+  await expect.poll(() => rep.records('locationAudit')).toMatchObject([{ lat: 41.6, lng: -93.6 }]);
+
+  const office = await openPhone(supervisor);
+  await office.tap('Menu', 'Visit review', new RegExp(customer.name));
+  await office.sees('Main shelf');
+  await expect(office.page.getByText(/^\d+\s\w+ from the store$/).first()).toBeVisible();
+  await office.picture('review-audit');
+});

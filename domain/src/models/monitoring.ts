@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { hasDistinct } from '../rules/collections.ts';
-import { id, instant, maybe, placeFields, recordFields, requiredText, text } from './fields.ts';
+import { id, instant, maybe, recordFields, requiredText, text } from './fields.ts';
 import { visitWorkFields } from './visitWork.ts';
 
 export const QUESTION_TYPES = ['bool', 'number', 'choice', 'photo', 'share_of_shelf'] as const;
@@ -42,7 +42,6 @@ export type Monitoring = z.infer<typeof monitoringSchema>;
 
 export const answerSchema = z.object({
   ...visitWorkFields,
-  ...placeFields,
   monitoringId: id,
   questionId: requiredText(64),
   productId: maybe(id),

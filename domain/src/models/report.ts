@@ -105,7 +105,7 @@ export type VisitReview = {
   userName: string;
   steps: ActivityStep[];
   answers: ReportedAnswer[];
-  checks: (Named & { score: number; finished: boolean; wrongProducts: string[] })[];
+  checks: (Named & Place & { score: number; finished: boolean; wrongProducts: string[] })[];
   locations: (LocationAudit & { productName: string })[];
   assets: (AssetAudit & { type: string | null })[];
   documents: (Place & {

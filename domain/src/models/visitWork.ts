@@ -1,12 +1,14 @@
-import { id, instant, recordFields } from './fields.ts';
+import type { z } from 'zod';
+import { id, instant, placeFields, recordFields } from './fields.ts';
 
 /** The fields of everything that is recorded during a visit. The server fills in the last three. */
 export const visitWorkFields = {
   ...recordFields,
+  ...placeFields,
   visitId: id,
   customerId: id,
   userId: id,
   createdAt: instant,
 };
 
-export type VisitWork = Record<keyof typeof visitWorkFields, string>;
+export type VisitWork = z.infer<z.ZodObject<typeof visitWorkFields>>;

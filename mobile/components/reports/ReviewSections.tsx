@@ -74,11 +74,14 @@ export function ReviewedAnswers({ review: { answers, customer } }: Props): React
   ));
 }
 
-export function ReviewedAudits({ review: { checks, locations, assets } }: Props): ReactNode {
+export function ReviewedAudits({
+  review: { checks, locations, assets, customer },
+}: Props): ReactNode {
   return (
     <>
       {checks.length > 0 && (
         <Section title={t('planograms.one')}>
+          <WhereNote store={customer} places={checks} />
           <Panel>
             {checks.map(({ id, name, score, finished, wrongProducts }) => (
               <Item
@@ -97,6 +100,7 @@ export function ReviewedAudits({ review: { checks, locations, assets } }: Props)
       )}
       {locations.length > 0 && (
         <Section title={t('locationAudits.title')}>
+          <WhereNote store={customer} places={locations} />
           <Panel>
             {locations.map(({ id, productName, place, shelfLevel, facings }) => (
               <Item
@@ -119,6 +123,7 @@ export function ReviewedAudits({ review: { checks, locations, assets } }: Props)
       )}
       {assets.length > 0 && (
         <Section title={t('assets.audit')}>
+          <WhereNote store={customer} places={assets} />
           <Panel>
             {assets.map(({ id, type, barcode, condition, method, finding }) => (
               <Item

@@ -1,5 +1,6 @@
 import { derivedId, type ActivityStep, type Fields, type VisitWork } from '@shelfround/domain';
 import { findRecord, saveRecord, type Expected, type NewRecord } from '../core/outbox/records';
+import { currentPlace } from '../core/position';
 import type { Store } from '../core/store';
 import type { SyncedTable } from '../core/syncedTable';
 import type { Owner } from './attachments';
@@ -26,8 +27,20 @@ export function saveWork<T extends VisitWork & Fields, Input>(
   return store.transaction(async (tx) => {
     const { visitId, customerId } = step;
     const id = workId(step, subject);
-    const createdAt = (await findRecord(tx, type, id))?.createdAt ?? tx.clock.now();
-    const work: Fields = { ...fields, id, visitId, customerId, userId: tx.userId, createdAt };
+    const { createdAt, lat, lng } = (await findRecord(tx, type, id)) ?? {
+      ...currentPlace(),
+      createdAt: tx.clock.now(),
+    };
+    const work: Fields = {
+      ...fields,
+      id,
+      visitId,
+      customerId,
+      userId: tx.userId,
+      createdAt,
+      lat,
+      lng,
+    };
     const label = await workLabel(tx, customerId, stepName(step));
     return saveRecord(tx, type, work as NewRecord<Input>, { label, expected });
   });

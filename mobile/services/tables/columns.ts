@@ -8,6 +8,7 @@ export const searchColumn = { search: text().notNull() };
 export const deletedColumn = { deleted: integer({ mode: 'boolean' }).notNull() };
 export const visitWorkColumns = {
   ...recordColumns,
+  ...placeColumns,
   visitId: text().notNull(),
   customerId: text().notNull(),
   userId: text().notNull(),

@@ -1,13 +1,7 @@
 import { answerSchema, monitoringSchema, type Answer, type Question } from '@shelfround/domain';
 import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import {
-  deletedColumn,
-  placeColumns,
-  recordColumns,
-  searchColumn,
-  visitWorkColumns,
-} from './columns';
+import { deletedColumn, recordColumns, searchColumn, visitWorkColumns } from './columns';
 
 export const monitorings = sqliteTable('monitoring', {
   ...recordColumns,
@@ -30,7 +24,6 @@ export const answers = sqliteTable(
   'answer',
   {
     ...visitWorkColumns,
-    ...placeColumns,
     monitoringId: text().notNull(),
     questionId: text().notNull(),
     productId: text(),

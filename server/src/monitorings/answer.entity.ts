@@ -1,6 +1,6 @@
 import type { Answer } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
-import { CoordinateColumn, InstantColumn, ReferenceColumn } from '../database/columns.ts';
+import { InstantColumn, ReferenceColumn } from '../database/columns.ts';
 import { ProductEntity } from '../products/product.entity.ts';
 import { VisitWorkEntity } from '../visits/visit-work.ts';
 import { MonitoringEntity } from './monitoring.entity.ts';
@@ -19,8 +19,6 @@ export class AnswerEntity extends VisitWorkEntity implements Answer {
   @Column('text') source!: Answer['source'];
   @Column('text', { nullable: true }) previousValue!: string | null;
   @InstantColumn({ nullable: true }) previousAt!: string | null;
-  @CoordinateColumn() lat!: number | null;
-  @CoordinateColumn() lng!: number | null;
   /** The same user has since answered the same thing at this store. A trigger sets it. */
   @Column('boolean', { default: false, select: false }) superseded?: boolean;
 }

@@ -14,7 +14,7 @@ import { UserEntity } from '../users/user.entity.ts';
 @Entity('payment')
 @Index(['userId', 'receivedAt'])
 export class PaymentEntity extends RecordEntity implements Payment {
-  @Column('uuid') collectionId!: string;
+  @Index() @Column('uuid') collectionId!: string;
   @Column('text', { nullable: true }) number!: string | null;
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @Index() @ReferenceColumn(() => InvoiceEntity, { nullable: true }) invoiceId!: string | null;

@@ -9,7 +9,7 @@ function listOf(query: string): string {
 }
 
 const CHECKS = `
-  SELECT k.id, p.name, k.score, k.finished, ARRAY(
+  SELECT k.id, p.name, k.score, k.finished, k.lat, k.lng, ARRAY(
     SELECT DISTINCT product.name
     FROM jsonb_to_recordset(k."slotResults") AS mark("slotId" text, compliant boolean)
     JOIN jsonb_to_recordset(p.slots) AS slot(id text, "productId" uuid) ON slot.id = mark."slotId"

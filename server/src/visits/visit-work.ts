@@ -10,7 +10,12 @@ import { Index } from 'typeorm';
 import { z } from 'zod';
 import { requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
-import { InstantColumn, RecordEntity, ReferenceColumn } from '../database/columns.ts';
+import {
+  CoordinateColumn,
+  InstantColumn,
+  RecordEntity,
+  ReferenceColumn,
+} from '../database/columns.ts';
 import { cappedTime } from '../sync/push/decide.ts';
 import type { OpContext } from '../sync/record-type.ts';
 import { UserEntity } from '../users/user.entity.ts';
@@ -24,6 +29,8 @@ export abstract class VisitWorkEntity extends RecordEntity implements VisitWork 
   @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @ReferenceColumn(() => UserEntity) userId!: string;
   @Index() @InstantColumn() createdAt!: string;
+  @CoordinateColumn() lat!: number | null;
+  @CoordinateColumn() lng!: number | null;
 }
 
 const withVisitId = z.object({ visitId: id });
