@@ -3,7 +3,7 @@ import { anonymise, Telemetry } from '@/services/core/Telemetry';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
 
 const server = await serverForSuite();
-const app = { appVersion: '1.2.3', platform: 'android' };
+const app = { appVersion: '1.2.3-beta.1', platform: 'android' };
 
 test('a crash made offline is reported once there is signal, with nothing of the user or their text', async () => {
   const rep = await server.addUser('rep');
@@ -28,6 +28,22 @@ test('a crash made offline is reported once there is signal, with nothing of the
   expect(JSON.stringify(await server.sql('TABLE telemetry_count'))).not.toMatch(
     new RegExp(`Corner|Mei|${rep.id}`),
   );
+});
+
+test('a crash is saved while an upload hangs, and goes with the next one', async () => {
+  const phone = await phoneOf(await server.addUser('rep'));
+  const telemetry = new Telemetry(phone.device.preferences);
+  const batches = [];
+  const api = {
+    async post(_, { counts }) {
+      if (batches.push(counts) === 1) await telemetry.noteCrash(new RangeError('x'));
+    },
+  };
+  await telemetry.noteScreen('Order');
+  await telemetry.send(api, app);
+  await telemetry.send(api, app);
+
+  expect(batches).toMatchObject([[{ error: '', count: 1 }], [{ error: 'RangeError', count: 1 }]]);
 });
 
 test('a Hermes stack keeps its functions and offsets, and loses its paths', () => {

@@ -24,7 +24,7 @@ export type TelemetryCount = z.infer<typeof telemetryCountSchema>;
 export const telemetrySchema = z.object({
   appVersion: z
     .string()
-    .regex(/^[\d.]{0,20}$/)
+    .regex(/^[\d.]{0,20}(-(alpha|beta|rc)[\d.]{0,10})?$/)
     .default(''),
   platform: z.enum(['ios', 'android', 'other']).catch('other'),
   counts: z.array(telemetryCountSchema).max(MAX_TELEMETRY_COUNTS).default([]),

@@ -26,9 +26,14 @@ export function anonymise(thrown: unknown): Happening {
   };
 }
 
+function keyOf({ count: _, ...what }: TelemetryCount): string {
+  return JSON.stringify(what);
+}
+
 /** Counts of screens opened and of crashes. They wait in the preferences, which outlive a broken database. */
 export class Telemetry {
   private readonly turn = new Mutex();
+  private readonly sending = new Mutex();
   private screen = '';
   private sentAt = 0;
 
@@ -47,19 +52,37 @@ export class Telemetry {
 
   /** At most hourly, unless there has been a crash. What the server does not take is kept. */
   async send(api: Api, app: { appVersion: string; platform: string }): Promise<void> {
-    if (Date.now() - this.sentAt < SEND_EVERY_MS) return;
-    await this.changeQueue(async (counts) => {
-      if (counts.length > 0) await api.post('/telemetry', { ...app, counts });
-      this.sentAt = Date.now();
-      return [];
-    });
+    if (this.sending.isLocked() || Date.now() - this.sentAt < SEND_EVERY_MS) return;
+    this.sentAt = Date.now();
+    await this.sending
+      .runExclusive(async () => {
+        // The queue stays free during the request: a crash has only a second to be saved.
+        const counts = await this.turn.runExclusive(() => this.readQueue());
+        if (counts.length === 0) return;
+        await api.post('/telemetry', { ...app, counts });
+        await this.subtract(counts);
+      })
+      .catch(() => (this.sentAt = 0));
+  }
+
+  private subtract(sent: TelemetryCount[]): Promise<void> {
+    const taken = new Map(sent.map((one) => [keyOf(one), one.count]));
+    return this.changeQueue((counts) =>
+      counts
+        .map((one) => ({ ...one, count: one.count - (taken.get(keyOf(one)) ?? 0) }))
+        .filter(({ count }) => count > 0),
+    );
   }
 
   private count(happening: Happening): Promise<void> {
-    const added = { ...happening, day: new Date().toISOString().slice(0, 10), screen: this.screen };
-    const isSame = ({ count: _, ...other }: TelemetryCount): boolean =>
-      JSON.stringify(other) === JSON.stringify(added);
-    return this.changeQueue(async (counts) => {
+    const added = {
+      ...happening,
+      day: new Date().toISOString().slice(0, 10),
+      screen: this.screen,
+      count: 1,
+    };
+    const isSame = (other: TelemetryCount): boolean => keyOf(other) === keyOf(added);
+    return this.changeQueue((counts) => {
       const count = (counts.find(isSame)?.count ?? 0) + 1;
       return [...counts.filter((other) => !isSame(other)), { ...added, count }].slice(
         -MAX_TELEMETRY_COUNTS,
@@ -67,16 +90,16 @@ export class Telemetry {
     });
   }
 
+  private async readQueue(): Promise<TelemetryCount[]> {
+    return JSON.parse((await this.preferences.getItem(QUEUE_KEY)) ?? '[]') as TelemetryCount[];
+  }
+
   /** Never rejects: telemetry must not get in the way of work. */
-  private changeQueue(
-    change: (counts: TelemetryCount[]) => Promise<TelemetryCount[]>,
-  ): Promise<void> {
+  private changeQueue(change: (counts: TelemetryCount[]) => TelemetryCount[]): Promise<void> {
     return this.turn
       .runExclusive(async () => {
-        const counts = JSON.parse(
-          (await this.preferences.getItem(QUEUE_KEY)) ?? '[]',
-        ) as TelemetryCount[];
-        await this.preferences.setItem(QUEUE_KEY, JSON.stringify(await change(counts)));
+        const counts = await this.readQueue();
+        await this.preferences.setItem(QUEUE_KEY, JSON.stringify(change(counts)));
       })
       .catch(() => undefined);
   }

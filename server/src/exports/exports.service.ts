@@ -9,6 +9,7 @@ import {
 } from '@shelfround/domain';
 import { Semaphore } from 'async-mutex';
 import { DataSource } from 'typeorm';
+import type { z } from 'zod';
 import type { Caller } from '../auth/caller.ts';
 import { Directory } from '../imports/kinds/references.ts';
 import { SettingEntity } from '../settings/setting.entity.ts';
@@ -20,6 +21,19 @@ import { LAYOUTS, type Layout } from './layouts.ts';
 const ROWS_PER_FETCH = 2000;
 
 type Query = { sql: string; values: unknown[] };
+
+/** A misspelt status would otherwise give an empty file that looks like a true answer. */
+function checkFilter(
+  kind: ExportKind,
+  { shape }: { shape: object },
+  filter: string,
+  value: string,
+): void {
+  const field = (shape as Record<string, z.ZodType>)[filter];
+  if (!field) throw new Refusal('invalid', `The ${kind} export has no filter "${filter}".`, 400);
+  if (!field.safeParse(value).success)
+    throw new Refusal('invalid', `The ${kind} export has no ${filter} "${value}".`, 400);
+}
 
 @Injectable()
 export class ExportsService {
@@ -70,8 +84,10 @@ export class ExportsService {
       const place = `$${values.push(value)}`;
       if (when && filter === 'from') conditions.push(`${when}::date >= ${place}`);
       else if (when && filter === 'to') conditions.push(`${when}::date <= ${place}`);
-      else if (filter in type.schema.shape) conditions.push(`r."${filter}" = ${place}`);
-      else throw new Refusal('invalid', `The ${kind} export has no filter "${filter}".`, 400);
+      else {
+        checkFilter(kind, type.schema, filter, value);
+        conditions.push(`r."${filter}" = ${place}`);
+      }
     }
 
     const cells = Object.entries(columns).flatMap(([heading, source]) =>

@@ -151,3 +151,10 @@ test('downloads that are broken off give their connections back', async () => {
     )
     .toEqual([]);
 });
+
+test('a misspelt status is refused, and gives no empty file', async () => {
+  expect(await server.admin.send('GET', '/exports/orders?status=canceled')).toMatchObject({
+    status: 400,
+    body: { message: 'The orders export has no status "canceled".' },
+  });
+});

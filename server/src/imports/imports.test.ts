@@ -227,6 +227,20 @@ describe('reading', () => {
     expect(await stored('product')).toMatchObject([{ name: 'Café d’Or', price: 5 }]);
   });
 
+  test.each([
+    ['utf8', 'windows-1252'],
+    ['utf16le', 'windows-1252'],
+    ['utf16le', 'utf-8'],
+  ])('a file in %s is refused as %s', async (real, encoding) => {
+    const file = Buffer.from('sku,name,price\n1,Łata,5', real);
+    expect(await load('products', file, { encoding })).toMatchObject({ code: 'wrong_encoding' });
+  });
+
+  test('NULL or a space among codes like 21.0 is an empty cell', async () => {
+    await load('customers', ['code,name', '21.0,A', ' ,B', 'NULL,C']);
+    expect((await stored('customer'))[0].code).toBe('21');
+  });
+
   test('an outline gives strange headings and samples to match by hand', async () => {
     const { body } = await sendFile(
       admin,

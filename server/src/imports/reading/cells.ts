@@ -15,7 +15,9 @@ export type Spelling = {
 
 type Reader = (text: string, field: string, spelling: Spelling) => Value;
 
-const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;
+/** Stands for a workbook's formula that was saved with no result, as scripts save them. */
+export const NO_RESULT = '#FORMULA!';
+const FORMULA_ERROR = /^#(FORMULA!|N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#{3,})$/;
 
 /** What tools that take codes for numbers make of 2106. */
 export const ZERO_FRACTION = /^(\d+)[.,]0{1,2}$/;
@@ -113,6 +115,11 @@ export function cellText(cell: string): string {
 export function readCell(cell: string, field: string, rule: FieldRule, spelling: Spelling): Value {
   const text = cellText(cell);
   if (text.startsWith("'") && isMistakable(text)) return text.slice(1);
+  if (text === NO_RESULT)
+    throw new RowFault(
+      field,
+      'This formula has no saved result. Open the file in a spreadsheet and save it again.',
+    );
   if (FORMULA_ERROR.test(text))
     throw new RowFault(field, `The cell holds the spreadsheet error ${text}.`);
   return text ? READERS[rule.type](text, field, spelling) : null;

@@ -1,3 +1,4 @@
+import { isAscii, isUtf8 } from 'node:buffer';
 import { text as readAll } from 'node:stream/consumers';
 import { ReadableStream, TextDecoderStream } from 'node:stream/web';
 import { Refusal } from '@shelfround/domain';
@@ -10,17 +11,36 @@ import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } fr
 const SEPARATORS = [',', ';', '\t', '|'];
 const CHUNK_CHARACTERS = 256 * 1024;
 
+/** These take any bytes for text, so the decoder cannot tell a wrong choice. */
+const SINGLE_BYTE = /^(windows-|iso-8859-|macintosh)/;
+
+function wrongEncoding(
+  encoding: string,
+  advice = 'Choose its encoding, or save it as CSV UTF-8.',
+): Refusal {
+  return new Refusal(
+    'wrong_encoding',
+    `The file is not text in the encoding ${quote(encoding.toUpperCase())}. ${advice}`,
+  );
+}
+
 async function decode(bytes: Buffer, encoding: string): Promise<string> {
   try {
     // As a stream, because in one piece Node 20 reads Windows-1252 as Latin-1 and loses € and ’.
     const decoder = new TextDecoderStream(encoding, { fatal: true });
     return await readAll(ReadableStream.from([bytes]).pipeThrough(decoder));
   } catch {
-    throw new Refusal(
-      'wrong_encoding',
-      `The file is not text in the encoding ${quote(encoding.toUpperCase())}. Choose its encoding, or save it as CSV UTF-8.`,
-    );
+    throw wrongEncoding(encoding);
   }
+}
+
+async function readText(bytes: Buffer, encoding: string): Promise<string> {
+  const text = await decode(bytes, encoding);
+  // UTF-16, read as anything else, has a zero beside each Latin letter.
+  if (/\0.\0.\0/.test(text.slice(0, 100))) throw wrongEncoding(encoding);
+  if (SINGLE_BYTE.test(new TextDecoder(encoding).encoding) && !isAscii(bytes) && isUtf8(bytes))
+    throw wrongEncoding(encoding, 'Choose UTF-8.');
+  return text;
 }
 
 /** The separator that reveals our headings. Papa's own guess is misled by titles and decimal commas. */
@@ -82,7 +102,7 @@ export async function readCsv(
   countHeadings: CountHeadings,
 ): Promise<Sheet> {
   // Excel does not show a leading "sep=;" line, so it must not count as a row.
-  const text = (await decode(bytes, encoding)).replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const text = (await readText(bytes, encoding)).replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
   const separator = findSeparator(text, countHeadings);
   return {
     rows: text ? await parseRows(text, separator) : new RowList(),

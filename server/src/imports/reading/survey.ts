@@ -1,7 +1,7 @@
 import { IMPORT_LIMITS, type DateOrder, type DecimalMark } from '@shelfround/domain';
 import { overLimit } from '../faults.ts';
 import { inTurns } from '../sift.ts';
-import { ZERO_FRACTION } from './cells.ts';
+import { cellText, ZERO_FRACTION } from './cells.ts';
 import type { Columns } from './columns.ts';
 import { provenOrder } from './dates.ts';
 import { provenMark } from './numbers.ts';
@@ -38,9 +38,9 @@ export async function surveyTable({ rows }: Table, columns: Columns): Promise<Su
     survey.fewestCells = Math.min(survey.fewestCells, cells.length);
     survey.someEndEmpty ||= usedWidth(cells) < cells.length;
     for (const { index, rule } of matched) {
-      const cell = cells[index];
+      const cell = cellText(cells[index] ?? '');
       if (!cell) continue;
-      if (survey.zeroFractions.has(index) && !ZERO_FRACTION.test(cell.trim()))
+      if (survey.zeroFractions.has(index) && !ZERO_FRACTION.test(cell))
         survey.zeroFractions.delete(index);
       // Coordinates are no evidence: they are pasted from maps with a point in every country.
       const mark = rule.type === 'number' && !fractions?.includes(index) && provenMark(cell);

@@ -60,6 +60,24 @@ test('a workbook reads as its cells are shown, and gives what its CSV gives', as
   expect((await send('products', csv)).body).toMatchObject({ unchanged: 3 });
 });
 
+test('a formula with no result clears nothing, and a code past 15 digits is not rounded', async () => {
+  const file = await workbookOf({
+    A: [
+      HEADINGS,
+      ['F1', 'Unsaved', 1, 'case', { formula: 'Z1' }],
+      [1234567890123456, 'Long', 1, 'case'],
+      ['F2', 'Blank', 1, 'case', { formula: '""', result: '' }],
+    ],
+  });
+  expect((await send('products', file)).body).toMatchObject({
+    created: 1,
+    errors: [
+      { row: 2, column: 'EAN', message: expect.stringContaining('no saved result') },
+      { row: 3, column: 'SKU', message: expect.stringContaining('lost its digits') },
+    ],
+  });
+});
+
 test.each([false, true])('date cells keep their day (counted from 1904: %s)', async (date1904) => {
   const { customer, rep } = await addTeam();
   const file = await workbookOf(

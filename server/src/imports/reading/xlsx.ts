@@ -1,6 +1,7 @@
 import { IMPORT_LIMITS, Refusal } from '@shelfround/domain';
 import { overLimit, quote, unreadable } from '../faults.ts';
 import { RowList } from '../row-list.ts';
+import { NO_RESULT } from './cells.ts';
 import { dayOfSerial } from './dates.ts';
 import { SheetSize } from './sheet-size.ts';
 import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } from './table.ts';
@@ -27,6 +28,8 @@ function textOf(book: Workbook, { t: type = 'n', s = '0' }: Attributes, value: s
   const style = book.styles[Number(s)] ?? 0;
   if (style === 'date')
     return dayOfSerial(Number(value) + (book.countsFrom1904 ? DAYS_FROM_1900_TO_1904 : 0)) ?? value;
+  // Its last digits are lost. In this spelling it is refused as a code.
+  if (Number(value) >= 1e15) return Number(value).toExponential(5).toUpperCase();
   // A spreadsheet shows 15 digits, and stores 0.3 as 0.30000000000000004.
   return String(Number(Number(value).toPrecision(15))).padStart(style, '0');
 }
@@ -41,9 +44,10 @@ async function readRows(
   let [cells, fractions]: [string[], number[]] = [[], []];
   let cell: Attributes = {};
   let [row, column, width, value, isShown] = [0, 0, 0, '', true];
+  let lacksResult = false;
 
   function endCell(): void {
-    const text = value && textOf(book, cell, value);
+    const text = lacksResult ? NO_RESULT : value && textOf(book, cell, value);
     if (!text.trim()) return;
     if (column >= IMPORT_LIMITS.columns) throw overLimit(IMPORT_LIMITS.columns, 'columns');
     size.add(0, text.length);
@@ -73,8 +77,12 @@ async function readRows(
       column = cell.r ? columnOf(cell.r) : column + 1;
       value = '';
       isShown = true;
+      lacksResult = false;
     },
     close(tag, text) {
+      if (tag === 'f') lacksResult = true;
+      // Only a formula that gives text can have an empty result.
+      if ((tag === 'v' || tag === 't') && (text || cell.t === 'str')) lacksResult = false;
       if (tag === 'v' || (tag === 't' && isShown)) value += text;
       else if (tag === 'c') endCell();
       else if (tag === 'row' && cells.length > 0) endRow();
