@@ -16,7 +16,8 @@ execFileSync(
     `--out=${FOLDER}`,
     `--name=${name}`,
   ],
-  { cwd: ROOT, stdio: 'inherit' },
+  // The tables import the domain, which may not have been built.
+  { cwd: ROOT, stdio: 'inherit', env: { ...process.env, NODE_OPTIONS: '--conditions=source' } },
 );
 
 // The app imports the statements as JSON, which every bundler and test runner reads unaided.

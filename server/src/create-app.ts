@@ -6,10 +6,11 @@ import { HttpException, StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import type { FastifyReply } from 'fastify';
 import { AppModule } from './app.module.ts';
 import type { Config } from './config.ts';
 import { openDatabase } from './database/data-source.ts';
-import { ErrorFilter } from './http/error.filter.ts';
+import { ErrorFilter, sendError } from './http/error.filter.ts';
 import { nestLogger } from './http/logger.ts';
 
 const MAX_BODY_BYTES = 20 * 1024 * 1024;
@@ -20,6 +21,9 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
     logger: { level: config.LOG_LEVEL },
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUST_PROXY,
+    // A URL that the router cannot read never reaches Nest.
+    frameworkErrors: (error: unknown, _request: unknown, reply: FastifyReply) =>
+      sendError(error, reply),
   });
   const app = await NestFactory.create<NestFastifyApplication>(
     AppModule.with(config, database),

@@ -41,14 +41,15 @@ class Phone {
   session;
   /** The path of every request made, whether or not it got through. */
   requests = [];
-  #folder;
+  /** Holds its databases and its documents. */
+  folder;
   #isOnline = true;
   #watchers = new Set();
   #faults = [];
   #leaving;
 
   constructor(folder, parts) {
-    this.#folder = folder;
+    this.folder = folder;
     this.device = {
       fetch: (url, init) => this.#fetch(url, init),
       files: filesIn(join(folder, 'documents')),
@@ -129,7 +130,7 @@ class Phone {
 
   async stop() {
     await this.session?.close();
-    await rm(this.#folder, { recursive: true });
+    await rm(this.folder, { recursive: true });
   }
 
   async #enter(account) {
@@ -151,9 +152,13 @@ class Phone {
   }
 }
 
+export async function newPhone(parts = {}) {
+  return new Phone(await mkdtemp(join(tmpdir(), 'shelfround-phone-')), parts);
+}
+
 /** A phone signed in as `user`, before its first sync. `parts` add to its device or replace some of it. */
 export async function startPhone(user, parts = {}) {
-  const phone = new Phone(await mkdtemp(join(tmpdir(), 'shelfround-phone-')), parts);
+  const phone = await newPhone(parts);
   await phone.signIn(user);
   return phone;
 }

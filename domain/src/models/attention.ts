@@ -75,5 +75,11 @@ export const decisionSchema = z.object({
   amount: maybe(money),
   action,
   note: z.string(),
+  /** The server's signed copy, which a phone hands back after a restore. Empty if it cannot be repeated. */
+  seal: z.string(),
 });
 export type Decision = z.infer<typeof decisionSchema>;
+
+export const MAX_SEALS = 20;
+export const sealsSchema = z.object({ seals: z.array(z.string()).max(MAX_SEALS) });
+export type Seals = z.infer<typeof sealsSchema>;

@@ -8,7 +8,7 @@ export const instant = z.iso
   .datetime({ offset: true, abort: true })
   .overwrite((value) => new Date(value).toISOString());
 
-export const day = z.iso.date();
+export const day = z.iso.date().refine((value) => !value.startsWith('0000'), 'There is no year 0');
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
@@ -22,12 +22,15 @@ export const money = z
 export const MAX_QUANTITY = 9999;
 export const quantity = z.int().min(1).max(MAX_QUANTITY);
 
+/** A NUL, or half of a surrogate pair. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+
 export function text(max: number): z.ZodString {
   return z
     .string()
     .trim()
     .max(max)
-    .refine((value) => !value.includes('\0'), 'Remove the unreadable character');
+    .refine((value) => !UNSTORABLE.test(value), 'Remove the unreadable character');
 }
 
 export function requiredText(max: number): z.ZodString {

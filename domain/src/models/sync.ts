@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { id, maybe, recordFields } from './fields.ts';
 
 export const MAX_OPS_PER_PUSH = 1000;
+export const MAX_NESTING = 20;
+/** How far back phones can make good what a restored server lost. */
+export const REPLAY_DAYS = 30;
 
 /** How long a closed document stays on phones. */
 export const HISTORY_DAYS = 90;
@@ -13,11 +16,17 @@ export type Fields = Record<string, unknown>;
 /** Records by entity name. */
 export type RecordSet = Record<string, Fields[]>;
 
+/** Without a bound, a payload could not be written out again to be kept. */
+function isShallow(value: unknown, levels: number): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return levels > 0 && Object.values(value).every((part) => isShallow(part, levels - 1));
+}
+
 export const opSchema = z.object({
   id,
   entity: z.string().regex(/^\w{1,64}$/),
   op: z.enum(['create', 'update', 'delete']),
-  payload: z.record(z.string(), z.unknown()),
+  payload: z.record(z.string(), z.unknown()).refine((fields) => isShallow(fields, MAX_NESTING)),
 });
 export type Op = z.infer<typeof opSchema>;
 export type OpKind = Op['op'];

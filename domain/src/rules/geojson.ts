@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NESTING } from '../models/sync.ts';
 import { polygonSchema, type Polygon } from '../models/territory.ts';
 import { joinPolygons, piecesOf } from './borders.ts';
 import { groupBy } from './collections.ts';
@@ -30,10 +31,12 @@ function parseJson(text: string): unknown {
   }
 }
 
-function polygonsIn(value: unknown, number: number): Polygon[] {
+function polygonsIn(value: unknown, number: number, depth = 0): Polygon[] {
+  if (depth > MAX_NESTING) throw unreadable(`Shape ${number} is nested too deeply.`);
   const node = nodeSchema.safeParse(value).data;
-  if (node?.geometry) return polygonsIn(node.geometry, number);
-  if (node?.geometries) return node.geometries.flatMap((part) => polygonsIn(part, number));
+  if (node?.geometry) return polygonsIn(node.geometry, number, depth + 1);
+  if (node?.geometries)
+    return node.geometries.flatMap((part) => polygonsIn(part, number, depth + 1));
   if (!node || !/polygon/i.test(node.type)) return [];
   const polygon = polygonSchema.safeParse(node).data;
   if (polygon) return [polygon];

@@ -7,7 +7,8 @@ const ADDRESS =
 /** An address as people type it, in one spelling. With no scheme it is HTTPS. Null if it is not an address. */
 export function normaliseAddress(typed: string): string | null {
   const [, scheme = 'https', host, port = '', path = ''] = ADDRESS.exec(typed.trim()) ?? [];
-  return host ? `${scheme}://${host}${port}`.toLowerCase() + path : null;
+  if (!host || Number(port.slice(1)) > 65_535) return null;
+  return `${scheme}://${host}${port}`.toLowerCase() + path;
 }
 
 /** A settings file holds one address: as `{"serverUrl": "…"}`, as `key=…`, or alone. */
@@ -15,6 +16,11 @@ export async function readSettingsFile(file: Blob): Promise<string> {
   if (file.size > MAX_FILE_BYTES)
     throw new Refusal('settings_too_large', 'This is too large to be a settings file.');
   const text = (await file.text()).replaceAll('\\/', '/');
+  if (text.includes('\0'))
+    throw new Refusal(
+      'settings_encoding',
+      'This is not a settings file. Save it as plain text in UTF-8.',
+    );
   const found = new Set(text.match(/https?:\/\/[^\s"'“”‘’<>,;]+/gi)?.map(normaliseAddress));
   const [address] = found;
   if (found.size > 1)

@@ -16,6 +16,7 @@ export const decisions = sqliteTable(
     amount: real(),
     action: text().$type<AttentionAction>().notNull(),
     note: text().notNull(),
+    seal: text().notNull().default(''),
   },
   (table) => [index('decision_record').on(table.recordId)],
 );

@@ -12,6 +12,7 @@ import type { Caller } from '../auth/caller.ts';
 import { OpsService } from '../sync/push/ops.service.ts';
 import { RecordTypes } from '../sync/record-types.ts';
 import { DecisionEntity } from './decision.entity.ts';
+import { SealsService } from './seals.service.ts';
 import type { Found } from './source.ts';
 import { SOURCES } from './sources/index.ts';
 
@@ -65,6 +66,7 @@ export class AttentionService {
     private readonly database: DataSource,
     private readonly ops: OpsService,
     private readonly types: RecordTypes,
+    private readonly seals: SealsService,
   ) {}
 
   /** Kind by kind, each newest first. */
@@ -95,7 +97,7 @@ export class AttentionService {
         throw new Refusal('invalid', `The action must be one of: ${item.actions.join(', ')}.`, 400);
 
       const [named] = await withNames(manager, kind, [item]);
-      await manager.insert(DecisionEntity, {
+      const decision = {
         id: randomUUID(),
         updatedAt: new Date().toISOString(),
         userId: item.userId,
@@ -108,8 +110,13 @@ export class AttentionService {
         action: ruling.action,
         note: ruling.note,
         reasons: item.reasons.map(({ code }) => code),
-      });
-      return (await SOURCES[kind].carryOut?.(desk, item, ruling)) ?? [];
+      };
+      const jobs = (await SOURCES[kind].carryOut?.(desk, item, ruling)) ?? [];
+      // The other actions write rows of their own, which a seal does not hold.
+      const isRepeatable = jobs.length > 0 || ruling.action === 'acknowledge';
+      const seal = isRepeatable ? await this.seals.seal(decision, jobs) : '';
+      await manager.insert(DecisionEntity, { ...decision, seal });
+      return jobs;
     });
   }
 }

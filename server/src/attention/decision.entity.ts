@@ -13,6 +13,7 @@ export class DecisionEntity extends RecordEntity implements Decision {
   @MoneyColumn({ nullable: true }) amount!: number | null;
   @Column('text') action!: AttentionAction;
   @Column('text') note!: string;
+  @Column('text', { default: '' }) seal!: string;
   /** The codes that the decider saw. A record that gains another flag needs attention again. */
   @Column('jsonb') reasons?: string[];
 }

@@ -23,6 +23,6 @@ import { SignInService } from './sign-in.service.ts';
   ],
   controllers: [AuthController],
   providers: [SessionsService, SignInService, { provide: APP_GUARD, useClass: AccessGuard }],
-  exports: [SignInService],
+  exports: [JwtModule, SignInService],
 })
 export class AuthModule {}

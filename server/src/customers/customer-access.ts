@@ -2,7 +2,10 @@ import { forbidden, isOffice, Refusal, type Customer } from '@shelfround/domain'
 import { coversTerritory } from '../auth/caller.ts';
 import type { OpContext } from '../sync/record-type.ts';
 import type { Scope } from '../sync/scopes.ts';
+import { TerritoryEntity } from '../territories/territory.entity.ts';
 import { holdsTerritory } from '../territories/territory.sync.ts';
+import { requireTeamMember } from '../users/team.ts';
+import { UserEntity } from '../users/user.entity.ts';
 import { CustomerEntity } from './customer.entity.ts';
 
 /** The territory of the record's customer, wherever that customer moves. */
@@ -30,4 +33,18 @@ export async function requireCustomer(op: OpContext, customerId: string): Promis
 /** Field users touch only their own work. */
 export function requireOwner({ caller }: OpContext, userId: string): void {
   if (userId !== caller.id && !isOffice(caller)) throw forbidden('This belongs to another user.');
+}
+
+/** Work at a customer goes to one of the caller's team, or to someone who covers it from above. */
+export async function requireAssignable(
+  op: OpContext,
+  userId: string,
+  customerId: string,
+): Promise<void> {
+  if (userId === op.caller.id) return;
+  const user = await op.need(UserEntity, userId);
+  const { territoryId } = await op.need(CustomerEntity, customerId);
+  const { ancestorIds } = await op.need(TerritoryEntity, territoryId);
+  if (user.role === 'admin' || user.territoryIds.some((id) => ancestorIds.includes(id))) return;
+  requireTeamMember(op.overriddenBy ?? op.caller, user);
 }

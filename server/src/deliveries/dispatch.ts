@@ -11,6 +11,7 @@ import { z } from 'zod';
 import { coversTerritory, loadCaller } from '../auth/caller.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import { OrderEntity } from '../orders/order.entity.ts';
+import { Waiting } from '../sync/push/waiting.ts';
 import type { OpContext } from '../sync/record-type.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { DeliveryEntity } from './delivery.entity.ts';
@@ -53,12 +54,26 @@ async function checkDriver({ driverId, customerId }: DeliveryEntity, op: OpConte
   }
 }
 
+export function confirmationOf(orderId: string): string {
+  return `confirmation of ${orderId}`;
+}
+
+/** A dispatch older than its order's arrival is a replay after a restore, so its confirmation may yet follow. */
+function notConfirmed(
+  { id: orderId, history: [arrival] }: OrderEntity,
+  dispatchedAt: string,
+): Refusal {
+  const message = 'Only a confirmed order can be given to a driver.';
+  return arrival && dispatchedAt < arrival.at
+    ? new Waiting(confirmationOf(orderId), 'not_confirmed', message)
+    : new Refusal('not_confirmed', message, 409);
+}
+
 export async function dispatch(delivery: DeliveryEntity, op: OpContext): Promise<void> {
   const manager = await op.database();
   const { orderId } = delivery;
-  if ((await lockOrder(manager, orderId)).status !== 'confirmed') {
-    throw new Refusal('not_confirmed', 'Only a confirmed order can be given to a driver.', 409);
-  }
+  const order = await lockOrder(manager, orderId);
+  if (order.status !== 'confirmed') throw notConfirmed(order, delivery.updatedAt);
   if (await manager.existsBy(DeliveryEntity, { orderId, status: 'assigned' })) {
     throw new Refusal('already_dispatched', 'This order already has a driver.', 409);
   }

@@ -27,12 +27,15 @@ function describe(error: unknown): ErrorBody {
 }
 
 /** Gives every error the one shape that clients know. */
+export function sendError(error: unknown, reply: FastifyReply): void {
+  const body = describe(error);
+  if (body.statusCode >= 500) reply.log.error(error);
+  void reply.status(body.statusCode).send(body);
+}
+
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
-    const reply = host.switchToHttp().getResponse<FastifyReply>();
-    const body = describe(error);
-    if (body.statusCode >= 500) reply.log.error(error);
-    void reply.status(body.statusCode).send(body);
+    sendError(error, host.switchToHttp().getResponse<FastifyReply>());
   }
 }

@@ -1,5 +1,5 @@
 import { Refusal, type Fields } from '@shelfround/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 
 /** A form with one file. Empty fields are left out. */
 export async function readForm(
@@ -15,9 +15,9 @@ export async function readForm(
       else if (part.value !== '') fields[part.fieldname] = part.value;
     }
   } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? tooLarge()
-      : error;
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge();
+    const { message, statusCode = 400 } = error as FastifyError;
+    throw new Refusal('invalid', `The form cannot be read: ${message}`, statusCode);
   }
   if (!bytes) throw new Refusal('invalid', 'Attach the file as the part named "file".', 400);
   return { fields, bytes };

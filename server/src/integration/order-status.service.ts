@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { ORDER_STATUSES, Refusal, statusMove, type OpResult } from '@shelfround/domain';
-import { lockOrder } from '../deliveries/dispatch.ts';
+import { confirmationOf, lockOrder } from '../deliveries/dispatch.ts';
 import { moveOrder } from '../orders/move-order.ts';
 import { OrderEntity } from '../orders/order.entity.ts';
 import { OpsService } from '../sync/push/ops.service.ts';
@@ -13,7 +13,7 @@ export class OrderStatusService {
 
   /** Safe to repeat, also when the order has since been delivered. */
   set(id: string, status: Status): Promise<void> {
-    return this.ops.writeAndWake(async (manager) => {
+    return this.ops.writeAndWake(async (manager, provides) => {
       const stored = await lockOrder(manager, id);
       // Told that all is well, the other system would ship it.
       if (stored.status === 'cancelled' && status === 'confirmed')
@@ -27,6 +27,7 @@ export class OrderStatusService {
       const at = new Date().toISOString();
       const fields = await moveOrder(stored, { status, at, userId: null }, async () => manager);
       await manager.update(OrderEntity, id, { ...fields, updatedAt: at });
+      if (status === 'confirmed') provides(confirmationOf(id));
     });
   }
 

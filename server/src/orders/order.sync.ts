@@ -5,12 +5,14 @@ import {
   mayCancelOrder,
   ORDER_STATUSES,
   orderSchema,
+  parseOrRefuse,
   Refusal,
   SELLERS,
   type Order,
 } from '@shelfround/domain';
 import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
+import { confirmationOf } from '../deliveries/dispatch.ts';
 import { companyOf } from '../settings/company.ts';
 import { timeOfWork } from '../sync/push/decide.ts';
 import type { OpContext, RecordType } from '../sync/record-type.ts';
@@ -20,12 +22,15 @@ import { checkListed, flagsOf } from './order-review.ts';
 import { OrderEntity } from './order.entity.ts';
 import { sellFromVan } from '../deliveries/hand-over.ts';
 
+const withTotal = orderSchema.pick({ total: true });
+
 async function receive(order: Order, op: OpContext): Promise<void> {
   if (op.payload.status === 'draft')
     throw new Refusal('draft_order', 'A draft stays on its phone until it is submitted.');
   const customer = await op.need(CustomerEntity, order.customerId);
   await checkListed(order, customer, op);
   order.total = linesTotal(order.lines, (await companyOf(op)).digits);
+  parseOrRefuse(withTotal, order);
   order.flags = await flagsOf(order, customer, op);
   order.history = [{ status: 'submitted', at: new Date().toISOString(), userId: order.userId }];
   if (order.vanId) await sellFromVan(order, op);
@@ -44,6 +49,7 @@ async function changeStatus(order: Order, stored: Order, op: OpContext): Promise
     );
   const event = { status, at: payload.updatedAt, userId: caller.id };
   Object.assign(order, await moveOrder(stored, event, () => op.database()));
+  if (status === 'confirmed') op.provides(confirmationOf(order.id));
 }
 
 export const orderSync: RecordType<Order> = {

@@ -1,5 +1,10 @@
 import { isOffice, OFFICE, ROLES, taskSchema, type Task } from '@shelfround/domain';
-import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
+import {
+  CUSTOMER_SCOPE,
+  requireAssignable,
+  requireCustomer,
+  requireOwner,
+} from '../customers/customer-access.ts';
 import type { RecordType } from '../sync/record-type.ts';
 import { userScope, type Scope } from '../sync/scopes.ts';
 import { requireTeamMember } from '../users/team.ts';
@@ -37,6 +42,8 @@ export const taskSync: RecordType<Task> = {
       requireOwner(op, assigneeId);
       const isOwn = op.stored?.assigneeId === op.caller.id && op.stored.customerId === customerId;
       if (customerId && !isOwn) await requireCustomer(op, customerId);
+      if (customerId && assigneeId !== op.stored?.assigneeId)
+        await requireAssignable(op, assigneeId, customerId);
       if (!customerId && assigneeId !== op.caller.id)
         requireTeamMember(op.caller, await op.need(UserEntity, assigneeId));
     },

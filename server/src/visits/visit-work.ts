@@ -1,4 +1,5 @@
 import {
+  forbidden,
   id,
   parseOrRefuse,
   SELLERS,
@@ -47,7 +48,8 @@ export const VISIT_WORK = {
     return { customerId, userId: caller.id, createdAt };
   },
 
-  async authorize({ visitId, customerId }: VisitWork, op: OpContext): Promise<void> {
+  async authorize({ visitId, customerId, userId }: VisitWork, op: OpContext): Promise<void> {
+    if (userId !== op.caller.id) throw forbidden('Only its author can change this.');
     const visit = await op.need(VisitEntity, visitId);
     requireOwner(op, visit.userId);
     // Whoever is inside a store can finish there, even if it has moved meanwhile.

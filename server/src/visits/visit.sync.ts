@@ -8,7 +8,12 @@ import {
   visitSchema,
   type Visit,
 } from '@shelfround/domain';
-import { CUSTOMER_SCOPE, requireCustomer, requireOwner } from '../customers/customer-access.ts';
+import {
+  CUSTOMER_SCOPE,
+  requireAssignable,
+  requireCustomer,
+  requireOwner,
+} from '../customers/customer-access.ts';
 import type { RecordType } from '../sync/record-type.ts';
 import { userScope } from '../sync/scopes.ts';
 import { storeScoreOf } from './store-score.ts';
@@ -47,6 +52,8 @@ export const visitSync: RecordType<Visit> = {
       // Whoever is inside a store can always finish there, even if it has moved meanwhile.
       const isFinishing = op.stored?.userId === op.caller.id && isVisitOpen(op.stored);
       if (!isFinishing) await requireCustomer(op, visit.customerId);
+      if (visit.userId !== op.stored?.userId)
+        await requireAssignable(op, visit.userId, visit.customerId);
     },
     async apply(visit, op) {
       visit.storeScore = await storeScoreOf(visit, op);

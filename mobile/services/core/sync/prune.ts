@@ -1,4 +1,4 @@
-import { HISTORY_DAYS } from '@shelfround/domain';
+import { HISTORY_DAYS, REPLAY_DAYS } from '@shelfround/domain';
 import dayjs from 'dayjs';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
@@ -6,8 +6,6 @@ import { outbox } from '../../tables/sync';
 import { stateValue } from '../localState';
 import type { Store } from '../store';
 import { hasNoUnsentWork } from './restart';
-
-const ACCEPTED_OP_DAYS = 30;
 
 const prunedAt = stateValue('prunedAt', '');
 
@@ -20,7 +18,7 @@ export async function pruneHistory(store: Store): Promise<void> {
   await store.transaction(async ({ db }) => {
     await db
       .delete(outbox)
-      .where(and(eq(outbox.status, 'accepted'), lt(outbox.acceptedAt, daysAgo(ACCEPTED_OP_DAYS))));
+      .where(and(eq(outbox.status, 'accepted'), lt(outbox.acceptedAt, daysAgo(REPLAY_DAYS))));
     for (const type of SYNCED_TABLES.filter(({ closedWhen }) => closedWhen)) {
       await db
         .delete(type.table)

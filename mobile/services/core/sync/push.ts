@@ -16,6 +16,7 @@ import { isIn } from '../queries';
 import type { Store } from '../store';
 import { pullPosition } from './position';
 import { startNewEpoch } from './restart';
+import { sendSeals } from './seals';
 
 /** Small enough to get through on a weak signal before the request times out. */
 const MAX_BATCH_CHARACTERS = 400_000;
@@ -103,9 +104,11 @@ async function pushBatch(store: Store, api: Api, { ids, json }: Batch): Promise<
 
 /** Sends the queue in order. It returns only when every op sent has its verdict, and tells whether any was sent. */
 export async function pushQueue(store: Store, api: Api): Promise<boolean> {
-  let hasSent = false;
-  for (let batch = await nextBatch(store); batch.ids.length > 0; batch = await nextBatch(store)) {
-    hasSent = true;
+  for (let hasSent = false; ; hasSent = true) {
+    // First, so that an op which the office had settled is not judged afresh.
+    await sendSeals(store, api);
+    const batch = await nextBatch(store);
+    if (batch.ids.length === 0) return hasSent;
     try {
       await pushBatch(store, api, batch);
     } catch (error) {
@@ -113,5 +116,4 @@ export async function pushQueue(store: Store, api: Api): Promise<boolean> {
       await store.transaction(({ db }) => startNewEpoch(db));
     }
   }
-  return hasSent;
 }

@@ -6,6 +6,7 @@ import { requeueFiles } from '../media/heldFiles';
 import { requeue } from '../outbox/status';
 import type { SyncedTable } from '../syncedTable';
 import { pullPosition } from './position';
+import { queueSeals } from './seals';
 
 export function hasNoUnsentWork(db: Db, type: SyncedTable): SQL {
   return notInArray(
@@ -30,6 +31,7 @@ export async function startNewEpoch(db: Db): Promise<void> {
   // Failed ops go again too: the office's copy of them may be lost as well.
   await requeue(db, inArray(outbox.status, ['accepted', 'failed']));
   await requeueFiles(db);
+  await queueSeals(db);
   await restartPull(db);
   await pullPosition.set(db, {});
 }

@@ -65,6 +65,8 @@ async function readStyles(zip: JSZip, path = ''): Promise<NumberStyle[]> {
 export async function openWorkbook(bytes: Buffer): Promise<Workbook> {
   const zip = await JSZip.loadAsync(bytes);
   await checkUnpackedSize(zip);
+  // A damaged part can unpack to other digits. This unpacks them all, so it comes after the size.
+  await JSZip.loadAsync(bytes, { checkCRC32: true });
 
   /** Each part's path, under both its id and its type. */
   const paths = new Map<string | undefined, string>();

@@ -2,6 +2,7 @@ import { Injectable, Logger } from '@nestjs/common';
 import {
   chunks,
   groupBy,
+  MAX_NESTING,
   opSchema,
   Refusal,
   type Fields,
@@ -12,6 +13,7 @@ import {
   type RecordSet,
 } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
+import { z } from 'zod';
 import type { Caller } from '../../auth/caller.ts';
 import { SyncClockEntity } from '../log/sync-clock.entity.ts';
 import { RecordTypes } from '../record-types.ts';
@@ -30,8 +32,9 @@ const TRY_AGAIN = {
 const MALFORMED = {
   status: 400,
   code: 'invalid',
-  message: 'An op needs a UUID id, an entity, an op and a payload.',
+  message: `An op needs a UUID id, an entity, an op and a payload at most ${MAX_NESTING} levels deep.`,
 };
+const withSentId = z.object({ id: z.string() }).catch({ id: '' });
 
 @Injectable()
 export class PushService {
@@ -53,7 +56,7 @@ export class PushService {
     const records = await this.loadTouched(caller, [...verdicts.values()]);
 
     const results = parsed.map((op, index): OpResult => {
-      const { id = '' } = (request.ops[index] ?? {}) as Partial<Op>;
+      const { id } = withSentId.parse(request.ops[index]);
       const verdict = op && verdicts.get(op.id);
       if (!verdict) return { id, ...(op ? TRY_AGAIN : MALFORMED) };
       if (verdict instanceof Refusal)

@@ -1,0 +1,1 @@
+ALTER TABLE `decision` ADD `seal` text DEFAULT '' NOT NULL;
