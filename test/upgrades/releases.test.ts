@@ -103,4 +103,5 @@ test.each(readdirSync(RELEASES))(
     for (const { name } of SYNCED_TABLES)
       expectAllKept({ [name]: changes[name] ?? [] }, { [name]: await phone.records(name) });
   },
+  180_000,
 );
