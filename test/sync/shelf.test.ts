@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { getLastAnswers } from '@/services/entities/answers';
+import { getLastAnswers, getLastLengths } from '@/services/entities/answers';
 import { AnswerSheet } from '@/services/entities/AnswerSheet';
 import { auditAsset, finishAssetRound, reportStray } from '@/services/entities/assetAudits';
 import { saveWhereabouts } from '@/services/entities/locationAudits';
 import { findMonitoring, saveMonitoring } from '@/services/entities/monitorings';
 import { markRestCompliant, markSlot } from '@/services/entities/planogramChecks';
 import { listSteps } from '@/services/entities/steps';
+import { getVisitScore } from '@/services/entities/storeScores';
 import { checkOut, visitNow } from '@/services/entities/visits';
 import { attachPng, download } from '../support/media.ts';
 import { addPlanogram, pastVisit, question, stock } from '../support/shelf.ts';
@@ -232,4 +233,44 @@ test('a fault has one open task, a corrected slip has none, and a misplaced asse
   expect(titles.sort()).toEqual(['Repair damaged Cooler C-1', 'Return misplaced Sign N-77']);
   expect(await supervisor.records('assetAudit')).toHaveLength(6);
   expect(await server.admin.record('tradeAsset', sign.id)).toMatchObject({ lastAuditAt: null });
+});
+
+test('a completed visit still shows its fixes after its answers have left the phone', async () => {
+  const { rep, supervisor, customer } = await server.addTeam();
+  const [, tonic] = await stock(server, customer, [
+    ['Cola', 'mandatory'],
+    ['Tonic', 'mandatory'],
+  ]);
+  const here = question('Here', 'bool', { availability: true });
+  const monitoring = await supervisor.create('monitoring', { name: 'Gaps', questions: [here] });
+  const { phone, store, visit, open } = await enter(rep, customer);
+  const sheet = await open(monitoring);
+  ['true', 'false'].forEach((value, at) => sheet.give(sheet.layout.cells[at], value));
+  await sheet.finish();
+  await checkOut(store, visit.id);
+  await phone.sync();
+  await pastVisit(rep, customer, [{ questionId: here.id, productId: tonic.id, value: 'true' }], 0);
+  await phone.sync();
+
+  expect(valuesOf(await phone.records('answer'))).toEqual(['true', 'true']);
+  expect(await getVisitScore(store, visit.id)).toMatchObject({
+    score: 50,
+    fixes: [{ name: 'Tonic', points: 50 }],
+  });
+});
+
+test('a supervisor’s own last answers and prefill come from the phone alone', async () => {
+  const { rep, supervisor, customer } = await server.addTeam();
+  const [cola] = await stock(server, customer, [['Cola', 'mandatory']]);
+  const space = question('Space', 'share_of_shelf');
+  const monitoring = await supervisor.create('monitoring', { name: 'Space', questions: [space] });
+  const measured = (value) => [{ questionId: space.id, productId: cola.id, value }];
+  await pastVisit(rep, customer, measured('25'), 20);
+  await pastVisit(supervisor, customer, measured('30'), 10);
+
+  const { store, open } = await enter(supervisor, customer);
+  const sheet = await open(monitoring);
+  const own = await getLastAnswers(store, sheet.step, supervisor.id);
+  expect(valuesOf(Object.values(own))).toEqual(['30']);
+  expect(await getLastLengths(store, sheet.step, [space.id])).toEqual(own);
 });

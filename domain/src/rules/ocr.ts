@@ -1,3 +1,5 @@
+const SPACED_THOUSANDS = /(?<![\d.,])[1-9]\d{0,2}(?:[\s'’]\d{3})+(?:[.,]\d{1,2})?(?![.,]?\d)/g;
+
 /** The plain spellings of one run of digits and marks. `1,299` may be either, so both are offered. */
 function readings(run: string): string[] {
   const groups = run.split(/[.,]/);
@@ -17,5 +19,9 @@ export function numbersIn(lines: readonly string[]): string[] {
   const runs = lines.flatMap(
     (line) => line.replace(/(^|[\s$€£])([.,]\d)/g, '$1 0$2').match(/\d+(?:[.,]\d+)*/g) ?? [],
   );
-  return [...new Set(runs.flatMap(readings))];
+  // `1 299,00` may be one price, or a count and a price, so it too is offered both ways.
+  const joined = lines
+    .flatMap((line) => line.match(SPACED_THOUSANDS) ?? [])
+    .map((run) => run.replace(/[^\d.,]/g, ''));
+  return [...new Set([...joined, ...runs].flatMap(readings))];
 }

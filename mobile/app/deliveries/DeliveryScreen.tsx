@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { isHandedOver, linesTotal } from '@shelfround/domain';
+import { isHandedOver, isOffice, linesTotal } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
@@ -87,7 +87,10 @@ export function DeliveryScreen({ route }: StaticScreenProps<{ id: string }>): Re
       <Section title={t('orders.lines', { count: lines.length })}>
         <PricedLines lines={lines} />
       </Section>
-      <Attachments owner={{ type: 'delivery', id, label: t('deliveries.one') }} readOnly />
+      <Attachments
+        owner={{ type: 'delivery', id, label: t('deliveries.one') }}
+        readOnly={!(isOwn || isOffice(user)) || delivery.isRefused}
+      />
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
 import { useFaults } from '@/hooks/core/useFaults';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
 import { useOrderPad } from '@/hooks/orders/useOrderPad';
 import { useVanSale } from '@/hooks/orders/useVanSale';
@@ -22,6 +23,7 @@ import { hasAssortment } from '@/services/entities/orderProducts';
 import type { OrderDraft } from '@/services/tables/orders';
 
 export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
+  useDocumentFix();
   const { t } = useTranslation();
   const draft = useLocalQuery(getDraft, route.params.customerId);
   const assortment = useLocalQuery(hasAssortment, route.params.customerId);

@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { isOffice } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerFact } from '@/components/customers/CustomerFact';
@@ -15,7 +16,7 @@ import { ArchivedDocument } from '@/components/reports/ArchivedDocument';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { findCollection } from '@/services/entities/collections';
+import { findCollection, keeperOf } from '@/services/entities/collections';
 import { collectionReceipt } from '@/services/receipts/documents';
 import { formatDate, formatMoment } from '@/utils/format';
 
@@ -24,16 +25,19 @@ export function CollectionDetailScreen({
 }: StaticScreenProps<{ id: string; isNew?: boolean }>): ReactNode {
   const { id, isNew } = route.params;
   const { t } = useTranslation();
-  const { formatMoney } = useProfile();
+  const { user, formatMoney } = useProfile();
   const query = useLocalQuery(findCollection, id);
   const collection = query.data;
   if (collection === null) return <ArchivedDocument id={id} title={t('payments.one')} />;
   if (!collection) return <PendingScreen title={t('payments.one')} query={query} />;
 
   const { payments, chequeNumber, chequeDate, collectorName } = collection;
+  const title = t('payments.numbered', { number: collection.number ?? '' });
+  const keeper = keeperOf(collection);
+  const mayAttach = keeper?.userId === user.id || isOffice(user);
   return (
     <Screen
-      title={t('payments.numbered', { number: collection.number ?? '' })}
+      title={title}
       footer={
         <ReceiptActions
           isNew={isNew}
@@ -69,8 +73,8 @@ export function CollectionDetailScreen({
       {payments.map((payment) => (
         <Attachments
           key={payment.id}
-          owner={{ type: 'payment', id: payment.id, label: '' }}
-          readOnly
+          owner={{ type: 'payment', id: payment.id, label: title }}
+          readOnly={!mayAttach || payment !== keeper || payment.unsent === 'failed'}
         />
       ))}
     </Screen>

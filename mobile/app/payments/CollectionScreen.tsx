@@ -20,6 +20,7 @@ import { useFirstResult } from '@/hooks/core/useFirstResult';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { useToday } from '@/hooks/core/useToday';
+import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useCollection } from '@/hooks/payments/useCollection';
 import { collect } from '@/services/entities/payments';
 import { getDebts, type Debts } from '@/services/entities/receivables';
@@ -27,6 +28,7 @@ import { getDebts, type Debts } from '@/services/entities/receivables';
 export function CollectionScreen({
   route,
 }: StaticScreenProps<{ customerId: string; invoiceId?: string }>): ReactNode {
+  useDocumentFix();
   const { customerId, invoiceId } = route.params;
   const { t } = useTranslation();
   const { company } = useProfile();

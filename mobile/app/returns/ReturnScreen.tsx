@@ -13,6 +13,7 @@ import { NewPhotos, type NewPhoto } from '@/components/returns/NewPhotos';
 import { ProductScanner, ScanButton } from '@/components/scanning/ProductScanner';
 import { Banner } from '@/components/ui/Banner';
 import { useProfile, useSession } from '@/context/session';
+import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useReturnForm } from '@/hooks/returns/useReturnForm';
 import { useProductScanner } from '@/hooks/scanning/useProductScanner';
 import { findInvoice, type InvoiceSummary } from '@/services/entities/invoices';
@@ -30,6 +31,7 @@ const INVOICES: PickerSource<InvoiceSummary & Named> = {
 export function ReturnScreen({
   route,
 }: StaticScreenProps<{ customerId: string; invoiceId?: string }>): ReactNode {
+  useDocumentFix();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();

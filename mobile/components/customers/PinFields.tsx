@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useDevice } from '@/context/device';
 import type { CustomerForm } from '@/hooks/customers/useCustomerForm';
-import { freshFix } from '@/services/core/position';
+import { askForFix } from '@/services/core/position';
 import { NumberField } from '../form/NumberField';
 import { Row, Stack } from '../layout/Stack';
 import { PlaceSheet } from '../map/PlaceSheet';
@@ -30,8 +30,7 @@ export function PinFields({ form, isNew }: { form: CustomerForm; isNew: boolean 
   }
 
   async function pinHere(): Promise<void> {
-    await locator.askPermission();
-    const fix = await freshFix(locator);
+    const fix = await askForFix(locator);
     if (!fix) throw new Refusal('no_position', t('pins.noPosition'));
     setPin(fix);
   }

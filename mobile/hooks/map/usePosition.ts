@@ -15,6 +15,12 @@ export function useHasPosition(): boolean {
   return useStore(lastFix, ({ fix }) => fix !== null);
 }
 
+/** Gets a fix for the document that the screen makes. Nothing waits for it, and nobody is prompted. */
+export function useDocumentFix(): void {
+  const { locator } = useDevice();
+  useFocusEffect(useCallback(() => void freshFix(locator), [locator]));
+}
+
 /** Keeps the position fresh while the screen is focused, without rendering that screen again. */
 export function usePositionWatch(): { isDenied: boolean } {
   const { locator } = useDevice();

@@ -2,7 +2,7 @@ import type { Visit } from '@shelfround/domain';
 import { useState } from 'react';
 import { useDevice } from '@/context/device';
 import { useSession } from '@/context/session';
-import { freshFix } from '@/services/core/position';
+import { askForFix } from '@/services/core/position';
 import type { Fix } from '@/services/device/location';
 import { checkIn, OutOfRange, visitNow } from '@/services/entities/visits';
 
@@ -26,8 +26,7 @@ export function useCheckIn(
   }
 
   async function start(): Promise<void> {
-    await locator.askPermission();
-    const fix = await freshFix(locator);
+    const fix = await askForFix(locator);
     try {
       await arrive(fix);
     } catch (error) {

@@ -11,21 +11,27 @@ const RECENT_MS = 30 * 60_000;
 export const lastFix = createStore<{ fix: Fix | null }>(() => ({ fix: null }));
 
 function ifYoungerThan(ageMs: number, fix: Fix | null): Fix | null {
-  return fix && Date.now() - fix.takenAt <= ageMs ? fix : null;
+  return fix && Math.abs(Date.now() - fix.takenAt) <= ageMs ? fix : null;
 }
 
 /** Null if location is not allowed, or no fresh fix comes within ten seconds. */
-export async function freshFix(locator: Locator): Promise<Fix | null> {
+export async function freshFix(locator: Locator, mayPrompt = false): Promise<Fix | null> {
   if (!(await locator.isAllowed())) return null;
   const fix = await new Promise<Fix | null>((resolve) => {
     const timer = setTimeout(resolve, FIX_TIMEOUT_MS, null);
     void locator
-      .current()
+      .current({ mayPrompt })
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
   if (fix) lastFix.setState({ fix });
   return ifYoungerThan(FRESH_MS, fix);
+}
+
+/** Like `freshFix`, after a tap that needs a position: it asks the user for whatever it lacks. */
+export async function askForFix(locator: Locator): Promise<Fix | null> {
+  await locator.askPermission();
+  return freshFix(locator, true);
 }
 
 /** Where a document is being made, without waiting for a fix. */

@@ -94,6 +94,11 @@ export async function findCollection(store: Store, id: string): Promise<Collecti
   return (await listCollections(store, { id }))[0];
 }
 
+/** The payment that holds a collection's files. */
+export function keeperOf({ payments }: Collection): ShownPayment | undefined {
+  return payments.find(({ unsent }) => unsent !== 'failed') ?? payments[0];
+}
+
 /** What this user took in a period and has to hand in. A payment that the server refused counts too. */
 export async function sumTakings(store: Store, period: SQL): Promise<Takings> {
   const taken = await selectPayments(store, and(eq(payments.userId, store.userId), period));

@@ -1,4 +1,5 @@
 import {
+  isVisitClosed,
   scoreStore,
   type StoreFindings,
   type StoreFix,
@@ -6,6 +7,7 @@ import {
   type Visit,
 } from '@shelfround/domain';
 import { and, desc, eq, isNotNull, lt } from 'drizzle-orm';
+import { stateValue, type StateValue } from '../core/localState';
 import { getRecord } from '../core/outbox/records';
 import type { Store } from '../core/store';
 import { monitorings } from '../tables/monitorings';
@@ -45,9 +47,28 @@ export async function getFindings(store: Store, visitId: string): Promise<StoreF
   };
 }
 
-export async function scoreVisit(store: Store, visitId: string): Promise<StoreScore | null> {
+async function scoreVisit(store: Store, visitId: string): Promise<StoreScore | null> {
   const findings = await getFindings(store, visitId);
   return findings && scoreStore(findings);
+}
+
+type KeptScore = (StoreScore & { visitId: string }) | null;
+
+function lastCheckOut(customerId: string): StateValue<KeptScore> {
+  return stateValue<KeptScore>(`score ${customerId}`, null);
+}
+
+/** Scores a visit that is ending, and keeps its parts and fixes until the store's next check-out. */
+export async function settleScore(tx: Store, { id, customerId }: Visit): Promise<number | null> {
+  const scored = await scoreVisit(tx, id);
+  if (scored) await lastCheckOut(customerId).set(tx.db, { ...scored, visitId: id });
+  return scored?.score ?? null;
+}
+
+async function scoreInDetail(store: Store, visit: Visit): Promise<StoreScore | null> {
+  if (!isVisitClosed(visit)) return scoreVisit(store, visit.id);
+  const kept = await lastCheckOut(visit.customerId).get(store.db);
+  return kept?.visitId === visit.id ? kept : null;
 }
 
 async function nameOf(store: Store, { part, subject }: StoreFix): Promise<string | undefined> {
@@ -80,21 +101,18 @@ async function scoreBefore(
 /** A completed visit shows the score that it kept: its answers leave the phone as newer ones come. */
 export async function getVisitScore(store: Store, visitId: string): Promise<VisitScore | null> {
   const visit = await getRecord(store, visitType, visitId);
-  const live =
-    visit.status === 'completed' || visit.status === 'skipped'
-      ? null
-      : await scoreVisit(store, visitId);
-  const score = live?.score ?? visit.storeScore;
+  const detail = await scoreInDetail(store, visit);
+  const score = visit.storeScore ?? detail?.score ?? null;
   if (score === null) return null;
 
   const before = await scoreBefore(store, visit);
-  const named = live?.fixes.map(async (fix) => ({
+  const named = detail?.fixes.map(async (fix) => ({
     ...fix,
     name: (await nameOf(store, fix)) ?? '',
   }));
   return {
     score,
-    parts: live?.parts ?? [],
+    parts: detail?.parts ?? [],
     fixes: await Promise.all(named ?? []),
     change: before === null ? null : score - before,
   };

@@ -20,7 +20,7 @@ import { workLabel } from './customers';
 import { getCompany } from './settings';
 import { listSteps, stepName } from './steps';
 import { buildSteps } from './stepSources';
-import { scoreVisit } from './storeScores';
+import { settleScore } from './storeScores';
 
 /** The customer's fields are null once it has left this user's territories. */
 export type Stop = Visit & Place & { customerName: string | null; address: string | null };
@@ -203,9 +203,9 @@ export function describeMissing(missing: readonly ActivityStep[]): string {
 }
 
 export function checkOut(store: Store, id: string): Promise<Visit> {
-  return moveVisit(store, id, 'completed', async (tx) => {
+  return moveVisit(store, id, 'completed', async (tx, visit) => {
     const missing = missingSteps(await listSteps(tx, id));
     if (missing.length > 0) throw new Refusal('steps_missing', describeMissing(missing));
-    return { checkOutAt: tx.clock.now(), storeScore: (await scoreVisit(tx, id))?.score ?? null };
+    return { checkOutAt: tx.clock.now(), storeScore: await settleScore(tx, visit) };
   });
 }

@@ -1,6 +1,6 @@
 import { lineTotal, type Company, type OrderLine, type Statement } from '@shelfround/domain';
 import { t } from '@/locales';
-import type { Collection } from '../entities/collections';
+import { keeperOf, type Collection } from '../entities/collections';
 import type { OrderDetail } from '../entities/orders';
 import type { WithProduct } from '../entities/products';
 import type { ReturnSummary } from '../entities/returns';
@@ -51,7 +51,7 @@ export function orderReceipt(company: Company, order: OrderDetail): Receipt {
 export function collectionReceipt(company: Company, collection: Collection): Receipt {
   const { money, date, total } = receiptFormat(company);
   const { payments, chequeNumber, chequeDate } = collection;
-  const keeper = payments.find(({ unsent }) => unsent !== 'failed') ?? payments[0];
+  const keeper = keeperOf(collection);
   return {
     title: t('receipts.one'),
     number: collection.number,

@@ -20,6 +20,10 @@ test('no text becomes a formula, and customers and products import again unchang
   const awkward = [
     '=1+1',
     '=A1\n+2',
+    'a;=1+1;b',
+    'a; "=1',
+    "a;'=1",
+    'a\n=1+1',
     '+44 20',
     '-5',
     '@x',
@@ -59,6 +63,8 @@ test('no text becomes a formula, and customers and products import again unchang
   for (const kind of ['customers', 'products']) {
     expect((await rowsOf(admin, kind)).filter(({ name }) => /^[=+\-@]/.test(name))).toEqual([]);
     const file = await (await admin.fetch(`/exports/${kind}`)).arrayBuffer();
+    const bySemicolons = new TextDecoder().decode(file).split(/[;\r\n]/);
+    expect(bySemicolons.filter((cell) => /^[" ]*[=+\-@]/.test(cell))).toEqual([]);
     expect((await sendFile(admin, kind, file)).body).toEqual({
       created: 0,
       updated: 0,

@@ -25,6 +25,9 @@ const THOUSANDS = /^[1-9]\d{0,2}([,\u00a0\u202f]\d{3})+$/;
 const SHORTENED = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 const DATABASE_NULL = /^(NULL|\\N)$/;
 const FORMULA_START = /^[=+\-@\t\r＝＋－＠]/;
+/** An Excel set to semicolons ignores a comma file's quotes, and starts a cell at each of these breaks. */
+const INNER_FORMULA = /[;\t\r\n](?=['" ]*[=+\-@＝＋－＠])/g;
+const INNER_MARK = new RegExp(`(${INNER_FORMULA.source})'`, 'g');
 
 /** Text that a spreadsheet would run, or that this reader would take for something else. */
 const MISTAKABLE = new RegExp(
@@ -40,7 +43,7 @@ function isMistakable(text: string): boolean {
 
 /** Puts an apostrophe before text that would not stay text. `readCell` takes it off again. */
 export function markText(text: string): string {
-  return isMistakable(text) ? `'${text}` : text;
+  return (isMistakable(text) ? `'${text}` : text).replace(INNER_FORMULA, (gap) => `${gap}'`);
 }
 
 export function plainText(text: string): string {
@@ -113,7 +116,7 @@ export function cellText(cell: string): string {
 }
 
 export function readCell(cell: string, field: string, rule: FieldRule, spelling: Spelling): Value {
-  const text = cellText(cell);
+  const text = cellText(cell).replace(INNER_MARK, '$1');
   if (text.startsWith("'") && isMistakable(text)) return text.slice(1);
   if (text === NO_RESULT)
     throw new RowFault(
