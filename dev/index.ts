@@ -11,7 +11,11 @@ void loadEngines().then(async () => {
     createElement(
       Fragment,
       null,
-      createElement(App, { device, serverUrl: process.env.EXPO_PUBLIC_SERVER_URL }),
+      createElement(App, {
+        device,
+        serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+        allowsHttp: true,
+      }),
       createElement(DevPanel),
     ),
   );

@@ -20,9 +20,15 @@ import '@/locales';
 
 void SplashScreen.preventAutoHideAsync();
 
-type Props = { device: Device; /** Offered at the first sign-in. */ serverUrl?: string };
+type Props = {
+  device: Device;
+  /** Offered at the first sign-in. */
+  serverUrl?: string;
+  /** False in a release. */
+  allowsHttp: boolean;
+};
 
-export function App({ device, serverUrl = '' }: Props): ReactNode {
+export function App({ device, ...connection }: Props): ReactNode {
   const [telemetry] = useState(() => new Telemetry(device.preferences));
   useEffect(() => device.watchCrashes((error) => telemetry.noteCrash(error)), [device, telemetry]);
   return (
@@ -32,7 +38,7 @@ export function App({ device, serverUrl = '' }: Props): ReactNode {
           <TelemetryContext value={telemetry}>
             <NoticesProvider>
               <StatusBar style="auto" />
-              <Entrance serverUrl={serverUrl} />
+              <Entrance {...connection} />
             </NoticesProvider>
           </TelemetryContext>
         </DeviceContext>
@@ -41,7 +47,7 @@ export function App({ device, serverUrl = '' }: Props): ReactNode {
   );
 }
 
-function Entrance({ serverUrl }: { serverUrl: string }): ReactNode {
+function Entrance({ serverUrl = '', allowsHttp }: Omit<Props, 'device'>): ReactNode {
   const { state, signIn, resume } = useAccount();
   const [hasIcons, iconError] = useFonts(MaterialIcons.font);
   const isReady = state.phase !== 'starting' && (hasIcons || iconError !== null);
@@ -58,6 +64,7 @@ function Entrance({ serverUrl }: { serverUrl: string }): ReactNode {
         serverUrl={state.last?.serverUrl ?? serverUrl}
         login={state.last?.login ?? ''}
         wasEnded={state.wasEnded}
+        allowsHttp={allowsHttp}
         onSignIn={signIn}
       />
     );

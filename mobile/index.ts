@@ -48,5 +48,9 @@ const device: Device = {
 };
 
 registerRootComponent(() =>
-  createElement(App, { device, serverUrl: process.env.EXPO_PUBLIC_SERVER_URL }),
+  createElement(App, {
+    device,
+    serverUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+    allowsHttp: __DEV__,
+  }),
 );

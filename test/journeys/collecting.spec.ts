@@ -87,9 +87,18 @@ test('70 exceeds the open amount and 60 closes the invoice; its receipt is print
   const [shared] = await Promise.all([page.waitForEvent('download'), phone.tap('Share')]);
   expect(await readFile(await shared.path(), 'latin1')).toMatch(/^%PDF/);
   await expect.poll(() => rep.records('attachment')).toMatchObject([{ uploaded: true }]);
+  const buffer = Buffer.from('%PDF-1.4\n');
+  await phone.pickFile('File', { name: 'Remittance.pdf', mimeType: 'application/pdf', buffer });
+  await phone.sees('Remittance.pdf');
+  await phone.picture('collection-attachments');
+  await expect
+    .poll(() => rep.records('attachment'))
+    .toContainEqual(
+      expect.objectContaining({ name: 'Remittance.pdf', ownerType: 'payment', uploaded: true }),
+    );
   await phone.tap('Done');
   await phone.sees('This customer has nothing to pay.');
-  expect(await rep.records('payment')).toHaveLength(1);
+  expect(await rep.records('payment')).toMatchObject([{ visitId: null, lat: 41.6 }]);
   expect(await rep.records('invoice')).toMatchObject([{ paid: 100 }]);
 });
 

@@ -145,6 +145,14 @@ test('a driver optimises the round, delivers in full in three taps, sells from t
   await phone.tap('Confirm delivery');
   await phone.sees('Delivered');
   expect(phone.taps).toBe(3);
+  const buffer = Buffer.from('%PDF-1.4\n');
+  await phone.pickFile('File', { name: 'Gate pass.pdf', mimeType: 'application/pdf', buffer });
+  await expect
+    .poll(() => depot.driver.records('attachment'))
+    .toContainEqual(
+      expect.objectContaining({ name: 'Gate pass.pdf', ownerType: 'delivery', uploaded: true }),
+    );
+  await phone.picture('delivery-attachments');
 
   await phone.tap(/^Customer B near shop/, 'New order', 'Sell from van');
   await phone.sees('4 free on the van');

@@ -31,7 +31,9 @@ test('an order submitted in airplane mode is queued, then submitted when signal 
 
   await phone.setAirplaneMode(false);
   await phone.sees('Submitted');
-  expect(await server.admin.records('order')).toMatchObject([{ total: 10, status: 'submitted' }]);
+  expect(await server.admin.records('order')).toMatchObject([
+    { total: 10, status: 'submitted', visitId: null, lat: 41.6 },
+  ]);
 });
 
 test('a five-line order takes six taps', async ({ server, openPhone }) => {

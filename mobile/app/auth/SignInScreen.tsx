@@ -12,7 +12,7 @@ import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { i18n } from '@/locales';
 import type { SignInValues } from '@/services/core/account';
 import { describeError } from '@/services/core/errors';
-import { normaliseAddress, readSettingsFile } from '@/services/core/serverAddress';
+import { normaliseAddress, readSettingsFile, requireHttps } from '@/services/core/serverAddress';
 
 const schema = credentialsSchema.pick({ login: true, password: true }).extend({
   serverUrl: z
@@ -25,10 +25,17 @@ type Props = {
   serverUrl: string;
   login: string;
   wasEnded: boolean;
+  allowsHttp: boolean;
   onSignIn(values: SignInValues): Promise<void>;
 };
 
-export function SignInScreen({ serverUrl, login, wasEnded, onSignIn }: Props): ReactNode {
+export function SignInScreen({
+  serverUrl,
+  login,
+  wasEnded,
+  allowsHttp,
+  onSignIn,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { pickFile } = useDevice();
   const [failure, setFailure] = useState<unknown>(null);
@@ -40,9 +47,14 @@ export function SignInScreen({ serverUrl, login, wasEnded, onSignIn }: Props): R
     formState: { isSubmitting },
   } = useSchemaForm(schema, { serverUrl, login, password: '' });
 
+  async function signIn(values: SignInValues): Promise<void> {
+    if (!allowsHttp) requireHttps(values.serverUrl);
+    await onSignIn(values);
+  }
+
   async function submit(): Promise<void> {
     setFailure(null);
-    if (!isSubmitting) await handleSubmit(onSignIn)().catch(setFailure);
+    if (!isSubmitting) await handleSubmit(signIn)().catch(setFailure);
   }
 
   async function importSettings(): Promise<void> {

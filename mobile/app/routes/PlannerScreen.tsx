@@ -94,7 +94,11 @@ export function PlannerScreen(): ReactNode {
           </Stack>
         )}
         <Stack flex={5}>
-          <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
+          <Animated.ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+          >
             <Row style={styles.options}>
               {isOffice(user) && <PlanOwnerChip userId={userId} onChange={setUserId} />}
               <Chip icon="add" label={t('planner.add')} onPress={() => setIsAdding(true)} />

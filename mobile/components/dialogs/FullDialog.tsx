@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space, themedStyles } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Row } from '../layout/Stack';
 import { Text } from '../ui/Text';
+import { Overlay } from './Overlay';
 import { Toast } from './Toast';
 
 export type FullDialogProps = {
@@ -30,33 +30,27 @@ export function FullDialog({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={[styles.dialog, insets]}>
+    <Overlay label={title} onClose={onClose} style={styles.dialog}>
+      <View style={[styles.fill, insets]}>
         <Row gap="xs" style={styles.header}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          <Text role="heading" variant="heading" numberOfLines={1} style={styles.fill}>
             {title}
           </Text>
           {actions}
         </Row>
         <View style={styles.body}>{children}</View>
         <View style={styles.footer}>{footer}</View>
-      </GestureHandlerRootView>
+      </View>
       <Toast />
-    </Modal>
+    </Overlay>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  dialog: { flex: 1, backgroundColor: colors.surface },
+  dialog: { backgroundColor: colors.surface },
   header: { padding: space.sm },
-  title: { flex: 1 },
-  body: { flex: 1, paddingHorizontal: space.sm },
+  fill: { flex: 1 },
+  body: { flex: 1, overflow: 'hidden', paddingHorizontal: space.sm },
   footer: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 }));

@@ -1,10 +1,11 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radius, space, themedStyles } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../ui/Text';
+import { Overlay } from './Overlay';
 import { Toast, ToastContext } from './Toast';
 
 type Props = {
@@ -21,36 +22,30 @@ export function Sheet({ title, onClose, fill, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const hasError = use(ToastContext)?.tone === 'danger';
   return (
-    <Modal
+    <Overlay
       transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+      label={title}
+      onClose={onClose}
+      style={[styles.scrim, { paddingTop: top + space.xxxl }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: top + space.xxxl }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, fill && styles.grow, { paddingBottom: bottom }]}>
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.grow}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          {fill ? (
-            children
-          ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          )}
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View style={[styles.sheet, fill && styles.grow, { paddingBottom: bottom }]}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" style={styles.grow}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-      </KeyboardAvoidingView>
+        {fill ? (
+          children
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
       {hasError && <Toast />}
-    </Modal>
+    </Overlay>
   );
 }
 

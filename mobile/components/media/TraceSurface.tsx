@@ -1,6 +1,6 @@
 import type { Size, Spot } from '@shelfround/domain';
 import { useRef, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Image, Keyboard, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 type Props = {
   /** Without a picture it is a blank sheet. */
@@ -27,6 +27,8 @@ export function TraceSurface({ uri, size, label, onTraced, children }: Props): R
   }
 
   function start(event: GestureResponderEvent): void {
+    // A keyboard left open would cover part of the surface.
+    Keyboard.dismiss();
     const { pageX, pageY, locationX, locationY } = event.nativeEvent;
     trace.current = { left: pageX - locationX, top: pageY - locationY, spots: [] };
     follow(event);

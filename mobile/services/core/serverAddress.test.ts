@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { normaliseAddress, readSettingsFile } from './serverAddress';
+import { normaliseAddress, readSettingsFile, requireHttps } from './serverAddress';
 
 const read = (text) => readSettingsFile(new Blob([text]));
 
@@ -37,4 +37,9 @@ test.each([
   ['is far too large', 'https://sales.example.com'.padEnd(20_000), /too large/],
 ])('a settings file that %s is refused, with the cause', async (_, text, cause) => {
   await expect(read(text)).rejects.toThrow(cause);
+});
+
+test('a release refuses a plain HTTP address, and says what it needs', () => {
+  expect(() => requireHttps(normaliseAddress('HTTP://sales.example.com'))).toThrow('https://');
+  expect(() => requireHttps(normaliseAddress('sales.example.com'))).not.toThrow();
 });

@@ -11,6 +11,15 @@ export function normaliseAddress(typed: string): string | null {
   return `${scheme}://${host}${port}`.toLowerCase() + path;
 }
 
+/** A release's system blocks plain HTTP with no word of why, which would look like having no signal. */
+export function requireHttps(address: string): void {
+  if (!address.startsWith('https://'))
+    throw new Refusal(
+      'https_required',
+      'Shelfround needs a secure address, starting with https://. Ask your administrator for it.',
+    );
+}
+
 /** A settings file holds one address: as `{"serverUrl": "…"}`, as `key=…`, or alone. */
 export async function readSettingsFile(file: Blob): Promise<string> {
   if (file.size > MAX_FILE_BYTES)
