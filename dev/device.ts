@@ -3,7 +3,6 @@ import type { Device } from '@/services/device';
 import { images } from '@/services/device/images';
 import { network } from '@/services/device/network';
 import { preferences } from '@/services/device/preferences';
-import { sqlite } from '@/services/device/sqlite';
 import { bluetooth } from './standIns/bluetooth';
 import { calendar } from './standIns/calendar';
 import { camera } from './standIns/camera';
@@ -18,6 +17,7 @@ import { readText } from './standIns/ocr';
 import { makePdf } from './standIns/pdf';
 import { secrets } from './standIns/secrets';
 import { share } from './standIns/share';
+import { sqlite } from './standIns/sqlite';
 
 /** The real adapters where they work in a browser, and stand-ins for the rest. */
 export const device: Device = {

@@ -3,7 +3,10 @@ import dayjs from 'dayjs';
 // A day is `YYYY-MM-DD` in the phone's own time zone. Days are never added as 24 hours.
 
 export function dayOf(moment: Date | string): string {
-  return dayjs(moment).format('YYYY-MM-DD');
+  // Several times quicker than `format`, and lists call this for thousands of rows.
+  const local = dayjs(moment);
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return `${local.year()}-${twoDigits(local.month() + 1)}-${twoDigits(local.date())}`;
 }
 
 export function addDays(day: string, count: number): string {

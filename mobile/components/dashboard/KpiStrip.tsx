@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '@/context/session';
-import { useFocusedQuery, useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
 import { getKpis } from '@/services/entities/kpis';
@@ -35,7 +35,7 @@ export function KpiStrip(): ReactNode {
   const { user } = useProfile();
   const today = useCompanyToday();
   const [month, kpis, ofTeam] = [monthOf(today), SHOWN[user.role], isOffice(user)];
-  const figures = useFocusedQuery(getKpis, { month, kpis, ofTeam }).data;
+  const figures = useLocalQuery(getKpis, { month, kpis, ofTeam }).data;
   const targets = useLocalQuery(listTargets, month, user.id).data;
   if (kpis.length === 0) return null;
 

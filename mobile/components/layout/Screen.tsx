@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useHeaderHeight } from '@react-navigation/elements';
-import { useNavigation } from '@react-navigation/native';
-import { use, useLayoutEffect, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space, themedStyles } from '@/styles/theme';
 import { QueryState, type PendingQuery } from '../data/QueryState';
 import { OfflineStrip } from '../sync/OfflineStrip';
+import { useHeader } from './useHeader';
 
 export type ScreenProps = {
   title: string;
@@ -22,16 +22,10 @@ export type ScreenProps = {
 /** The shell of every screen: header, offline notice, safe areas and the keyboard. */
 export function Screen({ title, actions, footer, fill, children }: ScreenProps): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { left, right, bottom } = useSafeAreaInsets();
   const paddingBottom = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      title,
-      headerRight: actions ? () => <View style={styles.actions}>{actions}</View> : undefined,
-    });
-  }, [navigation, title, actions, styles]);
+  useHeader(title, actions && <View style={styles.actions}>{actions}</View>);
 
   return (
     <KeyboardAvoidingView

@@ -4,7 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
-import { useFocusedQuery, useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
 import { getKpis } from '@/services/entities/kpis';
@@ -20,7 +20,7 @@ type Props = { userId: string; month: string };
 
 export function PhoneFigures(props: Props): ReactNode {
   return (
-    <FigureList {...props} query={useFocusedQuery(getKpis, { month: props.month, kpis: KPIS })} />
+    <FigureList {...props} query={useLocalQuery(getKpis, { month: props.month, kpis: KPIS })} />
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFocusedQuery } from '@/hooks/core/useLocalQuery';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { getVisitScore } from '@/services/entities/storeScores';
 import { formatNumber } from '@/utils/format';
 import { Item } from '../data/Item';
@@ -15,7 +15,7 @@ const TREND_COLORS = { up: 'success', down: 'danger', same: 'muted' } as const;
 
 export function StoreScoreCard({ visitId }: { visitId: string }): ReactNode {
   const { t } = useTranslation();
-  const result = useFocusedQuery(getVisitScore, visitId).data;
+  const result = useLocalQuery(getVisitScore, visitId).data;
   if (!result) return null;
 
   const { score, change, parts, fixes } = result;

@@ -1,15 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
   keepPreviousData,
   QueryClient,
   useQuery,
+  useQueryClient,
+  type Query,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '@/context/session';
 import type { LocalDatabase } from '@/services/core/database';
-import type { Session } from '@/services/core/session';
 import { storeOn, type Store } from '@/services/core/store';
 
 type Read<Args extends unknown[], T> = (store: Store, ...args: Args) => Promise<T>;
@@ -17,25 +18,53 @@ type Read<Args extends unknown[], T> = (store: Store, ...args: Args) => Promise<
 type Found<T> = Exclude<T, undefined> | (undefined extends T ? null : never);
 
 /** For each service function: its part of the query key, and every table that it has been seen to read. */
-const readers = new Map<unknown, { id: number; tables: Set<string> }>();
+type Reader = { id: number; tables: Set<string> };
 
-function optionsFor<Args extends unknown[], T>(
-  { store, database }: Session,
-  read: Read<Args, T>,
-  args: Args,
-): UseQueryOptions<Found<T>> {
+const readers = new Map<unknown, Reader>();
+
+function readerOf(read: unknown): Reader {
   const reader = readers.get(read) ?? { id: readers.size, tables: new Set<string>() };
   readers.set(read, reader);
-  return {
-    queryKey: ['local', reader.id, ...args],
-    queryFn: async () =>
-      ((await database.snapshot(reader.tables, (db) => read(storeOn(db, store), ...args))) ??
-        null) as Found<T>,
+  return reader;
+}
+
+function isBehind({ state }: Query): boolean {
+  return state.isInvalidated || state.data === undefined;
+}
+
+/** Behind another screen a query rests, and it catches up when its own comes back into view. */
+function useRead<Args extends unknown[], T>(
+  read: Read<Args, T>,
+  args: Args,
+  placeholderData?: UseQueryOptions<Found<T>>['placeholderData'],
+): UseQueryResult<Found<T>> {
+  const { store, database } = useSession();
+  const client = useQueryClient();
+  const navigation = use(NavigationContext);
+  const reader = readerOf(read);
+  // Screens share no results: a form must never open on a copy that has been resting.
+  const queryKey = ['local', use(NavigationRouteContext)?.key, reader.id, ...args];
+
+  const catchUp = useEffectEvent(() =>
+    client.refetchQueries({ queryKey, exact: true, predicate: isBehind }, { cancelRefetch: false }),
+  );
+  const rest = useEffectEvent(() => client.cancelQueries({ queryKey, exact: true }));
+  useEffect(() => navigation?.addListener('blur', () => void rest()), [navigation]);
+  useEffect(() => navigation?.addListener('focus', () => void catchUp()), [navigation]);
+
+  return useQuery<Found<T>>({
+    queryKey,
+    queryFn: async ({ signal }) =>
+      ((await database.snapshot(reader.tables, signal, (db) =>
+        read(storeOn(db, store), ...args),
+      )) ?? null) as Found<T>,
     meta: reader,
+    // A function, so that leaving a screen does not redraw it.
+    enabled: () => navigation?.isFocused() ?? true,
+    placeholderData,
     staleTime: Infinity,
-    // A form must never open on a cached copy that is about to be refreshed.
     gcTime: 0,
-  };
+  });
 }
 
 /** Runs an entity service's function, and again whenever a table that it read is written. Pass the function itself, not a closure. */
@@ -43,7 +72,7 @@ export function useLocalQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useQuery(optionsFor(useSession(), read, args));
+  return useRead(read, args);
 }
 
 /** The same, but the last result stays on screen while new arguments load. For lists and searches. */
@@ -51,15 +80,7 @@ export function useSteadyQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useQuery({ ...optionsFor(useSession(), read, args), placeholderData: keepPreviousData });
-}
-
-/** The same, but it rests while another screen is in front. For a read that costs too much to waste. */
-export function useFocusedQuery<Args extends unknown[], T>(
-  read: Read<Args, T>,
-  ...args: Args
-): UseQueryResult<Found<T>> {
-  return useQuery({ ...optionsFor(useSession(), read, args), enabled: useIsFocused() });
+  return useRead(read, args, keepPreviousData);
 }
 
 /** The query client of one session, kept in step with its database. */

@@ -6,7 +6,11 @@ import { listColleagues } from './territoryUsers';
 
 const QUERIES = kpiQueries({
   isIn: (value, list) => `${value} IN (SELECT value FROM json_each(${list}))`,
-  dayNumber: (instant) => `(SELECT count(*) FROM json_each(:dayStarts) WHERE value <= ${instant})`,
+  dayNumber(instant) {
+    // Days differ in length by an hour or two at most, so only the nearest start is in doubt.
+    const nearest = `CAST(julianday(${instant}) - julianday(:start) + 0.5 AS INTEGER)`;
+    return `${nearest} + coalesce((:dayStarts ->> ${nearest}) <= ${instant}, 0)`;
+  },
   hasProduct: (lines, productId) =>
     `EXISTS (SELECT 1 FROM json_each(${lines}) WHERE value ->> 'productId' = ${productId} AND value ->> 'qty' > 0)`,
   stands: (id) =>

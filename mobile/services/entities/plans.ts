@@ -7,7 +7,7 @@ import {
   type Visit,
 } from '@shelfround/domain';
 import dayjs from 'dayjs';
-import { and, between, eq, gte, isNotNull, lte, max, ne, or, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, isNotNull, lte, ne, or, sql } from 'drizzle-orm';
 import { dayBounds, dayOf } from '@/utils/days';
 import { createRecord, findRecord, updateRecord } from '../core/outbox/records';
 import { matches, type ListRequest } from '../core/queries';
@@ -76,8 +76,9 @@ export async function listScheduled(
   { userId, day }: PlanDay,
   today: string,
 ): Promise<Scheduled[]> {
+  const visitedAt = sql`coalesce(${visits.checkInAt}, ${visits.plannedAt})`;
   const lastVisit = store.db
-    .select({ at: max(sql`coalesce(${visits.checkInAt}, ${visits.plannedAt})`) })
+    .select({ visitedAt })
     .from(visits)
     .where(
       and(
@@ -86,7 +87,7 @@ export async function listScheduled(
         ne(visits.status, 'skipped'),
         or(ne(visits.status, 'planned'), gte(visits.plannedAt, dayBounds(today)[0])),
       ),
-    );
+    ).orderBy(desc(visitedAt)).limit(1);
   const rows = await store.db
     .select({ ...stopFields, visitWeekdays, visitEveryWeeks, at: sql<string | null>`${lastVisit}` })
     .from(customers)

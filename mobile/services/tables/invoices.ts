@@ -1,5 +1,5 @@
 import { invoiceSchema, type OrderLine } from '@shelfround/domain';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { recordColumns } from './columns';
@@ -22,6 +22,8 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoice_customer').on(table.customerId),
     index('invoice_due').on(table.dueDate),
+    index('invoice_open').on(table.dueDate).where(sql`paid < amount`),
+    index('invoice_order').on(table.orderId).where(sql`"orderId" IS NOT NULL`),
   ],
 );
 

@@ -31,7 +31,8 @@ export const orders = sqliteTable(
   },
   (table) => [
     index('order_time').on(table.orderedAt),
-    index('order_customer').on(table.customerId),
+    index('order_status').on(table.status, table.orderedAt),
+    index('order_customer').on(table.customerId, table.status),
   ],
 );
 

@@ -1,8 +1,13 @@
 import { visitSchema, type VisitFlag, type VisitStatus } from '@shelfround/domain';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql, type SQL } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { recordColumns } from './columns';
+
+/** drizzle-kit cuts an index's expression at each comma, and quotes any piece that it was not given. */
+function expression(text: string): SQL[] {
+  return text.split(',').map((piece) => sql.raw(piece));
+}
 
 export const visits = sqliteTable(
   'visit',
@@ -27,7 +32,11 @@ export const visits = sqliteTable(
   },
   (table) => [
     index('visit_day').on(table.userId, table.plannedAt),
-    index('visit_customer').on(table.customerId),
+    index('visit_customer').on(table.customerId, ...expression('coalesce("checkInAt", "plannedAt")')),
+    // Answers the month's KPIs without reading a row.
+    index('visit_made')
+      .on(table.userId, ...expression('coalesce("checkInAt", "checkOutAt", "plannedAt")'), table.customerId, table.storeScore)
+      .where(sql`status = 'completed'`),
   ],
 );
 

@@ -8,6 +8,7 @@ import { HandoverColumns } from './handover-columns.ts';
 
 @Entity('delivery')
 @Index(['driverId', 'date'])
+@Index(['updatedAt'], { where: `flags <> '[]'` })
 @Index(['customerId', 'deliveredAt'])
 export class DeliveryEntity extends HandoverColumns implements Delivery {
   @Index() @ReferenceColumn(() => OrderEntity) orderId!: string;

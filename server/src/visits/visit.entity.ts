@@ -11,6 +11,7 @@ import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('visit')
 @Index(['userId', 'plannedAt'])
+@Index(['updatedAt'], { where: `flags <> '[]'` })
 @Index(['userId'], { where: `status = 'in_progress'` })
 export class VisitEntity extends RecordEntity implements Visit {
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
