@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.ts', 'test/**', 'bench/screens/**'];
+const TESTS = ['**/*.test.ts', 'test/**', 'bench/{screens,endpoints}/**'];
 /** Imports run one way, from the first of these to the last, and on to the domain. */
 const LAYERS = ['app', 'components', 'hooks', 'context', 'services'];
 
