@@ -41,10 +41,15 @@ export function ensureDatabase(url: string): Promise<void> {
   });
 }
 
-export async function dropDatabase(url: string): Promise<void> {
-  await administer((client) =>
-    client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameIn(url))} WITH (FORCE)`),
-  );
+/** `WITH (FORCE)` can be refused to an ordinary role while autovacuum is at work in the database. */
+export function dropDatabase(url: string): Promise<void> {
+  return administer(async (client) => {
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [nameIn(url)],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(nameIn(url))}`);
+  });
 }
 
 export async function createScratchDatabase(): Promise<string> {

@@ -53,7 +53,7 @@ test('work outside a territory changes no report, list or export inside it', asy
     `?customerId=${far.customer.id}`,
   ];
   const asked = lists.flatMap((path) => [
-    ['A', path],
+    ['A', path === '/reports/kpis' ? path + filters[1] : path],
     ...[...'RDWS'].flatMap((letter) => filters.map((filter) => [letter, path + filter])),
   ]);
   const ask = () =>
@@ -79,7 +79,9 @@ test('work outside a territory changes no report, list or export inside it', asy
   expect(
     changed.filter(([letter, path]) => letter !== 'A' && !isClerksStock(letter, path)),
   ).toEqual([]);
-  expect(changed.filter(([letter]) => letter === 'A').map(([, path]) => path)).toEqual(lists);
+  expect(
+    changed.filter(([letter]) => letter === 'A').map(([, path]) => path.split('?')[0]),
+  ).toEqual(lists);
 });
 
 const read = (path) => (user, record, site) => user.send('GET', path(record, site));
@@ -93,6 +95,12 @@ test.each([
   ['a visit’s picture', 'RDSA | RSA | A', 'visit', readPicture('visit')],
   ['an answer’s picture', 'RDSA | RSA | A', 'answer', readPicture('answer')],
   ['a payment’s receipt', 'RDSA | RDSA | A', 'payment', readPicture('payment')],
+  ...['order', 'return', 'payment'].map((entity) => [
+    `an old ${entity}`,
+    'RDSA | SA | A',
+    entity,
+    read(({ id }) => `/reports/documents/${id}`),
+  ]),
   ['a visit’s review', 'RDSA | SA | A', 'visit', read(({ id }) => `/reports/visits/${id}`)],
   ['a day’s review', 'RDWSA | WSA | WA', 'dayClose', read(({ id }) => `/day-closes/${id}/review`)],
   [

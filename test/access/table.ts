@@ -89,6 +89,7 @@ export const ROUTES = {
   'POST /attention/seals': 'RDWSA',
 
   'GET /reports/kpis': 'RDWSA',
+  'GET /reports/documents/{id}': 'RDWSA',
   'GET /reports/sales': 'RDSA',
   'GET /reports/visits': 'RDSA',
   'GET /reports/visits/{id}': 'RDSA',

@@ -59,7 +59,7 @@ async function upsetServers(world, roll, round) {
   }
   if (round % 3 === 1 && world.count('connections cut')) {
     await server.sql(
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()',
     );
   }
   if (round % 12 === 2 && world.count('server killed')) {
