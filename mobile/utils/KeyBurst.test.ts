@@ -34,3 +34,13 @@ test('a person typing a search or a quantity is no scan', () => {
   expect(type(new KeyBurst(), '', 'cola zero', { msPerKey: 150 })).toBeNull();
   expect(type(new KeyBurst(), '', '1200')).toBeNull();
 });
+
+test.each([
+  ['a quantity', true, { code: '59001270', before: '' }],
+  ['a search', false, null],
+])('eight digits that reach %s slowly are a scan: %s', (_, isQuantity, scan) => {
+  const [burst, code] = [new KeyBurst(), '59001270'];
+  for (let at = 0; at < code.length; at++)
+    burst.change(code.slice(0, at), code.slice(0, at + 1), at * 200);
+  expect(burst.enter(1600, isQuantity)).toEqual(scan);
+});

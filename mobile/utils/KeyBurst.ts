@@ -3,6 +3,8 @@ const PAUSE_MS = 300;
 /** Nobody types this fast on a phone. */
 const MS_PER_KEY = 80;
 const SHORTEST_CODE = 5;
+/** As long as an EAN-8, which no quantity is. */
+const NO_QUANTITY = 8;
 
 /** Tells a keyboard-type scanner from a person, by how a text field's content grows. */
 export class KeyBurst {
@@ -34,12 +36,14 @@ export class KeyBurst {
   }
 
   /** At Enter: the code, and what the field held before it. Null if a person was typing. */
-  enter(now: number): { code: string; before: string } | null {
+  enter(now: number, isQuantity = false): { code: string; before: string } | null {
     const code = this.text.slice(this.start).trim();
-    const isScan =
+    const isFast =
       code.length >= SHORTEST_CODE &&
       now - this.lastAt <= PAUSE_MS &&
       now - this.firstAt <= code.length * MS_PER_KEY;
+    // A busy phone hears even a scanner's keys slowly.
+    const isScan = isFast || (isQuantity && code.length >= NO_QUANTITY);
     this.lastAt = -Infinity;
     return isScan ? { code, before: this.before } : null;
   }

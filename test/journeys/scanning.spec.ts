@@ -50,8 +50,22 @@ test('keyboard-type and Bluetooth scanners add lines, and no digit lands in a fi
 }) => {
   const phone = await openPhone((await store(server)).rep);
   const { page } = phone;
-  const type = (...codes) =>
-    page.keyboard.type(codes.map((code) => `${code}\n`).join(''), { delay: 20 });
+  // The app's clock moves 20 ms a key, however long this machine takes over each.
+  async function type(...codes) {
+    const restore = await page.evaluateHandle(() => {
+      const { now } = Date;
+      let time = now();
+      const tick = () => (time += 20);
+      Date.now = () => time;
+      addEventListener('keydown', tick, true);
+      return () => {
+        Date.now = now;
+        removeEventListener('keydown', tick, true);
+      };
+    });
+    await page.keyboard.type(codes.map((code) => `${code}\n`).join(''), { delay: 20 });
+    await restore.evaluate((run) => run());
+  }
   const beam = (code) => page.evaluate((sent) => nearby.scan(sent), code);
   await phone.tap('Settings', /Pair a scanner/, /Ring scanner/, 'Test scanner');
   await phone.sees('Connected. Scan any barcode.');

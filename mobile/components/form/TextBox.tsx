@@ -35,7 +35,7 @@ export function TextBox({ ref, ...given }: TextInputProps & { ref?: Ref<TextInpu
         props.onChangeText?.(text);
       }}
       onSubmitEditing={(event) => {
-        const scan = burst.enter(Date.now());
+        const scan = burst.enter(Date.now(), props.keyboardType === 'number-pad');
         if (!scan) return props.onSubmitEditing?.(event);
         props.onChangeText?.(scan.before);
         scanner.onCode(scan.code);
