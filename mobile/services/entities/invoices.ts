@@ -1,13 +1,14 @@
 import { checkInvoice, groupBy, openBalance, Refusal, type Invoice } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, lt } from 'drizzle-orm';
 import { delta } from '../core/outbox/patches';
 import { createRecord, type Expected } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
-import { isIn, matches, type ListRequest } from '../core/queries';
+import { isIn, type ListRequest } from '../core/queries';
 import { nextNumber, type Store } from '../core/store';
 import { credits } from '../tables/credit';
 import { customers } from '../tables/customers';
 import { invoices, invoiceType } from '../tables/invoices';
+import { matchesDocument } from './documentSearch';
 import { territoryWithChildren } from './territories';
 
 export type InvoiceValues = Pick<
@@ -71,7 +72,7 @@ export async function listInvoices(
         orderId ? eq(invoices.orderId, orderId) : undefined,
         dueBefore ? lt(invoices.dueDate, dueBefore) : undefined,
         state && STATES[state],
-        matches(sql`concat_ws(' ', lower(${invoices.number}), ${customers.search})`, search),
+        matchesDocument(invoices, search),
       ),
     )
     .orderBy(state === 'open' ? invoices.dueDate : desc(invoices.dueDate))

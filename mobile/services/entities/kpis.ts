@@ -1,8 +1,14 @@
-import { kpiParameters, kpiQueries, kpiValue, type Kpi, type Kpis } from '@shelfround/domain';
+import { chunks, kpiParameters, kpiQueries, kpiValue, type Kpi, type Kpis } from '@shelfround/domain';
+import type { Db } from '../core/database';
 import type { Store } from '../core/store';
 import { monitorings } from '../tables/monitorings';
 import { getCompany } from './settings';
 import { listColleagues } from './territoryUsers';
+
+/** A read can be given up only between statements, so a large team is counted in parts. */
+const USERS_PER_STATEMENT = 10;
+
+const REFUSED = `SELECT "recordId" FROM "outbox" WHERE status = 'failed' AND op = 'create'`;
 
 const QUERIES = kpiQueries({
   isIn: (value, list) => `${value} IN (SELECT value FROM json_each(${list}))`,
@@ -13,8 +19,8 @@ const QUERIES = kpiQueries({
   },
   hasProduct: (lines, productId) =>
     `EXISTS (SELECT 1 FROM json_each(${lines}) WHERE value ->> 'productId' = ${productId} AND value ->> 'qty' > 0)`,
-  stands: (id) =>
-    `${id} NOT IN (SELECT "recordId" FROM "outbox" WHERE status = 'failed' AND op = 'create')`,
+  // The first half spares reading each row for its id.
+  stands: (id) => `(NOT EXISTS (${REFUSED}) OR ${id} NOT IN (${REFUSED}))`,
   // A phone holds its user's territories and no others.
   coverage: `SELECT u.value AS "userId", t.id AS "territoryId" FROM "territory" t, json_each(:userIds) u`,
 });
@@ -27,6 +33,16 @@ type Request = {
   ofTeam?: boolean;
 };
 
+function tally(db: Db, kpi: Kpi, parameters: Record<string, string | string[]>): Promise<unknown[][]> {
+  const values: string[] = [];
+  const query = QUERIES[kpi].replace(/:(\w+)/g, (_, name: string) => {
+    const value = parameters[name];
+    values.push(typeof value === 'string' ? value : JSON.stringify(value));
+    return '?';
+  });
+  return db.raw(query, values);
+}
+
 /** From what this phone holds, unsent work included. That is enough for the current month. */
 export async function getKpis(
   store: Store,
@@ -36,8 +52,9 @@ export async function getKpis(
   const users = ofTeam
     ? await listColleagues(store, { search: '', limit: Infinity })
     : [{ id: userId }];
+  const userIds = users.map(({ id }) => id);
   const parameters = kpiParameters({
-    userIds: users.map(({ id }) => id),
+    userIds,
     month,
     now: clock.now(),
     timeZone: (await getCompany(store)).timeZone,
@@ -46,13 +63,10 @@ export async function getKpis(
 
   const figures: Partial<Kpis> = {};
   for (const kpi of kpis) {
-    const values: string[] = [];
-    const query = QUERIES[kpi].replace(/:(\w+)/g, (_, name: string) => {
-      const value = parameters[name];
-      values.push(typeof value === 'string' ? value : JSON.stringify(value));
-      return '?';
-    });
-    const rows = await db.raw(query, values);
+    // Orders are indexed by time alone, so each part would go through them all.
+    const parts = kpi === 'sales_value' ? [userIds] : chunks(userIds, USERS_PER_STATEMENT);
+    const rows: unknown[][] = [];
+    for (const part of parts) rows.push(...(await tally(db, kpi, { ...parameters, userIds: part })));
     figures[kpi] = kpiValue(
       kpi,
       rows.map(([, part, whole]) => ({ part: Number(part), whole: Number(whole) })),

@@ -1,12 +1,13 @@
 import type { Order, OrderEvent, OrderLine, OrderStatus } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { getRecord, updateRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
-import { matches, type ListRequest } from '../core/queries';
+import { type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
 import { orders, orderType } from '../tables/orders';
 import { workLabel } from './customers';
+import { matchesDocument } from './documentSearch';
 import { withProducts, type WithProduct } from './products';
 import { findUser } from './users';
 
@@ -48,7 +49,7 @@ export function listOrders(
         customerId ? eq(orders.customerId, customerId) : undefined,
         visitId ? eq(orders.visitId, visitId) : undefined,
         statuses && inArray(orders.status, statuses),
-        matches(sql`concat_ws(' ', lower(${orders.number}), ${customers.search})`, search),
+        matchesDocument(orders, search),
       ),
     )
     .orderBy(desc(orders.orderedAt))
