@@ -18,7 +18,6 @@ import { Navigation } from './Navigation';
 
 type Start = Pick<Profile, 'company'> & {
   user?: Profile['user'];
-  hasSynced: boolean;
   openVisitId?: string;
 };
 
@@ -26,9 +25,13 @@ async function readStart(store: Store): Promise<Start> {
   return {
     user: await findUser(store, store.userId),
     company: await getCompany(store),
-    hasSynced: Boolean(await getLastSync(store)),
     openVisitId: (await findVisitInProgress(store))?.id,
   };
+}
+
+/** Apart from `readStart`, because every sync writes the table that this reads. */
+async function readHasSynced(store: Store): Promise<boolean> {
+  return Boolean(await getLastSync(store));
 }
 
 export function SignedIn(): ReactNode {
@@ -48,7 +51,9 @@ export function SignedIn(): ReactNode {
 function WithProfile({ reopensVisit }: { reopensVisit: boolean }): ReactNode {
   const { account } = useSession();
   const query = useLocalQuery(readStart);
-  const { user, company, hasSynced, openVisitId } = query.data ?? {};
+  // Reads run in order, so the start is up to date by the time this turns true.
+  const synced = useLocalQuery(readHasSynced);
+  const { user, company, openVisitId } = query.data ?? {};
   const profile = useMemo<Profile | undefined>(
     () =>
       company && {
@@ -65,9 +70,10 @@ function WithProfile({ reopensVisit }: { reopensVisit: boolean }): ReactNode {
   );
 
   if (!profile) return <QueryState query={query} />;
+  if (synced.data === undefined) return <QueryState query={synced} />;
   return (
     <ProfileContext value={profile}>
-      {hasSynced ? (
+      {synced.data ? (
         <Navigation openVisitId={reopensVisit ? openVisitId : undefined} />
       ) : (
         <FirstSyncScreen />

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { MAX_QUANTITY } from '@shelfround/domain';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/buttons/IconButton';
 import { ListScreen } from '@/components/data/ListScreen';
@@ -13,6 +13,7 @@ import { ProductScanner } from '@/components/scanning/ProductScanner';
 import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
 import { useFaults } from '@/hooks/core/useFaults';
+import { useFirstResult } from '@/hooks/core/useFirstResult';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
@@ -27,12 +28,20 @@ export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>
   const { t } = useTranslation();
   const draft = useLocalQuery(getDraft, route.params.customerId);
   const assortment = useLocalQuery(hasAssortment, route.params.customerId);
-  if (!draft.data || assortment.data === undefined)
-    return <PendingScreen title={t('orders.new')} query={draft.data ? assortment : draft} />;
-  return <OrderForm saved={draft.data} isAssorted={assortment.data} />;
+  const saved = useFirstResult(draft);
+  if (!saved || assortment.data === undefined)
+    return <PendingScreen title={t('orders.new')} query={saved ? assortment : draft} />;
+  return <OrderForm saved={saved} isAssorted={assortment.data} />;
 }
 
-function OrderForm({ saved, isAssorted }: { saved: OrderDraft; isAssorted: boolean }): ReactNode {
+/** Each tap saves the draft, which must not draw the form a second time. */
+const OrderForm = memo(function OrderForm({
+  saved,
+  isAssorted,
+}: {
+  saved: OrderDraft;
+  isAssorted: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useProfile();
@@ -136,4 +145,4 @@ function OrderForm({ saved, isAssorted }: { saved: OrderDraft; isAssorted: boole
       {isNoting && <NoteSheet draft={draft} onClose={() => setIsNoting(false)} />}
     </ProductScanner>
   );
-}
+});
