@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { groupBy } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Item } from '@/components/data/Item';
-import { Panel } from '@/components/layout/Panel';
+import { MenuGrid } from '@/components/dashboard/MenuGrid';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useProfile } from '@/context/session';
@@ -11,7 +9,6 @@ import { MENU } from '@/navigation/menu';
 
 export function MenuScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { role } = useProfile().user;
   const sections = groupBy(
     MENU.filter(({ roles }) => roles.includes(role)),
@@ -21,16 +18,7 @@ export function MenuScreen(): ReactNode {
     <Screen title={t('menu.title')}>
       {[...sections].map(([section, entries]) => (
         <Section key={section} title={t(`menu.sections.${section}`)}>
-          <Panel>
-            {entries.map(({ screen, icon, label }) => (
-              <Item
-                key={screen}
-                icon={icon}
-                title={t(label)}
-                onPress={() => navigation.navigate(screen as never)}
-              />
-            ))}
-          </Panel>
+          <MenuGrid entries={entries} />
         </Section>
       ))}
     </Screen>

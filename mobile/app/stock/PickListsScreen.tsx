@@ -12,7 +12,7 @@ import { Pill } from '@/components/ui/Pill';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { useChosenLocation } from '@/hooks/stock/useChosenLocation';
 import { useShownDay } from '@/hooks/today/useShownDay';
-import { listPickLists, type PickList } from '@/services/entities/pickLists';
+import { hasLoad, listPickLists, type PickList } from '@/services/entities/pickLists';
 
 export function PickListsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -59,12 +59,12 @@ export function PickListsScreen(): ReactNode {
   );
 }
 
-function PickPill({ list: { van, lines } }: { list: PickList }): ReactNode {
+function PickPill({ list }: { list: PickList }): ReactNode {
   const { t } = useTranslation();
-  if (!van) return <Pill tone="neutral" label={t('picking.noVan')} />;
-  if (lines.some(({ short }) => short > 0))
+  if (!list.van) return <Pill tone="neutral" label={t('picking.noVan')} />;
+  if (list.lines.some(({ short }) => short > 0))
     return <Pill tone="danger" label={t('picking.short')} />;
-  return lines.some(({ toLoad }) => toLoad > 0) ? (
+  return hasLoad(list) ? (
     <Pill tone="warning" label={t('picking.toLoad')} />
   ) : (
     <Pill tone="success" label={t('picking.loaded')} />

@@ -41,7 +41,7 @@ export function StockHistoryScreen({
       list={list}
       filters={
         <Headline label={nameOf(locationId)} value={formatNumber(product?.qty ?? 0)}>
-          <Text variant="small" color="muted">
+          <Text variant="small" color="onHeroMuted">
             {t('stock.lastDays', { days: STOCK_HISTORY_DAYS })}
           </Text>
         </Headline>

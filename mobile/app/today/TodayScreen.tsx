@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { SELLERS } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/buttons/Button';
 import { IconButton } from '@/components/buttons/IconButton';
 import { DaySwitcher } from '@/components/dashboard/DaySwitcher';
 import { KpiStrip } from '@/components/dashboard/KpiStrip';
-import { Shortcuts } from '@/components/dashboard/Shortcuts';
+import { MenuGrid } from '@/components/dashboard/MenuGrid';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
 import { RoundSection } from '@/components/deliveries/DeliverySections';
 import { Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
+import { DayActions } from '@/components/today/DayActions';
 import { OpenVisits } from '@/components/today/OpenVisits';
 import { OwnTasks } from '@/components/today/OwnTasks';
 import { SetupChecklist } from '@/components/today/SetupChecklist';
@@ -21,6 +21,7 @@ import { useProfile } from '@/context/session';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { useDayEvents } from '@/hooks/today/useCalendar';
 import { useShownDay } from '@/hooks/today/useShownDay';
+import { MENU } from '@/navigation/menu';
 import { listRound } from '@/services/entities/deliveries';
 import { listDayStops } from '@/services/entities/visits';
 
@@ -50,29 +51,23 @@ export function TodayScreen(): ReactNode {
         </>
       }
       footer={
-        maySell && (
-          <Button
-            icon="route"
-            label={t('today.plan')}
-            onPress={() => navigation.navigate('Planner')}
-          />
-        )
+        maySell && <DayActions round={round} stops={stops.data ?? []} isToday={day === today} />
       }
     >
+      {role === 'admin' && <SetupChecklist />}
       <Stack>
         <KpiStrip />
+        <MenuGrid entries={MENU.filter(({ onTodayFor }) => onTodayFor?.includes(role))} />
         <DaySwitcher day={day} today={today} onChange={setDay} />
-        <Shortcuts />
         <OpenVisits />
       </Stack>
-      {role === 'admin' && <SetupChecklist />}
       <RoundSection stops={round} />
       {stops.data ? <Timeline stops={stops.data} events={events} /> : <QueryState query={stops} />}
-      {stops.data?.length === 0 && round.length === 0 && (
+      {maySell && stops.data?.length === 0 && round.length === 0 && (
         <EmptyState
           icon="event-available"
           title={t('today.emptyTitle')}
-          message={maySell ? t('today.emptyMessage') : undefined}
+          message={t('today.emptyMessage')}
         />
       )}
       {isDenied && (

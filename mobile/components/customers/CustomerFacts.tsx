@@ -16,12 +16,7 @@ export function CustomerFacts({ customer }: { customer: CustomerProfile }): Reac
   return (
     <Section title={t('customers.details')}>
       <Panel>
-        <Fact label={t('customers.code')} value={code} />
         {address ? <Fact label={t('customers.address')} value={address} /> : null}
-        <Fact
-          label={t('customers.coordinates')}
-          value={hasPin(customer) ? formatPoint(customer) : t('customers.noPin')}
-        />
         {territoryName ? <Fact label={t('customers.territory')} value={territoryName} /> : null}
         <Fact
           label={t('customers.creditLimit')}
@@ -33,6 +28,11 @@ export function CustomerFacts({ customer }: { customer: CustomerProfile }): Reac
         {hasSchedule(customer) && (
           <Fact label={t('schedule.title')} value={formatSchedule(customer)} />
         )}
+        <Fact label={t('customers.code')} value={code} />
+        <Fact
+          label={t('customers.coordinates')}
+          value={hasPin(customer) ? formatPoint(customer) : t('customers.noPin')}
+        />
       </Panel>
     </Section>
   );

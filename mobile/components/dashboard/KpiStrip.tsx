@@ -2,19 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { isOffice, monthOf, targetPace, type Kpi, type Role } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
 import { getKpis } from '@/services/entities/kpis';
 import { listTargets } from '@/services/entities/targets';
-import { radius, space, themedStyles } from '@/styles/theme';
 import { formatShortMonth } from '@/utils/format';
 import { Touchable } from '../buttons/Touchable';
-import { PACE_COLORS } from '../targets/TargetMeter';
+import { Hero } from '../layout/Hero';
 import { ProgressBar } from '../ui/ProgressBar';
-import { Text } from '../ui/Text';
+import { HeroFigure } from './HeroFigure';
 
 const OF_TEAM: Kpi[] = ['sales_value', 'visits', 'compliance', 'perfect_store'];
 
@@ -29,7 +27,6 @@ const SHOWN: Record<Role, Kpi[]> = {
 /** This month's figures: the user's own with a bar for each target, or for the office the team's. */
 export function KpiStrip(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const format = useKpiFormat();
   const { user } = useProfile();
@@ -44,44 +41,35 @@ export function KpiStrip(): ReactNode {
       testID="kpi strip"
       accessibilityHint={t(ofTeam ? 'kpis.teamThisMonth' : 'kpis.thisMonth')}
       onPress={() => navigation.navigate(ofTeam ? 'TeamBoard' : 'Figures')}
-      style={styles.strip}
     >
-      {kpis.map((kpi) => {
-        const target = ofTeam ? undefined : targets?.find(({ metric }) => metric === kpi);
-        const pace = target && targetPace(target, figures?.[kpi] ?? null, today);
-        const name = t(`kpis.names.${kpi}`);
-        return (
-          <View key={kpi} style={styles.cell}>
-            <Text variant="strong" align="center">
-              {format(kpi, figures?.[kpi])}
-            </Text>
-            <Text variant="caption" color="muted" align="center" style={styles.name}>
-              {kpi === 'sales_value'
-                ? t('kpis.monthSales', { month: formatShortMonth(month) })
-                : name}
-            </Text>
-            {pace && (
-              <ProgressBar thin label={name} share={pace.share} color={PACE_COLORS[pace.state]} />
-            )}
-          </View>
-        );
-      })}
+      <Hero>
+        {kpis.map((kpi) => {
+          const target = ofTeam ? undefined : targets?.find(({ metric }) => metric === kpi);
+          const pace = target && targetPace(target, figures?.[kpi] ?? null, today);
+          const name = t(`kpis.names.${kpi}`);
+          const isBehind = pace?.state === 'behind' || pace?.state === 'missed';
+          return (
+            <HeroFigure
+              key={kpi}
+              value={format(kpi, figures?.[kpi])}
+              label={
+                kpi === 'sales_value'
+                  ? t('kpis.monthSales', { month: formatShortMonth(month) })
+                  : name
+              }
+            >
+              {pace && (
+                <ProgressBar
+                  onHero
+                  label={name}
+                  share={pace.share}
+                  color={isBehind ? 'onHeroWarning' : 'onHero'}
+                />
+              )}
+            </HeroFigure>
+          );
+        })}
+      </Hero>
     </Touchable>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radius.md,
-    backgroundColor: colors.surface,
-  },
-  cell: { flexGrow: 1, gap: 2 },
-  name: { fontWeight: '400' },
-}));

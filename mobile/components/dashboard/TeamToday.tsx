@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayInZone, type MemberProgress } from '@shelfround/domain';
+import { dayInZone, sumMoney, type MemberProgress } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
 import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
-import { formatMoment, formatTime, joinFacts } from '@/utils/format';
+import { formatMoment, formatNumber, formatTime, joinFacts } from '@/utils/format';
 import { Meter } from '../data/Meter';
+import { Hero } from '../layout/Hero';
+import { Stack } from '../layout/Stack';
 import { ReportSection } from '../reports/ReportSection';
 import { Text } from '../ui/Text';
+import { HeroFigure } from './HeroFigure';
 
 export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode {
   const { t } = useTranslation();
@@ -39,25 +42,48 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
   }
 
   return (
-    <ReportSection title={t('today.title')} query={query} empty={t('dashboard.noTeam')}>
-      {(team) =>
-        team.map((member) => {
-          const { id, name, stops, done, phones } = member;
-          return (
-            <Meter
-              key={id}
-              title={name}
-              figure={figureOf(member)}
-              share={stops > 0 ? done / stops : undefined}
-              note={noteOn(member)}
-              onPress={() => open(member)}
-            >
-              <LastSyncs phones={phones} today={today} />
-            </Meter>
-          );
-        })
-      }
-    </ReportSection>
+    <Stack gap="lg">
+      {query.data?.length ? <Totals team={query.data} /> : null}
+      <ReportSection title={t('today.title')} query={query} empty={t('dashboard.noTeam')}>
+        {(team) =>
+          team.map((member) => {
+            const { id, name, stops, done, phones } = member;
+            return (
+              <Meter
+                key={id}
+                title={name}
+                figure={figureOf(member)}
+                share={stops > 0 ? done / stops : undefined}
+                note={noteOn(member)}
+                onPress={() => open(member)}
+              >
+                <LastSyncs phones={phones} today={today} />
+              </Meter>
+            );
+          })
+        }
+      </ReportSection>
+    </Stack>
+  );
+}
+
+function Totals({ team }: { team: MemberProgress[] }): ReactNode {
+  const { t } = useTranslation();
+  const format = useKpiFormat();
+  const sum = (figure: 'stops' | 'done' | 'missed'): number =>
+    team.reduce((total, member) => total + member[figure], 0);
+  return (
+    <Hero>
+      <HeroFigure
+        label={t('dashboard.salesToday')}
+        value={format('sales_value', sumMoney(team.map(({ sales }) => sales)))}
+      />
+      <HeroFigure
+        label={t('dashboard.stopsDone')}
+        value={t('dashboard.outOf', { done: sum('done'), stops: sum('stops') })}
+      />
+      <HeroFigure label={t('dashboard.stopsMissed')} value={formatNumber(sum('missed'))} />
+    </Hero>
   );
 }
 

@@ -3,7 +3,7 @@ import { openAmount, type Invoice } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
-import { formatDate } from '@/utils/format';
+import { formatDate, joinFacts } from '@/utils/format';
 import { Card } from '../data/Card';
 import { InvoicePill } from './InvoicePill';
 
@@ -16,13 +16,15 @@ export function InvoiceCard({ invoice, today, customerName }: Props): ReactNode 
   const { formatMoney } = useProfile();
   return (
     <Card
-      title={invoice.number}
+      title={customerName ?? invoice.number}
       pill={<InvoicePill invoice={invoice} today={today} />}
       lines={[
-        { icon: 'storefront', text: customerName },
         {
           icon: 'event',
-          text: t('invoices.dueOn', { date: formatDate(invoice.dueDate) }),
+          text: joinFacts(
+            customerName && invoice.number,
+            t('invoices.dueOn', { date: formatDate(invoice.dueDate) }),
+          ),
           end: formatMoney(openAmount(invoice) || invoice.amount),
         },
       ]}

@@ -8,7 +8,7 @@ import { formatNumber } from '@/utils/format';
 import { Meter } from '../data/Meter';
 import { Text } from '../ui/Text';
 
-export const PACE_COLORS: Record<TargetPace['state'], keyof Palette> = {
+const PACE_COLORS: Record<TargetPace['state'], keyof Palette> = {
   met: 'success',
   on_track: 'accent',
   behind: 'warning',

@@ -7,10 +7,11 @@ type Props = {
   /** From 0 to 1. */
   share: number;
   color?: keyof Palette;
-  thin?: boolean;
+  /** Thin, on the ground of a `Hero`. */
+  onHero?: boolean;
 };
 
-export function ProgressBar({ label, share, color = 'primary', thin }: Props): ReactNode {
+export function ProgressBar({ label, share, color = 'primary', onHero }: Props): ReactNode {
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
@@ -20,7 +21,7 @@ export function ProgressBar({ label, share, color = 'primary', thin }: Props): R
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, thin && styles.thin]}
+      style={[styles.track, onHero && styles.onHero]}
     >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: usePalette()[color] }]} />
     </View>
@@ -35,6 +36,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  thin: { height: space.xs },
+  onHero: { height: space.xs, backgroundColor: colors.heroTrack },
   fill: { height: '100%', borderRadius: radius.round },
 }));

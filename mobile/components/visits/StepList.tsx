@@ -11,6 +11,7 @@ import { Panel } from '../layout/Panel';
 import { Section } from '../layout/Section';
 import { Row, Stack } from '../layout/Stack';
 import { Chip } from '../ui/Chips';
+import { ProgressBar } from '../ui/ProgressBar';
 import { STEP_ICONS } from './stepIcons';
 import { STEP_SCREENS } from './stepScreens';
 
@@ -20,8 +21,10 @@ export function StepList({ steps, isActive }: Props): ReactNode {
   const { t } = useTranslation();
   if (steps.length === 0) return null;
   const done = steps.filter(({ status }) => status === 'done').length;
+  const progress = t('steps.progress', { done, total: steps.length });
   return (
-    <Section title={t('steps.progress', { done, total: steps.length })}>
+    <Section title={progress}>
+      <ProgressBar label={progress} share={done / steps.length} />
       <Panel>
         {steps.map((step) => (
           <StepRow key={step.id} step={step} isActive={isActive} />

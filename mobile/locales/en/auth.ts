@@ -3,7 +3,6 @@ export const auth = {
   server: 'Server address',
   serverExample: 'sales.example.com',
   badAddress: 'Enter an address, such as sales.example.com',
-  changeServer: 'Change server',
   importSettings: 'Import connection settings',
   login: 'Login',
   password: 'Password',

@@ -71,11 +71,19 @@ export const roles = {
 
 export const menu = {
   title: 'Menu',
+  toDecide: '{{total, number}} to decide',
+  toDispatch: '{{total, number}} to send out',
+  toLoad_one: '{{count, number}} van to load',
+  toLoad_other: '{{count, number}} vans to load',
+  toCheck: '{{total, number}} to check',
   sections: {
+    own: 'My work',
     sales: 'Sales',
     logistics: 'Stock and delivery',
     team: 'Team',
+    reports: 'Reports',
     stores: 'Store set-up',
     company: 'Company',
+    system: 'System',
   },
 } as const;

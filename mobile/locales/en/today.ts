@@ -9,6 +9,7 @@ export const today = {
   emptyTitle: 'No visits planned',
   emptyMessage: 'Plan this day, or open a customer and visit now.',
   plan: 'Plan',
+  nextStop: 'Next stop',
   tasks: 'Tasks',
   dueToday: 'Due today',
   due: 'Due {{day}}',

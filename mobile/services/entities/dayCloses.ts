@@ -1,12 +1,13 @@
 import {
   checkHandIn,
+  DAY_CHECKERS,
   DECLARED_ENTITIES,
   type DayClose,
   type DayReview,
   type DeclaredDocument,
   type HandIn,
 } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, gt, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { dayBounds, dayOf } from '@/utils/days';
 import { formatDate } from '@/utils/format';
@@ -22,6 +23,7 @@ import { payments } from '../tables/payments';
 import { outbox, type OutboxOp } from '../tables/sync';
 import { users } from '../tables/users';
 import { sumTakings } from './collections';
+import { findUser } from './users';
 
 export type OwnDocument = DeclaredDocument & Pick<OutboxOp, 'status' | 'label'>;
 
@@ -119,6 +121,16 @@ export function listDayCloses(
     .where(and(matches(users.search, search), id ? eq(dayCloses.id, id) : undefined))
     .orderBy(desc(dayCloses.status), desc(dayCloses.closedAt))
     .limit(limit);
+}
+
+/** The closed days of others that this user could check. */
+export async function countDaysToCheck(store: Store): Promise<number> {
+  const user = await findUser(store, store.userId);
+  if (!user || !DAY_CHECKERS.includes(user.role)) return 0;
+  return store.db.$count(
+    dayCloses,
+    and(eq(dayCloses.status, 'declared'), ne(dayCloses.userId, user.id)),
+  );
 }
 
 export async function findDayClose(store: Store, id: string): Promise<DayCloseSummary | undefined> {

@@ -5,7 +5,7 @@ import {
   type Order,
   type User,
 } from '@shelfround/domain';
-import { and, eq, getTableColumns, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { createRecord, updateRecord } from '../core/outbox/records';
 import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
@@ -28,6 +28,11 @@ export type DispatchOrder = Order & {
   deliveryDate: string | null;
   driverName: string | null;
 };
+
+const IS_ITS_OPEN_DELIVERY = and(
+  eq(deliveries.orderId, orders.id),
+  eq(deliveries.status, 'assigned'),
+);
 
 const AT_STAGE = {
   toConfirm: eq(orders.status, 'submitted'),
@@ -57,7 +62,7 @@ export function listDispatch(
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(territories, eq(territories.id, customers.territoryId))
-    .leftJoin(deliveries, and(eq(deliveries.orderId, orders.id), eq(deliveries.status, 'assigned')))
+    .leftJoin(deliveries, IS_ITS_OPEN_DELIVERY)
     .leftJoin(users, eq(users.id, deliveries.driverId))
     .where(
       and(
@@ -71,6 +76,17 @@ export function listDispatch(
     )
     .orderBy(orders.orderedAt)
     .limit(limit);
+}
+
+/** The orders still to be confirmed or given to a driver. */
+export async function countToDispatch({ db }: Store): Promise<number> {
+  const row = await db
+    .select({ total: count() })
+    .from(orders)
+    .leftJoin(deliveries, IS_ITS_OPEN_DELIVERY)
+    .where(or(AT_STAGE.toConfirm, AT_STAGE.toAssign))
+    .get();
+  return row?.total ?? 0;
 }
 
 /** Leaves out any order that has moved on and can no longer take this status. */

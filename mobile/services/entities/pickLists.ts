@@ -48,6 +48,10 @@ export async function listPickLists(
   return lists;
 }
 
+export function hasLoad({ van, lines }: PickList): boolean {
+  return Boolean(van) && lines.some(({ toLoad }) => toLoad > 0);
+}
+
 /** Loads what the list still lacks, so doing it twice loads nothing more. */
 export function loadVan(store: Store, request: Required<PickRequest>): Promise<void> {
   return store.transaction(async (tx) => {
