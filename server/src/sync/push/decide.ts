@@ -3,6 +3,7 @@ import {
   id,
   instant,
   parseOrRefuse,
+  Refusal,
   requiredText,
   statusMove,
   type Fields,
@@ -16,7 +17,6 @@ import { missingRecord } from './waiting.ts';
 
 const withId = z.object({ id });
 const withKey = z.object({ key: requiredText(100) });
-const times = z.record(z.string(), instant.optional());
 
 /** The id of the record that an op writes. */
 export function targetOf(type: KnownType, { payload }: Op): string {
@@ -39,7 +39,8 @@ export function kindOf(type: KnownType, { op }: Op, stored: SyncedRecord | undef
  */
 export function cappedTime(payload: Fields, field = 'updatedAt'): string {
   const now = new Date().toISOString();
-  const time = parseOrRefuse(times, { [field]: payload[field] })[field] ?? now;
+  const time = instant.safeParse(payload[field] === undefined ? now : payload[field]).data;
+  if (!time) throw new Refusal('invalid', `${field}: Invalid ISO datetime`, 400);
   return time < now ? time : now;
 }
 
