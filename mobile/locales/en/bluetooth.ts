@@ -23,6 +23,7 @@ export const bluetooth = {
     off: 'Bluetooth is off.',
     denied: 'Shelfround is not allowed to use Bluetooth.',
     noLocation: 'This phone finds Bluetooth devices only if Shelfround may use its location.',
+    locationOff: 'Turn on location. This phone needs it to find Bluetooth devices.',
     unsupported: 'This phone has no Bluetooth Low Energy.',
   },
   allow: 'Open settings',

@@ -1,7 +1,9 @@
+import { hasServicesEnabledAsync } from 'expo-location';
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { BleManager, State, type Characteristic } from 'react-native-ble-plx';
 
-export type BluetoothAccess = 'ready' | 'off' | 'denied' | 'noLocation' | 'unsupported';
+export type BluetoothAccess =
+  'ready' | 'off' | 'denied' | 'noLocation' | 'locationOff' | 'unsupported';
 export type Peripheral = { id: string; name: string };
 
 /** One characteristic of a connected device. It has the methods that the device allows. */
@@ -78,6 +80,7 @@ export const bluetooth: Bluetooth = {
         return 'denied';
       if (purpose === 'scan' && !(await areGranted(ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION)))
         return 'noLocation';
+      if (purpose === 'scan' && !(await hasServicesEnabledAsync())) return 'locationOff';
     }
     return new Promise((resolve) => {
       const watch = manager().onStateChange((state) => {
