@@ -20,6 +20,8 @@ const light = {
   successTint: '#DBEFDC',
   warning: '#8A4B00',
   warningTint: '#FFEACC',
+  /** The text colour turns muddy as a fill. */
+  warningBar: '#BF6B00',
   danger: '#B71C1C',
   dangerTint: '#FDE3E1',
   info: '#0D47A1',
@@ -50,6 +52,7 @@ const dark: Palette = {
   successTint: '#1E3521',
   warning: '#FFCC80',
   warningTint: '#3F2D10',
+  warningBar: '#FFCC80',
   danger: '#FFABA3',
   dangerTint: '#44201E',
   info: '#90CAF9',

@@ -45,7 +45,11 @@ export function ChangeHistoryScreen(): ReactNode {
       title={t('history.title')}
       list={list}
       searchLabel={t('history.search')}
-      empty={{ icon: 'history', title: t('history.emptyTitle') }}
+      empty={{
+        icon: 'history',
+        title: t('history.emptyTitle'),
+        message: t('history.emptyMessage'),
+      }}
       renderItem={({ action, subject, actorName, at, changes }) => (
         <Card
           title={t(`history.actions.${action}`, {

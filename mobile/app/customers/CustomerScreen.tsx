@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { CustomerAssets } from '@/components/assets/CustomerAssets';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Contacts } from '@/components/customers/Contacts';
+import { CustomerActions } from '@/components/customers/CustomerActions';
 import { CustomerFacts } from '@/components/customers/CustomerFacts';
 import { Headline } from '@/components/data/Headline';
 import { CustomerInvoices } from '@/components/invoices/CustomerInvoices';
 import { PendingScreen, Screen } from '@/components/layout/Screen';
+import { Stack } from '@/components/layout/Stack';
 import { Attachments } from '@/components/media/Attachments';
 import { CustomerOrders } from '@/components/orders/CustomerOrders';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
@@ -48,12 +50,15 @@ export function CustomerScreen({ route }: StaticScreenProps<{ id: string }>): Re
       footer={maySell && <StartVisitButtons customerId={id} />}
     >
       <RefusalBanner recordId={id} />
-      <Headline label={t('customers.balance')} value={formatMoney(customer.balance)}>
-        {customer.deleted && <Pill tone="neutral" label={t('customers.deleted')} />}
-      </Headline>
-      <CustomerFacts customer={customer} />
+      <Stack>
+        <Headline label={t('customers.balance')} value={formatMoney(customer.balance)}>
+          {customer.deleted && <Pill tone="neutral" label={t('customers.deleted')} />}
+        </Headline>
+        {maySell && <CustomerActions customerId={id} />}
+      </Stack>
       <Contacts contacts={customer.contacts} />
-      <CustomerOrders customerId={id} mayOrder={maySell} />
+      <CustomerFacts customer={customer} />
+      <CustomerOrders customerId={id} mayOrder={false} />
       {maySell && <CustomerInvoices customerId={id} />}
       <CustomerAssets customerId={id} />
       <Attachments

@@ -90,7 +90,11 @@ export function DispatchScreen(): ReactNode {
             }))}
           />
         }
-        empty={{ icon: 'local-shipping', title: t(`dispatch.stages.${stage}.empty`) }}
+        empty={{
+          icon: 'local-shipping',
+          title: t(`dispatch.stages.${stage}.empty`),
+          message: t(`dispatch.stages.${stage}.hint`),
+        }}
         renderItem={({ id, customerName, number, total, flags, driverName, deliveryDate }) => (
           <Panel>
             <Row>

@@ -66,11 +66,11 @@ export function OrderDetailScreen({
       {flags.length > 0 && (
         <Banner tone="warning" message={flags.map((flag) => t(`orders.flags.${flag}`)).join(' ')} />
       )}
-      <HandoverInvoice orderId={id} />
       <Panel>
         <CustomerFact of={order} />
         {order.note && <Fact label={t('orders.note')} value={order.note} />}
       </Panel>
+      <HandoverInvoice orderId={id} />
       <Section title={t('orders.lines', { count: order.lines.length })}>
         <PricedLines lines={order.lines} showsListPrice={flags.includes('off_list_price')} />
       </Section>

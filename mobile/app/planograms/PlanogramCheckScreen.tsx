@@ -109,11 +109,13 @@ function PlanogramCheck({ step, planogram, slots, slotResults, photoId }: ShelfC
           label={t('planograms.marked', { done, total })}
           share={done / total}
           end={
-            <Text variant="strong" color="accent">
-              {t('planograms.compliance', {
-                percent: formatNumber(planogramScore(slots, slotResults)),
-              })}
-            </Text>
+            done > 0 && (
+              <Text variant="strong" color="accent">
+                {t('planograms.compliance', {
+                  percent: formatNumber(planogramScore(slots, slotResults)),
+                })}
+              </Text>
+            )
           }
         />
       </StepToolbar>

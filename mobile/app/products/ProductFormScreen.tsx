@@ -8,7 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { WithRecord } from '@/components/form/WithRecord';
 import { Row } from '@/components/layout/Stack';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
-import { useSession } from '@/context/session';
+import { useProfile, useSession } from '@/context/session';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import {
   createProduct,
@@ -32,6 +32,7 @@ export function ProductFormScreen({
 function ProductForm({ product }: { product: Product | undefined }): ReactNode {
   const { t } = useTranslation();
   const { store } = useSession();
+  const { company } = useProfile();
   const form = useSchemaForm(schema, product ?? { name: '', sku: '', unit: '' });
   const { control } = form;
   return (
@@ -63,6 +64,7 @@ function ProductForm({ product }: { product: Product | undefined }): ReactNode {
           name="price"
           label={t('products.price')}
           hint={t('products.priceHint')}
+          decimals={company.digits}
           flex={1}
         />
         <TextField

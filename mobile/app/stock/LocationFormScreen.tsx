@@ -38,7 +38,7 @@ function LocationForm({ location }: { location: StockLocation | undefined }): Re
   }));
   return (
     <FormScreen
-      title={location?.name ?? t('locations.new')}
+      title={t(location ? 'locations.edit' : 'locations.new')}
       form={form}
       onSave={(values) => saveLocation(store, location?.id, values)}
       deletion={

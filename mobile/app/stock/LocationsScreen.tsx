@@ -15,7 +15,7 @@ export function LocationsScreen(): ReactNode {
     <ListScreen
       title={t('locations.title')}
       list={useList(listLocations)}
-      searchLabel={t('common.search')}
+      searchLabel={t('locations.search')}
       empty={{
         icon: 'warehouse',
         title: t('locations.emptyTitle'),

@@ -75,7 +75,7 @@ function StockList({
     <ProductScanner scanner={scanner}>
       <ListScreen
         title={choice.choices.length > 1 ? t('stock.title') : location.name}
-        actions={<ScanButton scanner={scanner} />}
+        actions={<ScanButton scanner={scanner} kind="plain" />}
         list={list}
         searchLabel={t('products.search')}
         filters={<LocationChip choice={choice} />}

@@ -13,6 +13,7 @@ import { GiveUpButton } from '@/components/visits/GiveUpButton';
 import { PinOffer } from '@/components/visits/PinOffer';
 import { StepList } from '@/components/visits/StepList';
 import { StopCard } from '@/components/visits/StopCard';
+import { StoreBrief } from '@/components/visits/StoreBrief';
 import { StoreScoreCard } from '@/components/visits/StoreScoreCard';
 import { VisitActions } from '@/components/visits/VisitActions';
 import { VisitSummary } from '@/components/visits/VisitSummary';
@@ -59,6 +60,7 @@ export function VisitScreen({ route }: StaticScreenProps<{ id: string }>): React
       <RefusalBanner recordId={id} />
       <StopCard stop={visit} onPress={() => navigation.navigate('Customer', { id: customerId })} />
       {isPlanned && hasPin(visit) && <DirectionsButton to={visit} />}
+      {isPlanned && <StoreBrief customerId={customerId} />}
       {isOpen && <PinOffer visit={visit} />}
       {!isOpen && visit.checkInAt && (
         <Button

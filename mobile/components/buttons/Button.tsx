@@ -18,6 +18,8 @@ export const BUTTON_COLORS: Record<ButtonKind, { ink: keyof Palette; ground?: ke
 type Props = Action & {
   kind?: ButtonKind;
   icon?: IconName;
+  /** The icon stands over a smaller label, so that three fit across a phone. */
+  stacked?: boolean;
   disabled?: boolean;
   /** Its share of a row's width. */ flex?: number;
 };
@@ -27,6 +29,7 @@ export function Button({
   onPress,
   kind = 'primary',
   icon,
+  stacked,
   disabled,
   flex,
 }: Props): ReactNode {
@@ -36,7 +39,11 @@ export function Button({
     <Touchable
       onPress={onPress}
       disabled={disabled}
-      style={[styles.button, { flex, backgroundColor: ground && colors[ground] }]}
+      style={[
+        styles.button,
+        stacked && styles.stacked,
+        { flex, backgroundColor: ground && colors[ground] },
+      ]}
     >
       {(isBusy) => (
         <>
@@ -45,7 +52,12 @@ export function Button({
           ) : (
             icon && <Icon name={icon} size={20} color={ink} />
           )}
-          <Text variant="strong" color={ink} align="center" style={styles.label}>
+          <Text
+            variant={stacked ? 'label' : 'strong'}
+            color={ink}
+            align="center"
+            style={styles.label}
+          >
             {label}
           </Text>
         </>
@@ -64,6 +76,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.sm,
+  },
+  stacked: {
+    flexDirection: 'column',
+    gap: 2,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
   },
   label: { flexShrink: 1 },
 });

@@ -34,7 +34,11 @@ export function DocumentTally({
     <Section title={t('dayClose.documents')}>
       <Banner
         tone={problems.length > 0 ? 'warning' : 'success'}
-        message={t('dayClose.received', { received: total - problems.length, total })}
+        message={
+          total === 0
+            ? t('dayClose.noDocuments')
+            : t('dayClose.received', { received: total - problems.length, total })
+        }
       />
       {problems.length > 0 && (
         <Panel>

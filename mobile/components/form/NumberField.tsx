@@ -13,12 +13,14 @@ const KEYPADS = {
 
 type Props<Values extends FieldValues, Output> = Bound<Values, Output> & {
   keypad?: keyof typeof KEYPADS;
+  decimals?: number;
 };
 
 export function NumberField<Values extends FieldValues, Output>({
   control,
   name,
   keypad = 'decimal',
+  decimals,
   ...labelling
 }: Props<Values, Output>): ReactNode {
   const {
@@ -31,6 +33,7 @@ export function NumberField<Values extends FieldValues, Output>({
         ref={ref}
         aria-label={labelling.label}
         keyboardType={KEYPADS[keypad]}
+        decimals={decimals}
         invalid={Boolean(error)}
         value={value ?? null}
         onChange={onChange}

@@ -1,24 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useToday } from '@/hooks/core/useToday';
 import { getDebts } from '@/services/entities/receivables';
 import { Button } from '../buttons/Button';
 import { Section } from '../layout/Section';
-import { Row } from '../layout/Stack';
 import { Text } from '../ui/Text';
 import { Ageing } from './Ageing';
 import { InvoiceCard } from './InvoiceCard';
 
 const SHOWN = 3;
 
-/** What a customer owes, and the ways to settle it. */
+/** What a customer owes, by age and by invoice. */
 export function CustomerInvoices({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { company } = useProfile();
   const today = useToday();
   const debts = useLocalQuery(getDebts, customerId).data;
   if (!debts) return null;
@@ -44,24 +41,6 @@ export function CustomerInvoices({ customerId }: { customerId: string }): ReactN
           onPress={() => navigate('Invoices', { customerId })}
         />
       )}
-      <Row>
-        {(invoices.length > 0 || company.invoicing === 'erp') && (
-          <Button
-            flex={1}
-            kind="secondary"
-            icon="payments"
-            label={t('payments.collect')}
-            onPress={() => navigate('Collection', { customerId })}
-          />
-        )}
-        <Button
-          flex={1}
-          kind="secondary"
-          icon="assignment-return"
-          label={t('returns.take')}
-          onPress={() => navigate('Return', { customerId })}
-        />
-      </Row>
     </Section>
   );
 }

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ShelfGap } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { gapTaskId, makeGapTask } from '@/services/entities/shelfGaps';
 import { findTeamTask } from '@/services/entities/teamTasks';
+import { space } from '@/styles/theme';
 import { formatShortDay } from '@/utils/format';
 import { Button } from '../buttons/Button';
 import { IconButton } from '../buttons/IconButton';
@@ -41,7 +43,7 @@ export function GapCard({ gap }: { gap: ShelfGap }): ReactNode {
         },
       ]}
     >
-      <Row gap="xs">
+      <Row gap="xs" style={styles.actions}>
         {task?.status === 'open' ? (
           <Button
             flex={1}
@@ -74,3 +76,5 @@ export function GapCard({ gap }: { gap: ShelfGap }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ actions: { marginTop: space.xs } });

@@ -13,6 +13,7 @@ type Props = {
 
 export function ProgressBar({ label, share, color = 'primary', onHero }: Props): ReactNode {
   const styles = useStyles();
+  const fill = usePalette()[color === 'warning' ? 'warningBar' : color];
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
     <View
@@ -23,7 +24,7 @@ export function ProgressBar({ label, share, color = 'primary', onHero }: Props):
       aria-valuenow={percent}
       style={[styles.track, onHero && styles.onHero]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: usePalette()[color] }]} />
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: fill }]} />
     </View>
   );
 }

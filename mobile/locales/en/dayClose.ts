@@ -12,6 +12,7 @@ export const dayClose = {
   documents: 'Documents',
   documentCount_one: '{{count}} document',
   documentCount_other: '{{count, number}} documents',
+  noDocuments: 'No documents were made.',
   received: '{{received, number}} of {{total, number}} received',
   states: { unsent: 'Not sent', missing: 'Missing', refused: 'Refused' },
   cash: 'Cash',

@@ -5,17 +5,20 @@ export const dispatch = {
     toConfirm: {
       name: 'To confirm',
       action: 'Confirm ({{total}})',
-      empty: 'No orders wait to be confirmed',
+      empty: 'No orders to confirm',
+      hint: 'Orders show here as soon as they are submitted.',
     },
     toAssign: {
       name: 'To assign',
       action: 'Assign ({{total}})',
-      empty: 'No confirmed orders wait for a driver',
+      empty: 'No orders to assign',
+      hint: 'Confirm an order, then give it to a driver here.',
     },
     assigned: {
       name: 'With drivers',
       action: 'Reassign ({{total}})',
       empty: 'No orders are with drivers',
+      hint: 'An assigned order shows here until it is delivered.',
     },
   },
   tickAll: 'Select all',

@@ -78,7 +78,7 @@ export const gaps = {
   title: 'Empty shelves',
   emptyTitle: 'No empty shelves',
   emptyMessage: 'Mandatory products that reps find missing show here, with the reason.',
-  counted: '{{name}} · {{count, number}}',
+  counted: '{{name}} ({{count, number}})',
   seen: 'Missing {{day}}, seen by {{name}}',
   ordered: '{{ordered, number}} ordered {{day}}',
   delivered: '{{delivered, number}} of {{ordered, number}} delivered {{day}}',

@@ -3,6 +3,8 @@ export const locations = {
   one: 'Warehouse or van',
   add: 'Add warehouse or van',
   new: 'New warehouse or van',
+  edit: 'Edit warehouse or van',
+  search: 'Search warehouses and vans',
   emptyTitle: 'No warehouses or vans yet',
   emptyMessage:
     'Stock is kept in warehouses and vans. An admin adds them, and gives each van its holder.',

@@ -99,7 +99,7 @@ export const tasks = {
   edit: 'Edit task',
   what: 'What to do',
   due: 'Due',
-  store: 'Store',
+  store: 'Customer',
   stores: 'Stores',
   addStores: 'Add stores',
   storesHint: 'Each store gets its own task, which is also a step of the next visit there.',
