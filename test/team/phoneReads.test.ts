@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { storeOn } from '@/services/core/store';
+import { listInvoices } from '@/services/entities/invoices';
+import { getKpis } from '@/services/entities/kpis';
+import { addFieldTeam } from '../support/fieldWork.ts';
+import { phoneOf, serverForSuite } from '../support/suite.ts';
+
+const server = await serverForSuite();
+
+test('a large team’s visits and sales all count, each once', async () => {
+  const { territory, supervisor, customer, visit, order } = await addFieldTeam(server);
+  const now = new Date().toISOString();
+  for (let count = 0; count < 12; count++) {
+    const rep = await server.addUser('rep', [territory]);
+    await visit(rep, customer, now);
+    await order(rep, customer, now, [1]);
+  }
+
+  const { store } = await phoneOf(supervisor);
+  expect(
+    await getKpis(store, { month: now.slice(0, 7), kpis: ['visits', 'sales_value'], ofTeam: true }),
+  ).toEqual({ visits: 12, sales_value: 60 });
+});
+
+test('each word of a search may be in a document’s number or its customer', async () => {
+  const { territory, rep } = await server.addTeam();
+  for (const [name, ...numbers] of [
+    ['Café Luna', 'INV-X1', 'INV-Y2'],
+    ['Harbour Kiosk', 'INV-X3'],
+  ]) {
+    const { id: customerId } = await server.admin.create('customer', {
+      name,
+      territoryId: territory.id,
+    });
+    for (const number of numbers) await server.admin.create('invoice', { customerId, number });
+  }
+  const { store } = await phoneOf(rep);
+  const found = async (search) =>
+    (await listInvoices(store, { search })).map(({ number }) => number).sort();
+
+  expect(await found('cafe')).toEqual(['INV-X1', 'INV-Y2']);
+  expect(await found('inv-x')).toEqual(['INV-X1', 'INV-X3']);
+  expect(await found('LUNA inv-x')).toEqual(['INV-X1']);
+  expect(await found('kiosk y2')).toEqual([]);
+});
+
+test('a read that is no longer wanted stops at its next statement, and frees the database', async () => {
+  const { store, session } = await phoneOf((await server.addTeam()).rep);
+  const leaving = new AbortController();
+
+  const read = session.database.snapshot(new Set(), leaving.signal, async (db) => {
+    await listInvoices(storeOn(db, store), {});
+    leaving.abort();
+    return listInvoices(storeOn(db, store), {});
+  });
+
+  await expect(read).rejects.toHaveProperty('cause.message', 'This read is no longer wanted.');
+  expect(await listInvoices(store, {})).toEqual([]);
+});
