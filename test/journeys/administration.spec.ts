@@ -12,7 +12,7 @@ test('an admin adds a rep from the checklist, shares the address, and later sign
   await admin.back();
   await admin.picture('setup');
 
-  await admin.tap(/^Your team/, 'Add user', 'Add territory', 'North');
+  await admin.tap(/^Your team/, 'Add user');
   await admin.fill({ Name: 'Rita Rep', Login: 'Rita', Password: 'first password' });
   await admin.picture('user-form');
   await admin.tap('Save');

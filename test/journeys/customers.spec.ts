@@ -28,7 +28,7 @@ test('an admin sets up a territory, a product and a customer, then edits and del
   await phone.back();
   await phone.back();
 
-  await phone.tap('Customers', 'Add customer', 'Territory: Choose', 'North', 'Add contact');
+  await phone.tap('Customers', 'Add customer', 'Add contact');
   await phone.fill({
     Name: 'Corner Market',
     Address: '12 Market Street',

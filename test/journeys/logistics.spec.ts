@@ -2,20 +2,6 @@ import { addDepot } from '../support/depot.ts';
 import { expect, test } from '../support/journey.ts';
 import { lineOf } from '../support/records.ts';
 
-async function sign({ page }) {
-  const { x, y } = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
-  await page.mouse.move(x + 30, y + 120);
-  await page.mouse.down();
-  for (const [dx, dy] of [
-    [80, 40],
-    [110, 140],
-    [170, 60],
-    [260, 110],
-  ])
-    await page.mouse.move(x + dx, y + dy, { steps: 3 });
-  await page.mouse.up();
-}
-
 async function sync(phone) {
   await phone.restart();
   await phone.tap('Settings');
@@ -60,7 +46,7 @@ test('an order goes from rep to supervisor, clerk and driver, and the day closes
   await driver.picture('delivery-open');
   await driver.tap('Deliver in part', 'The customer refused it');
   await driver.fill({ 'Received by': 'Mei Tan' });
-  await sign(driver);
+  await driver.sign();
   await driver.picture('signature');
   await driver.tap('Confirm delivery');
   await driver.sees('Partly delivered');
@@ -141,7 +127,7 @@ test('a driver optimises the round, delivers in full in three taps, sells from t
 
   phone.taps = 0;
   await phone.tap(/B near shop/, 'Deliver in full');
-  await sign(phone);
+  await phone.sign();
   await phone.tap('Confirm delivery');
   await phone.sees('Delivered');
   expect(phone.taps).toBe(3);

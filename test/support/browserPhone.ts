@@ -94,6 +94,22 @@ export class BrowserPhone {
     await expect(this.control('Menu')).toBeVisible();
   }
 
+  /** Draws on the signature pad. */
+  async sign() {
+    const { page } = this;
+    const { x, y } = await page.getByRole('img', { name: 'Sign here' }).boundingBox();
+    await page.mouse.move(x + 30, y + 120);
+    await page.mouse.down();
+    for (const [dx, dy] of [
+      [80, 40],
+      [110, 140],
+      [170, 60],
+      [260, 110],
+    ])
+      await page.mouse.move(x + dx, y + dy, { steps: 3 });
+    await page.mouse.up();
+  }
+
   setAirplaneMode(isOn) {
     return this.page.context().setOffline(isOn);
   }

@@ -1,4 +1,4 @@
-import type { Role } from '../models/user.ts';
+import type { Role, User } from '../models/user.ts';
 
 export const OFFICE: readonly Role[] = ['supervisor', 'admin'];
 
@@ -9,4 +9,12 @@ export const CUSTOMER_CREATORS: readonly Role[] = ['rep', ...OFFICE];
 
 export function isOffice({ role }: { role: Role }): boolean {
   return OFFICE.includes(role);
+}
+
+/** An admin sees every territory, and a clerk's stock belongs to none. */
+export function lacksTerritory({
+  role,
+  territoryIds,
+}: Pick<User, 'role' | 'territoryIds'>): boolean {
+  return role !== 'admin' && role !== 'warehouse' && territoryIds.length === 0;
 }

@@ -37,6 +37,10 @@ function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNo
   const { user } = useProfile();
   const form = useCustomerForm(customer);
   const { control } = form;
+  const addTerritory = {
+    label: t('territories.add'),
+    onPress: () => navigation.navigate('TerritoryForm'),
+  };
   return (
     <FormScreen
       title={t(customer ? 'customers.edit' : 'customers.new')}
@@ -66,6 +70,7 @@ function CustomerForm({ customer }: { customer: Customer | undefined }): ReactNo
         name="territoryId"
         label={t('customers.territory')}
         source={TERRITORIES}
+        create={isOffice(user) ? addTerritory : undefined}
       />
       <TextField
         control={control}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { CUSTOMER_CREATORS } from '@shelfround/domain';
+import { CUSTOMER_CREATORS, lacksTerritory } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CustomerCard } from '@/components/customers/CustomerCard';
@@ -8,6 +8,7 @@ import type { Named } from '@/components/dialogs/pickerSources';
 import { TerritoryFilter } from '@/components/territories/TerritoryFilter';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
+import { useImportAction } from '@/hooks/imports/useImportAction';
 import { listCustomers } from '@/services/entities/customers';
 
 export function CustomersScreen(): ReactNode {
@@ -16,6 +17,7 @@ export function CustomersScreen(): ReactNode {
   const { user } = useProfile();
   const [territory, setTerritory] = useState<Named | null>(null);
   const list = useList(listCustomers, { territoryId: territory?.id });
+  const importAction = useImportAction();
   const add = { label: t('customers.add'), onPress: () => navigation.navigate('CustomerForm') };
   return (
     <ListScreen
@@ -26,9 +28,10 @@ export function CustomersScreen(): ReactNode {
       empty={{
         icon: 'storefront',
         title: t('customers.emptyTitle'),
-        message: t('customers.emptyMessage'),
+        message: t(lacksTerritory(user) ? 'territories.noneHeld' : 'customers.emptyMessage'),
+        other: importAction,
       }}
-      add={CUSTOMER_CREATORS.includes(user.role) ? add : undefined}
+      add={CUSTOMER_CREATORS.includes(user.role) && !lacksTerritory(user) ? add : undefined}
       renderItem={(customer) => <CustomerCard customer={customer} />}
     />
   );

@@ -8,10 +8,12 @@ import { ListScreen } from '@/components/data/ListScreen';
 import { ClosePill } from '@/components/dayClose/ClosePill';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { listDayCloses } from '@/services/entities/dayCloses';
 import { formatWeekday } from '@/utils/format';
 
 export function DayClosesScreen(): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, formatMoney } = useProfile();

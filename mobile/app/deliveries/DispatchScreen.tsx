@@ -14,6 +14,7 @@ import { useNotices } from '@/context/notices';
 import { useProfile, useSession } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import {
   decideOrders,
   DISPATCH_STAGES,
@@ -23,6 +24,7 @@ import {
 import { formatWeekday } from '@/utils/format';
 
 export function DispatchScreen(): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();

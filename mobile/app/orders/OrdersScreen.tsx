@@ -9,6 +9,7 @@ import { Chips } from '@/components/ui/Chips';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { listDrafts } from '@/services/entities/orderDrafts';
 import { listOrders } from '@/services/entities/orders';
 
@@ -23,6 +24,7 @@ type Filter = keyof typeof FILTERS;
 export function OrdersScreen({
   route,
 }: StaticScreenProps<{ customerId: string } | undefined>): ReactNode {
+  useSyncOnOpen();
   const customerId = route.params?.customerId;
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -5,12 +5,14 @@ import { Card } from '@/components/data/Card';
 import { ListScreen } from '@/components/data/ListScreen';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
+import { useImportAction } from '@/hooks/imports/useImportAction';
 import { listProducts } from '@/services/entities/products';
 
 export function ProductsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, formatMoney } = useProfile();
+  const importAction = useImportAction();
   const isAdmin = user.role === 'admin';
   return (
     <ListScreen
@@ -21,6 +23,7 @@ export function ProductsScreen(): ReactNode {
         icon: 'inventory-2',
         title: t('products.emptyTitle'),
         message: t('products.emptyMessage'),
+        other: importAction,
       }}
       add={
         isAdmin

@@ -29,6 +29,7 @@ export function PickListScreen({ route }: StaticScreenProps<Required<PickRequest
   if (!list) return <PendingScreen title={t('picking.title')} query={query} />;
 
   const units = totalUnits(list.lines.map(({ toLoad }) => ({ qty: toLoad })));
+  const hasWarehouse = Boolean(route.params.warehouseId);
   const shortCount = list.lines.filter(({ short }) => short > 0).length;
 
   async function load(): Promise<void> {
@@ -44,13 +45,17 @@ export function PickListScreen({ route }: StaticScreenProps<Required<PickRequest
         <Button
           icon="local-shipping"
           label={t('picking.load')}
-          disabled={units === 0}
+          disabled={units === 0 || !list.van}
           onPress={load}
         />
       }
     >
       <Headline label={t('picking.toLoad')} value={t('stock.units', { count: units })} />
-      {shortCount > 0 && (
+      {!hasWarehouse && <Banner tone="warning" message={t('picking.needsWarehouse')} />}
+      {!list.van && (
+        <Banner tone="warning" message={t('picking.needsVan', { name: list.driverName })} />
+      )}
+      {hasWarehouse && shortCount > 0 && (
         <Banner tone="warning" message={t('picking.shortOf', { count: shortCount })} />
       )}
       <Panel>

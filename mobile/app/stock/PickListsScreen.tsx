@@ -10,11 +10,13 @@ import { Stack } from '@/components/layout/Stack';
 import { LocationChip } from '@/components/stock/LocationChip';
 import { Pill } from '@/components/ui/Pill';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useChosenLocation } from '@/hooks/stock/useChosenLocation';
 import { useShownDay } from '@/hooks/today/useShownDay';
 import { hasLoad, listPickLists, type PickList } from '@/services/entities/pickLists';
 
 export function PickListsScreen(): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { day, today, setDay } = useShownDay();
@@ -22,7 +24,7 @@ export function PickListsScreen(): ReactNode {
   const request = { day, warehouseId: choice.location?.id ?? '' };
   const query = useSteadyQuery(listPickLists, request);
   return (
-    <Screen title={t('picking.title')}>
+    <Screen title={t('picking.title')} refreshes>
       <Stack>
         <DaySwitcher day={day} today={today} onChange={setDay} />
         <LocationChip choice={choice} kind="warehouse" />

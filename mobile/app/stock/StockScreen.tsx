@@ -15,6 +15,7 @@ import { LocationChip } from '@/components/stock/LocationChip';
 import type { IconName } from '@/components/ui/Icon';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
+import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
 import { useProductScanner } from '@/hooks/scanning/useProductScanner';
 import { useChosenLocation, type LocationChoice } from '@/hooks/stock/useChosenLocation';
 import { listStock } from '@/services/entities/stock';
@@ -29,6 +30,7 @@ const SHEET_ICONS: Record<SheetKind, IconName> = {
 };
 
 export function StockScreen(): ReactNode {
+  useSyncOnOpen();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useProfile().user;

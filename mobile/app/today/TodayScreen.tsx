@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { SELLERS } from '@shelfround/domain';
+import { lacksTerritory, SELLERS } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/buttons/IconButton';
@@ -28,7 +28,8 @@ import { listDayStops } from '@/services/entities/visits';
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { role } = useProfile().user;
+  const { user } = useProfile();
+  const { role } = user;
   const maySell = SELLERS.includes(role);
   const { day, today, setDay } = useShownDay();
   const stops = useSteadyQuery(listDayStops, day);
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactNode {
   return (
     <Screen
       title={t('today.title')}
+      refreshes
       actions={
         <>
           {day !== today && (
@@ -54,6 +56,9 @@ export function TodayScreen(): ReactNode {
         maySell && <DayActions round={round} stops={stops.data ?? []} isToday={day === today} />
       }
     >
+      {lacksTerritory(user) && (
+        <Banner tone="warning" icon="public" message={t('territories.noneHeld')} />
+      )}
       {role === 'admin' && <SetupChecklist />}
       <Stack>
         <KpiStrip />

@@ -10,6 +10,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { MultiPickerField } from '@/components/form/MultiPickerField';
 import { PasswordField, TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
+import { useSoleTerritory } from '@/hooks/territories/useSoleTerritory';
 import { useSaveUser } from '@/hooks/users/useSaveUser';
 
 const editSchema = newUserSchema.partial({ password: true });
@@ -24,6 +25,9 @@ export function UserFormScreen({
     user ? editSchema : newUserSchema,
     user ?? { name: '', login: '', password: '', role: 'rep', territoryIds: [] },
   );
+  useSoleTerritory((id) => {
+    if (!user) form.setValue('territoryIds', [id]);
+  });
   const { control } = form;
   const isAdmin = useWatch({ control, name: 'role' }) === 'admin';
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { STOCK_KEEPERS, type UserAccount } from '@shelfround/domain';
+import { lacksTerritory, type UserAccount } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/Button';
@@ -18,12 +18,9 @@ export function UsersScreen(): ReactNode {
     ({ name, login, role }) => `${name} ${login} ${t(`roles.${role}`)}`,
   );
 
-  function pillOf({ active, role, territoryIds }: UserAccount): ReactNode {
-    if (!active) return <Pill tone="neutral" label={t('users.inactive')} />;
-    return (
-      !STOCK_KEEPERS.includes(role) &&
-      territoryIds.length === 0 && <Pill tone="warning" label={t('users.noTerritory')} />
-    );
+  function pillOf(user: UserAccount): ReactNode {
+    if (!user.active) return <Pill tone="neutral" label={t('users.inactive')} />;
+    return lacksTerritory(user) && <Pill tone="warning" label={t('users.noTerritory')} />;
   }
 
   return (

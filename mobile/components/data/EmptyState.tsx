@@ -6,9 +6,16 @@ import type { Action } from '../buttons/Touchable';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-export type EmptyStateProps = { icon: IconName; title: string; message?: string; action?: Action };
+export type EmptyStateProps = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: Action;
+  /** A second way, under the action. */
+  other?: Action;
+};
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action, other }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.state}>
@@ -26,6 +33,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       {action && (
         <View style={styles.action}>
           <Button {...action} />
+          {other && <Button kind="secondary" {...other} />}
         </View>
       )}
     </View>
@@ -46,5 +54,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.tint,
   },
-  action: { minWidth: 180, marginTop: space.sm },
+  action: { gap: space.sm, minWidth: 180, marginTop: space.sm },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Screen, type ScreenProps } from '../layout/Screen';
+import { PullToSync } from '../sync/PullToSync';
 import { RecordList, type RecordListProps } from './RecordList';
 
 type Props<T> = RecordListProps<T> & Pick<ScreenProps, 'title' | 'actions' | 'footer'>;
@@ -12,7 +13,7 @@ export function ListScreen<T extends { id: string }>({
 }: Props<T>): ReactNode {
   return (
     <Screen title={title} actions={actions} footer={footer} fill>
-      <RecordList {...list} />
+      <RecordList {...list} refreshControl={<PullToSync />} />
     </Screen>
   );
 }

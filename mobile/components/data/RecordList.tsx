@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import type { Rows } from '@/hooks/core/useList';
 import { column, space } from '@/styles/theme';
 import { AddButton } from '../buttons/AddButton';
@@ -23,6 +23,7 @@ export type RecordListProps<T> = {
   topKey?: string;
   empty: EmptyStateProps;
   add?: Action;
+  refreshControl?: ScrollViewProps['refreshControl'];
 };
 
 /** The list shell: search, endless scroll, the add button, and the loading, error and empty states. */
@@ -35,6 +36,7 @@ export function RecordList<T extends { id: string }>({
   topKey,
   empty,
   add,
+  refreshControl,
 }: RecordListProps<T>): ReactNode {
   const { t } = useTranslation();
   const rows = useRef<FlashListRef<T>>(null);
@@ -54,7 +56,17 @@ export function RecordList<T extends { id: string }>({
           action={add}
         />
       );
-    if (isEmpty) return <EmptyState action={add} {...empty} />;
+    if (isEmpty)
+      return (
+        <ScrollView
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={styles.grow}
+        >
+          <EmptyState action={add} {...empty} />
+        </ScrollView>
+      );
     return (
       <FlashList
         ref={rows}
@@ -62,6 +74,8 @@ export function RecordList<T extends { id: string }>({
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
+        refreshControl={refreshControl}
+        overrideProps={{ style: styles.fill }}
         onEndReached={list.loadMore}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -86,6 +100,8 @@ export function RecordList<T extends { id: string }>({
 
 const styles = StyleSheet.create({
   list: { ...column, flex: 1 },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   tools: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   clearOfAdd: { paddingBottom: 80 },

@@ -1,5 +1,5 @@
 import { deliverySchema } from '@shelfround/domain';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
@@ -22,7 +22,11 @@ export function AssignSheet({ chosen, onDone, onClose }: Props): ReactNode {
   const drivers = useLocalQuery(listDriversFor, [
     ...new Set(chosen.map(({ territoryId }) => territoryId)),
   ]).data;
-  const { control, handleSubmit } = useSchemaForm(schema, { date: useToday() });
+  const { control, handleSubmit, setValue } = useSchemaForm(schema, { date: useToday() });
+  const soleDriverId = drivers?.length === 1 ? drivers[0]?.id : undefined;
+  useEffect(() => {
+    if (soleDriverId) setValue('driverId', soleDriverId);
+  }, [soleDriverId, setValue]);
 
   const assign = handleSubmit(async ({ driverId, date }) => {
     await assignOrders(store, chosen, driverId, date);

@@ -3,6 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { IconButton } from '../buttons/IconButton';
+import type { Action } from '../buttons/Touchable';
 import { Picker } from '../dialogs/Picker';
 import type { Named, PickerSource } from '../dialogs/pickerSources';
 import { Field, type Bound, type Labelling } from './Field';
@@ -14,6 +15,8 @@ type SelectProps<T extends Named> = Labelling & {
   error?: string;
   /** Another way to choose, at the right. */
   end?: ReactNode;
+  /** Offered for when the record does not exist yet. */
+  create?: Action;
   onChange(id: string | null): void;
 };
 
@@ -23,6 +26,7 @@ export function RecordSelect<T extends Named>({
   value,
   error,
   end,
+  create,
   onChange,
   ...labelling
 }: SelectProps<T>): ReactNode {
@@ -54,6 +58,7 @@ export function RecordSelect<T extends Named>({
         <Picker
           title={label}
           source={source}
+          create={create}
           onPick={({ id }) => onChange(id)}
           onClose={() => setIsOpen(false)}
         />
@@ -66,7 +71,7 @@ export function PickerField<Values extends FieldValues, Output, T extends Named>
   control,
   name,
   ...rest
-}: Bound<Values, Output> & { source: PickerSource<T> }): ReactNode {
+}: Bound<Values, Output> & Pick<SelectProps<T>, 'source' | 'create'>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <RecordSelect

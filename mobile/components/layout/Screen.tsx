@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, space, themedStyles } from '@/styles/theme';
 import { QueryState, type PendingQuery } from '../data/QueryState';
 import { OfflineStrip } from '../sync/OfflineStrip';
+import { PullToSync } from '../sync/PullToSync';
 import { useHeader } from './useHeader';
 
 export type ScreenProps = {
@@ -16,11 +17,20 @@ export type ScreenProps = {
   footer?: ReactNode;
   /** The content fills the screen and scrolls by itself, as a list or a map does. */
   fill?: boolean;
+  /** Pulling the content down syncs. */
+  refreshes?: boolean;
   children: ReactNode;
 };
 
 /** The shell of every screen: header, offline notice, safe areas and the keyboard. */
-export function Screen({ title, actions, footer, fill, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  actions,
+  footer,
+  fill,
+  refreshes,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const paddingBottom = use(BottomTabBarHeightContext) === undefined ? bottom : 0;
@@ -37,7 +47,12 @@ export function Screen({ title, actions, footer, fill, children }: ScreenProps):
       {fill ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          refreshControl={refreshes ? <PullToSync /> : undefined}
+          style={styles.fill}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       )}

@@ -10,9 +10,10 @@ import { Section } from '../layout/Section';
 const SCREENS = {
   company: 'Company',
   territories: 'Territories',
-  products: 'Import',
-  customers: 'Import',
+  products: 'Products',
+  customers: 'Customers',
   users: 'Users',
+  locations: 'Locations',
 } as const;
 
 /** Leads an admin from an empty system to the first order, and then goes away. */

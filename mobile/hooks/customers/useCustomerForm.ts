@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { useProfile } from '@/context/session';
 import { t } from '@/locales';
 import { useSchemaForm } from '../core/useSchemaForm';
+import { useSoleTerritory } from '../territories/useSoleTerritory';
 
 const editSchema = customerSchema
   .omit({ id: true, updatedAt: true, deleted: true })
@@ -22,7 +23,7 @@ export type CustomerForm = UseFormReturn<
 export function useCustomerForm(customer: Customer | undefined): CustomerForm {
   const { territoryIds } = useProfile().user;
   const territoryId = territoryIds.length === 1 ? territoryIds[0] : undefined;
-  return useSchemaForm(
+  const form: CustomerForm = useSchemaForm(
     customer ? editSchema : createSchema,
     customer ?? {
       code: '',
@@ -34,4 +35,8 @@ export function useCustomerForm(customer: Customer | undefined): CustomerForm {
       contacts: [],
     },
   );
+  useSoleTerritory((id) => {
+    if (!form.getValues('territoryId')) form.setValue('territoryId', id, { shouldValidate: true });
+  });
+  return form;
 }

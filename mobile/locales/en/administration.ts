@@ -102,9 +102,10 @@ export const setup = {
   steps: {
     company: { name: 'Company', hint: 'Name, currency and time zone' },
     territories: { name: 'Territories', hint: 'One is enough to start' },
-    products: { name: 'Products', hint: 'From a spreadsheet' },
-    customers: { name: 'Customers', hint: 'From a spreadsheet' },
+    products: { name: 'Products', hint: 'One by one, or from a spreadsheet' },
+    customers: { name: 'Customers', hint: 'One by one, or from a spreadsheet' },
     users: { name: 'Your team', hint: 'A login for each person' },
+    locations: { name: 'Warehouses and vans', hint: 'For your clerks and drivers' },
   },
   done: 'Done',
   shareConnection: 'Share connection settings',

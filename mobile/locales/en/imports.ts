@@ -1,5 +1,6 @@
 export const imports = {
   title: 'Import',
+  offer: 'Import a spreadsheet',
   choose: 'What is in your file?',
   kinds: {
     customers: { name: 'Customers', hint: 'Adds and updates by code' },

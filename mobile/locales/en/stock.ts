@@ -78,6 +78,8 @@ export const picking = {
   loaded: 'Loaded',
   short: 'Short',
   noVan: 'No van',
+  needsVan: '{{name}} has no van. Ask an admin to give them one.',
+  needsWarehouse: 'There is no warehouse to load from. Ask an admin to add one.',
   shortBy: '{{qty, number}} short',
   shortOf_one: 'The warehouse is short of {{count}} product. What there is will be loaded.',
   shortOf_other: 'The warehouse is short of {{count}} products. What there is will be loaded.',

@@ -6,6 +6,7 @@ export const territories = {
   search: 'Search territories',
   emptyTitle: 'No territories yet',
   emptyMessage: 'A territory decides which customers each user sees.',
+  noneHeld: 'You have no territory yet, so you see no customers. Ask your admin for one.',
   name: 'Name',
   code: 'Code',
   parent: 'Part of',
