@@ -29,7 +29,9 @@ test('five newcomers take an empty company to a delivered, paid and balanced day
     await admin.picture('days-no-customers');
     await admin.tap('Add customer', 'Use my position');
     await admin.fill({ Name: 'Corner Market' });
-    await admin.tap('Territory: Choose', 'Add territory');
+    await admin.tap('Territory: Choose');
+    await admin.sees('No territories yet');
+    await admin.tap('Add territory');
     await admin.sees('New territory');
     await admin.fill({ Name: 'North' });
     await admin.tap('Save');
@@ -57,6 +59,8 @@ test('five newcomers take an empty company to a delivered, paid and balanced day
   const rep = await openPhone({ login: 'rita' });
   await test.step('the rep is told what is missing, and the admin puts it right', async () => {
     await rep.sees(/^You have no territory yet/);
+    await expect(rep.page.getByLabel('Loading')).toHaveCount(0);
+    await expect(rep.control('Plan')).toHaveCount(0);
     await rep.picture('days-no-territory');
     await rep.tap('Customers');
     await rep.sees('No customers yet');

@@ -30,7 +30,7 @@ export function TodayScreen(): ReactNode {
   const navigation = useNavigation();
   const { user } = useProfile();
   const { role } = user;
-  const maySell = SELLERS.includes(role);
+  const maySell = SELLERS.includes(role) && !lacksTerritory(user);
   const { day, today, setDay } = useShownDay();
   const stops = useSteadyQuery(listDayStops, day);
   const round = useSteadyQuery(listRound, day).data ?? [];

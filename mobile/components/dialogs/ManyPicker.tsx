@@ -10,7 +10,7 @@ import { RecordList } from '../data/RecordList';
 import { Row } from '../layout/Stack';
 import { TerritoryFilter } from '../territories/TerritoryFilter';
 import { Chip } from '../ui/Chips';
-import type { Named, PickerSource } from './pickerSources';
+import { emptyStateOf, type Named, type PickerSource } from './pickerSources';
 import { Sheet } from './Sheet';
 
 type Props<T extends Named> = {
@@ -56,7 +56,7 @@ export function ManyPicker<T extends Named>({
             {ids.length > 0 && <Chip label={t('choosing.none')} onPress={() => onChange([])} />}
           </Row>
         }
-        empty={{ icon: source.icon, title: t('common.nothingToChoose') }}
+        empty={emptyStateOf(source)}
         renderItem={(item) => (
           <Item
             title={item.name}

@@ -4,7 +4,7 @@ import { useList } from '@/hooks/core/useList';
 import type { Action } from '../buttons/Touchable';
 import { Item } from '../data/Item';
 import { RecordList } from '../data/RecordList';
-import type { Named, PickerSource } from './pickerSources';
+import { emptyStateOf, type Named, type PickerSource } from './pickerSources';
 import { Sheet } from './Sheet';
 
 type Props<T extends Named> = {
@@ -37,7 +37,7 @@ export function Picker<T extends Named>({
       <RecordList
         list={list}
         searchLabel={t('common.search')}
-        empty={{ icon: source.icon, title: t('common.nothingToChoose') }}
+        empty={emptyStateOf(source)}
         add={create && { label: create.label, onPress: () => closeThen(create.onPress) }}
         renderItem={(item) => (
           <Item
