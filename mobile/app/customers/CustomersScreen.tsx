@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { CustomerCard } from '@/components/customers/CustomerCard';
 import { ListScreen } from '@/components/data/ListScreen';
 import type { Named } from '@/components/dialogs/pickerSources';
+import { useImportAction } from '@/components/imports/useImportAction';
 import { TerritoryFilter } from '@/components/territories/TerritoryFilter';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
-import { useImportAction } from '@/hooks/imports/useImportAction';
 import { listCustomers } from '@/services/entities/customers';
 
 export function CustomersScreen(): ReactNode {

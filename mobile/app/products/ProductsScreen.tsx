@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/data/Card';
 import { ListScreen } from '@/components/data/ListScreen';
+import { useImportAction } from '@/components/imports/useImportAction';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
-import { useImportAction } from '@/hooks/imports/useImportAction';
 import { listProducts } from '@/services/entities/products';
 
 export function ProductsScreen(): ReactNode {

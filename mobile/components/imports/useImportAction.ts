@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '@/components/buttons/Touchable';
 import { useProfile } from '@/context/session';
+import type { Action } from '../buttons/Touchable';
 
 /** What an empty list offers an admin beside adding records one by one. */
 export function useImportAction(): Action | undefined {
