@@ -161,7 +161,7 @@ test('a cheque pays the oldest invoices first and is reversed; an admin adds an 
   await phone.fill({ Number: 'A-102', Amount: '30' });
   await phone.picture('invoice-form');
   await phone.tap('Save');
-  await phone.sees('A-102');
+  await phone.sees(/^A-102 · Due/);
   await phone.picture('invoices');
   await phone.tap(/A-100/);
   await phone.picture('invoice');
