@@ -39,6 +39,17 @@ export async function expectEachDocumentOnce({ server, actors }) {
   }
 }
 
+/** Levels would still add up if a whole receipt, load or count were lost. */
+export async function expectEachAcceptedMove({ server, actors }) {
+  const stored = new Set((await server.sql('SELECT id FROM stock_move')).map(({ id }) => id));
+  const ops = await Promise.all(actors.map(({ phone }) => phone.store.db.select().from(outbox)));
+  const moves = ops
+    .flat()
+    .filter(({ entity, status }) => entity === 'stockMove' && status === 'accepted');
+  expect(moves).not.toEqual([]);
+  expect(moves.filter(({ recordId }) => !stored.has(recordId))).toEqual([]);
+}
+
 const MISMATCHES = {
   'an invoice is paid what its payments add up to': `SELECT id FROM invoice i WHERE paid <> (SELECT coalesce(sum(amount), 0) FROM payment WHERE "invoiceId" = i.id)`,
   'a level is the sum of its moves': `SELECT id FROM stock_item s WHERE qty <> (SELECT coalesce(sum(CASE s."locationId" WHEN "to" THEN qty ELSE -qty END), 0) FROM stock_move WHERE "productId" = s."productId" AND s."locationId" IN ("from", "to"))`,

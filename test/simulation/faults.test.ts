@@ -7,6 +7,7 @@ import { ACTIONS } from './actions.ts';
 import {
   countOps,
   expectBooksToAddUp,
+  expectEachAcceptedMove,
   expectEachDocumentOnce,
   expectPhoneToEqualItsView,
 } from './checks.ts';
@@ -90,6 +91,7 @@ test(
     for (let pass = 0; pass < 3; pass++) for (const { phone } of world.actors) await phone.sync();
 
     await expectEachDocumentOnce(world);
+    await expectEachAcceptedMove(world);
     await expectBooksToAddUp(world);
     for (const actor of world.actors) {
       await actor.user.signIn(actor.user.login, PASSWORD);

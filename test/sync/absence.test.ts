@@ -1,6 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { dropReply } from '../support/phone.ts';
-import { lineOf } from '../support/records.ts';
+import { dropReply, dropRequest } from '../support/phone.ts';
+import { lineOf, makeRecord } from '../support/records.ts';
+import { makeOp } from '../support/server.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
 
 const server = await serverForSuite();
@@ -53,3 +54,28 @@ test.each([
     ]).toMatchObject([[{ total: 5 }], [{ id: customer.id }], []]);
   },
 );
+
+test('a pull that breaks off does not end an absence', async () => {
+  const { rep, territory, customer } = await server.addTeam();
+  const leaving = await server.admin.create('customer', { territoryId: territory.id });
+  const phone = await phoneOf(rep);
+  await server.admin.apply(
+    Array.from({ length: 500 }, () => makeOp('product', 'create', makeRecord('product'))),
+  );
+  await server.admin.pull();
+  await server.admin.update('customer', leaving.id, {
+    territoryId: (await server.admin.create('territory')).id,
+  });
+
+  await letDaysPass(80);
+  const datedToday = async (send) =>
+    Response.json({ ...(await (await send()).json()), serverTime: new Date().toISOString() });
+  phone.intercept('/sync', datedToday, dropRequest);
+  await expect(phone.sync()).rejects.toThrow();
+  await letDaysPass(80);
+  // As the server has by now.
+  await server.sql('DELETE FROM change_log WHERE evicted');
+  await phone.sync();
+
+  expect(await phone.records('customer')).toMatchObject([{ id: customer.id }]);
+});

@@ -37,6 +37,20 @@ describe('a payment', () => {
     });
   });
 
+  test('guards its invoice against imports, also when its batch begins with a new invoice', async () => {
+    const { customer, invoice, cash } = await owing();
+    await admin.apply([
+      makeOp('invoice', 'create', makeRecord('invoice', { customerId: customer.id, amount: 5 })),
+      makeOp('payment', 'create', makeRecord('payment', cash(10))),
+    ]);
+
+    expect(
+      await server.sql('SELECT paid::int, "hasOwnPayments" FROM invoice WHERE id = $1', [
+        invoice.id,
+      ]),
+    ).toEqual([{ paid: 50, hasOwnPayments: true }]);
+  });
+
   test('is refused at 0 or less, in part of a coin, from a clerk or a stranger, and is never edited', async () => {
     const { rep, cash, paid, territory } = await owing();
     const { id } = await rep.create('payment', cash(10));

@@ -35,7 +35,9 @@ async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
   const { changes, removed, cursor, view, epoch, more } = page;
   await reconcile(db, { records: changes, removed });
   await confirm(db, page);
-  await pullPosition.set(db, { cursor, view, epoch, pulledAt: clock.now() });
+  // An absence ends only with the last page: until then, old evictions may still be unread.
+  const behindSince = more ? (await pullPosition.get(db)).pulledAt : undefined;
+  await pullPosition.set(db, { cursor, view, epoch, pulledAt: behindSince ?? clock.now() });
   await savedClockOffset.set(db, clock.offsetMs);
   if (!more) await lastSyncedAt.set(db, clock.now());
 }

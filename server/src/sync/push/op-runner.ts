@@ -101,8 +101,11 @@ export class OpRunner {
     const stored = (await this.rows.find(type, id)) as SyncedRecord | undefined;
     const provided = stored ? [] : [id];
     try {
-      // Taken now, the delete would be undone when the create is woken.
-      if (!stored && job.op.op === 'delete' && (await this.isAwaited(job, id)))
+      // Taken now, such an op would be undone when the create is woken.
+      const { op, payload } = job.op;
+      const needsNoRecord =
+        op === 'delete' || (op === 'update' && type.writes?.ignoresMissing?.(payload));
+      if (!stored && needsNoRecord && (await this.isAwaited(job, id)))
         throw missingRecord(type.table, id);
       if (this.oneByOne) await this.openSavepoint();
       const row = await decide(

@@ -134,15 +134,15 @@ describe('each op has its own result', () => {
       CREATE FUNCTION fill_disk() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE disk_full; END';
       CREATE TRIGGER fill_disk BEFORE INSERT ON customer FOR EACH ROW EXECUTE FUNCTION fill_disk()`);
     const store = newCustomer();
-    const orders = (fields?) => Array.from({ length: 250 }, () => newOrder(fields));
-    const ops = [...orders(), store, ...orders({ customerId: store.payload.id })];
+    const orders = Array.from({ length: 500 }, () => newOrder());
+    const ops = [...orders, store, newOrder({ customerId: store.payload.id })];
 
     const first = await statuses(rep.push(...ops));
     await server.sql('DROP FUNCTION fill_disk CASCADE');
 
-    expect(first).toEqual([...Array(250).fill(200), ...Array(251).fill(503)]);
+    expect(first).toEqual([...Array(500).fill(200), 503, 503]);
     expect(await kept(store)).toBeUndefined();
-    expect(await statuses(rep.push(...ops))).toEqual(Array(501).fill(200));
+    expect(await statuses(rep.push(...ops))).toEqual(Array(502).fill(200));
   });
 
   test('but more than 1,000 ops are refused whole', async () => {

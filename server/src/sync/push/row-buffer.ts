@@ -1,4 +1,4 @@
-import { id as idSchema, type Op } from '@shelfround/domain';
+import { groupBy, id as idSchema, type Op } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral } from 'typeorm';
 import { loadRows, upsertRows } from '../../database/bulk.ts';
 import type { Condition } from '../record-type.ts';
@@ -109,11 +109,10 @@ export class RowBuffer {
     for (const [type, rows] of this.unwritten) {
       const goneIds = [...rows.keys()].filter((id) => !rows.get(id));
       if (goneIds.length) await this.manager.delete(type.entity, goneIds);
-      await upsertRows<ObjectLiteral>(
-        this.manager,
-        type.entity,
-        [...rows.values()].filter((row) => row !== undefined),
-      );
+      // A new row lacks the server's own columns, and one statement writes one set of them.
+      const kept = [...rows.values()].filter((row) => row !== undefined);
+      for (const group of groupBy(kept, (row) => Object.keys(row).sort().join()).values())
+        await upsertRows<ObjectLiteral>(this.manager, type.entity, group);
     }
     this.unwritten.clear();
   }
