@@ -9,7 +9,7 @@ import { useForeground } from '@/hooks/core/useForeground';
 import { useLiveQueryClient, useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useTelemetryUpload } from '@/hooks/core/useTelemetryUpload';
 import type { Store } from '@/services/core/store';
-import { getLastSync } from '@/services/core/sync/position';
+import { getLastSync } from '@/services/core/sync/pullPosition';
 import { getCompany } from '@/services/entities/settings';
 import { findUser } from '@/services/entities/users';
 import { findVisitInProgress } from '@/services/entities/visits';

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { pullPosition } from '@/services/core/sync/position';
+import { pullPosition } from '@/services/core/sync/pullPosition';
 import { pruneHistory } from '@/services/core/sync/prune';
 import { updateCustomer } from '@/services/entities/customers';
 import { getDraft, listDrafts, saveDraft } from '@/services/entities/orderDrafts';

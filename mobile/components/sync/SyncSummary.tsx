@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useSyncState } from '@/hooks/core/useSyncState';
 import { countUnsent } from '@/services/core/outbox/status';
-import { getLastSync } from '@/services/core/sync/position';
+import { getLastSync } from '@/services/core/sync/pullPosition';
 import { formatMoment } from '@/utils/format';
 import { Item } from '../data/Item';
 

@@ -7,7 +7,7 @@ import { Clock, savedClockOffset } from './clock';
 import { LocalDatabase } from './database';
 import { Http } from './http';
 import { createStore, type Store } from './store';
-import { lastSyncedAt } from './sync/position';
+import { lastSyncedAt } from './sync/pullPosition';
 import { SyncEngine } from './sync/SyncEngine';
 
 /** One signed-in user's data and connection. */

@@ -4,7 +4,7 @@ import { REPLAY_DAYS, type Op } from '@shelfround/domain';
 import type { EntityManager } from 'typeorm';
 import { loadCaller } from '../auth/caller.ts';
 import { asRefusal } from '../database/errors.ts';
-import { standingVerdicts } from '../sync/push/ledger.ts';
+import { standingVerdicts } from '../sync/push/verdicts.ts';
 import type { Job } from '../sync/push/op-runner.ts';
 import { OpsService } from '../sync/push/ops.service.ts';
 import { Waiting } from '../sync/push/waiting.ts';

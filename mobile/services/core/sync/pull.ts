@@ -11,7 +11,7 @@ import { reconcile } from '../outbox/reconcile';
 import { isIn } from '../queries';
 import type { Store } from '../store';
 import { keyOf } from '../syncedTable';
-import { lastSyncedAt, pullPosition } from './position';
+import { lastSyncedAt, pullPosition } from './pullPosition';
 import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 
 /** A tap waits behind at most one page being applied. */

@@ -14,7 +14,7 @@ import { reconcile } from '../outbox/reconcile';
 import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
 import type { Store } from '../store';
-import { pullPosition } from './position';
+import { pullPosition } from './pullPosition';
 import { startNewEpoch } from './restart';
 import { sendSeals } from './seals';
 

@@ -5,7 +5,7 @@ import type { Db } from '../database';
 import { requeueFiles } from '../media/heldFiles';
 import { requeue } from '../outbox/status';
 import type { SyncedTable } from '../syncedTable';
-import { pullPosition } from './position';
+import { pullPosition } from './pullPosition';
 import { queueSeals } from './seals';
 
 export function hasNoUnsentWork(db: Db, type: SyncedTable): SQL {

@@ -10,7 +10,7 @@ import {
 import { Any, In, Not } from 'typeorm';
 import { InvoiceEntity } from '../../invoices/invoice.entity.ts';
 import { SettingEntity } from '../../settings/setting.entity.ts';
-import { openRefusals } from '../../sync/push/ledger.ts';
+import { openRefusals } from '../../sync/push/verdicts.ts';
 import type { Job } from '../../sync/push/op-runner.ts';
 import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
 import { ownJob, type AttentionSource, type Desk, type Found } from '../source.ts';

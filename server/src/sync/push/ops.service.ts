@@ -6,7 +6,7 @@ import { Any, DataSource, type EntityManager } from 'typeorm';
 import type { Caller } from '../../auth/caller.ts';
 import { asRefusal, databaseError } from '../../database/errors.ts';
 import { RecordTypes } from '../record-types.ts';
-import { openRefusals, recordVerdicts, standingVerdicts } from './ledger.ts';
+import { openRefusals, recordVerdicts, standingVerdicts } from './verdicts.ts';
 import { OpRunner, type Job, type Verdict } from './op-runner.ts';
 import { Waiting } from './waiting.ts';
 
