@@ -138,6 +138,23 @@ describe('a reversal', () => {
     expect(await paid()).toBe(40);
   });
 
+  test('made by two supervisors at the same moment counts once', async () => {
+    const { rep, supervisor, invoice, cash, paid } = await owing();
+    const reversal = { paymentId: (await rep.create('payment', cash(30))).id, reason: 'Bounced' };
+    // Holding the invoice keeps both pushes open until each has started.
+    const holder = await server.pool.connect();
+    await holder.query(`BEGIN; SELECT FROM invoice WHERE id = '${invoice.id}' FOR UPDATE`);
+    const both = Promise.all([supervisor, admin].map((user) => user.create('paymentReversal', reversal)));
+    await expect
+      .poll(() => server.sql(`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`), { timeout: 20_000 })
+      .toHaveLength(2);
+    await holder.query('COMMIT');
+    holder.release();
+    await both;
+
+    expect(await paid()).toBe(40);
+  });
+
   test('of cash kept as credit reopens the invoice that the credit paid', async () => {
     const { rep, supervisor, customer, invoice, paid, credit } = await owing();
     const { id } = await rep.create('payment', {

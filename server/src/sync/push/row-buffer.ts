@@ -33,6 +33,7 @@ export class RowBuffer {
   async prepare(ops: readonly Op[], targets: Map<KnownType, string[]>): Promise<void> {
     ops.forEach(({ payload }) => this.noteIds(payload));
     for (const [type, ids] of [...targets].sort(([a], [b]) => a.table.localeCompare(b.table))) {
+      if (type.writes?.idOf && type.writes.createdOnce) await this.lockIds(ids);
       (await this.load(type, ids, true)).forEach((row) => this.noteIds(row));
     }
   }
@@ -115,6 +116,11 @@ export class RowBuffer {
         await upsertRows<ObjectLiteral>(this.manager, type.entity, group);
     }
     this.unwritten.clear();
+  }
+
+  /** Two users can make the same document at once if its id is derived, and there is no row to lock yet. */
+  private async lockIds(ids: string[]): Promise<void> {
+    await this.manager.query('SELECT pg_advisory_xact_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) id', [[...ids].sort()]);
   }
 
   private alike(id: string): string[] {
