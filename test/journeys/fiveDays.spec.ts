@@ -66,7 +66,7 @@ test('five newcomers take an empty company to a delivered, paid and balanced day
     await rep.sees('No customers yet');
     await expect(rep.control('Add customer')).toHaveCount(0);
 
-    await admin.tap(/^Rita Moreno/, 'Edit', 'Add territory', 'North', 'Save');
+    await admin.tap(/^Rita Moreno/, 'Edit', 'Add territory', 'North', /^Done/, 'Save');
     await admin.sees('Reset password', 'North');
     await admin.back();
     await admin.back();

@@ -245,7 +245,7 @@ describe('numbers', () => {
     holds(2000, textOf('0123456789.,-/ €a', { maxLength: 14, size: 'max' }), (line) => {
       for (const found of numbersIn([line])) {
         expect(found).toMatch(/^\d+(\.\d+)?$/);
-        expect(line.replace(/[.,]/g, '')).toContain(found.replace(/^0\.|\./, ''));
+        expect(line.replace(/[.,]| (?=\d{3})/g, '')).toContain(found.replace(/^0\.|\./, ''));
       }
     }));
 });

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { TERRITORIES } from '@/components/dialogs/pickerSources';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
-import { MultiPickerField } from '@/components/form/MultiPickerField';
+import { ManyPickerField } from '@/components/form/ManyPickerField';
 import { PasswordField, TextField } from '@/components/form/TextField';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { useSoleTerritory } from '@/hooks/territories/useSoleTerritory';
@@ -61,7 +61,7 @@ export function UserFormScreen({
         choices={ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
       />
       {!isAdmin && (
-        <MultiPickerField
+        <ManyPickerField
           control={control}
           name="territoryIds"
           label={t('users.territories')}
