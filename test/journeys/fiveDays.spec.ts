@@ -50,9 +50,9 @@ test('five newcomers take an empty company to a delivered, paid and balanced day
 
     await admin.tap(/^Your team/);
     await addUser(admin, 'Sam Novak', 'Supervisor');
-    await addUser(admin, 'Rita Moreno', 'Sales rep', 'Clear North');
+    await addUser(admin, 'Rita Moreno', 'Sales rep', 'North');
     await addUser(admin, 'Dan Okafor', 'Driver');
-    await addUser(admin, 'Cleo Park', 'Warehouse clerk', 'Clear North');
+    await addUser(admin, 'Cleo Park', 'Warehouse clerk', 'North');
     await expect(admin.text('No territory')).toHaveCount(1);
   });
 

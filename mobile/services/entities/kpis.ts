@@ -1,4 +1,11 @@
-import { chunks, kpiParameters, kpiQueries, kpiValue, type Kpi, type Kpis } from '@shelfround/domain';
+import {
+  chunks,
+  kpiParameters,
+  kpiQueries,
+  kpiValue,
+  type Kpi,
+  type Kpis,
+} from '@shelfround/domain';
 import type { Db } from '../core/database';
 import type { Store } from '../core/store';
 import { monitorings } from '../tables/monitorings';
@@ -33,7 +40,11 @@ type Request = {
   ofTeam?: boolean;
 };
 
-function tally(db: Db, kpi: Kpi, parameters: Record<string, string | string[]>): Promise<unknown[][]> {
+function tally(
+  db: Db,
+  kpi: Kpi,
+  parameters: Record<string, string | string[]>,
+): Promise<unknown[][]> {
   const values: string[] = [];
   const query = QUERIES[kpi].replace(/:(\w+)/g, (_, name: string) => {
     const value = parameters[name];
@@ -66,7 +77,8 @@ export async function getKpis(
     // Orders are indexed by time alone, so each part would go through them all.
     const parts = kpi === 'sales_value' ? [userIds] : chunks(userIds, USERS_PER_STATEMENT);
     const rows: unknown[][] = [];
-    for (const part of parts) rows.push(...(await tally(db, kpi, { ...parameters, userIds: part })));
+    for (const part of parts)
+      rows.push(...(await tally(db, kpi, { ...parameters, userIds: part })));
     figures[kpi] = kpiValue(
       kpi,
       rows.map(([, part, whole]) => ({ part: Number(part), whole: Number(whole) })),

@@ -87,7 +87,9 @@ export async function listScheduled(
         ne(visits.status, 'skipped'),
         or(ne(visits.status, 'planned'), gte(visits.plannedAt, dayBounds(today)[0])),
       ),
-    ).orderBy(desc(visitedAt)).limit(1);
+    )
+    .orderBy(desc(visitedAt))
+    .limit(1);
   const rows = await store.db
     .select({ ...stopFields, visitWeekdays, visitEveryWeeks, at: sql<string | null>`${lastVisit}` })
     .from(customers)

@@ -22,8 +22,12 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoice_customer').on(table.customerId),
     index('invoice_due').on(table.dueDate),
-    index('invoice_open').on(table.dueDate).where(sql`paid < amount`),
-    index('invoice_order').on(table.orderId).where(sql`"orderId" IS NOT NULL`),
+    index('invoice_open')
+      .on(table.dueDate)
+      .where(sql`paid < amount`),
+    index('invoice_order')
+      .on(table.orderId)
+      .where(sql`"orderId" IS NOT NULL`),
   ],
 );
 

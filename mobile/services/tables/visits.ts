@@ -32,10 +32,18 @@ export const visits = sqliteTable(
   },
   (table) => [
     index('visit_day').on(table.userId, table.plannedAt),
-    index('visit_customer').on(table.customerId, ...expression('coalesce("checkInAt", "plannedAt")')),
+    index('visit_customer').on(
+      table.customerId,
+      ...expression('coalesce("checkInAt", "plannedAt")'),
+    ),
     // Answers the month's KPIs without reading a row.
     index('visit_made')
-      .on(table.userId, ...expression('coalesce("checkInAt", "checkOutAt", "plannedAt")'), table.customerId, table.storeScore)
+      .on(
+        table.userId,
+        ...expression('coalesce("checkInAt", "checkOutAt", "plannedAt")'),
+        table.customerId,
+        table.storeScore,
+      )
       .where(sql`status = 'completed'`),
   ],
 );

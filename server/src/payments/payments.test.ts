@@ -144,9 +144,17 @@ describe('a reversal', () => {
     // Holding the invoice keeps both pushes open until each has started.
     const holder = await server.pool.connect();
     await holder.query(`BEGIN; SELECT FROM invoice WHERE id = '${invoice.id}' FOR UPDATE`);
-    const both = Promise.all([supervisor, admin].map((user) => user.create('paymentReversal', reversal)));
+    const both = Promise.all(
+      [supervisor, admin].map((user) => user.create('paymentReversal', reversal)),
+    );
     await expect
-      .poll(() => server.sql(`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`), { timeout: 20_000 })
+      .poll(
+        () =>
+          server.sql(
+            `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+          ),
+        { timeout: 20_000 },
+      )
       .toHaveLength(2);
     await holder.query('COMMIT');
     holder.release();

@@ -83,17 +83,15 @@ async function enqueue(tx: Store, type: SyncedTable, op: OpKind, writes: Write[]
       opId: tx.newId(),
       recordId: keyOf(type, write.payload),
     }));
-    await tx.db
-      .insert(outbox)
-      .values(
-        ops.map(({ opId: id, recordId, payload, label }) => ({
-          ...common,
-          id,
-          recordId,
-          payload,
-          label,
-        })),
-      );
+    await tx.db.insert(outbox).values(
+      ops.map(({ opId: id, recordId, payload, label }) => ({
+        ...common,
+        id,
+        recordId,
+        payload,
+        label,
+      })),
+    );
     await changeRows(
       tx,
       type,

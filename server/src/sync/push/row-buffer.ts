@@ -120,7 +120,10 @@ export class RowBuffer {
 
   /** Two users can make the same document at once if its id is derived, and there is no row to lock yet. */
   private async lockIds(ids: string[]): Promise<void> {
-    await this.manager.query('SELECT pg_advisory_xact_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) id', [[...ids].sort()]);
+    await this.manager.query(
+      'SELECT pg_advisory_xact_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) id',
+      [[...ids].sort()],
+    );
   }
 
   private alike(id: string): string[] {
