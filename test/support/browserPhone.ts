@@ -9,7 +9,7 @@ const BETWEEN_TAPS_MS = 450;
 export class BrowserPhone {
   errors = [];
   taps = 0;
-  lastTap = { at: 0, y: 0 };
+  aims = [];
 
   constructor(page, serverUrl) {
     this.page = page;
@@ -41,29 +41,30 @@ export class BrowserPhone {
       .filter({ visible: true });
   }
 
-  /** Waits out the double-tap guard if the control is where the last tap landed. */
+  /** Waits out the double-tap guard if the control is where a recent tap landed. */
   async aimAt(name) {
     const control = this.control(name);
     await control.click({ trial: true });
-    const { y = this.lastTap.y, height = 0 } = (await control.boundingBox()) ?? {};
-    const wait = this.lastTap.at + BETWEEN_TAPS_MS - Date.now();
-    if (wait > 0 && Math.abs(y + height / 2 - this.lastTap.y) < 40)
-      await this.page.waitForTimeout(wait);
-    this.lastTap.y = y + height / 2;
+    const { y = 0, height = 0 } = (await control.boundingBox()) ?? {};
+    const aim = { at: 0, y: y + height / 2 };
+    const near = this.aims.findLast((earlier) => Math.abs(earlier.y - aim.y) < 40);
+    const wait = (near?.at ?? 0) + BETWEEN_TAPS_MS - Date.now();
+    if (wait > 0) await this.page.waitForTimeout(wait);
+    this.aims.push(aim);
     return control;
   }
 
   async tap(...names) {
     for (const name of names) {
       await (await this.aimAt(name)).click();
-      this.lastTap.at = Date.now();
+      this.aims.at(-1).at = Date.now();
       this.taps++;
     }
   }
 
   async doubleTap(name) {
     await (await this.aimAt(name)).dblclick();
-    this.lastTap.at = Date.now();
+    this.aims.at(-1).at = Date.now();
   }
 
   async fill(values) {
