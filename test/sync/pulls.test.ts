@@ -5,7 +5,7 @@ import { updateCustomer } from '@/services/entities/customers';
 import { getDraft, listDrafts, saveDraft } from '@/services/entities/orderDrafts';
 import { checkOut, visitNow } from '@/services/entities/visits';
 import { outbox } from '@/services/tables/sync';
-import { dropRequest } from '../support/phone.ts';
+import { dropRequest, startPhone } from '../support/phone.ts';
 import { lineOf, minutesAgo } from '../support/records.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
 
@@ -179,4 +179,21 @@ test('an order submitted while a page is being applied survives that page failin
   await phone.sync();
   expect(await phone.records('customer')).toHaveLength(1501);
   expect(await rep.records('order')).toMatchObject([{ id }]);
+});
+
+test('a first sync that is cut short and resumed ends with every index', async () => {
+  const { rep, customer } = await server.addTeam();
+  await copyCustomer(customer, 4500);
+  const phone = await startPhone(rep);
+  const indexes = () =>
+    phone.store.db.raw(`select name from sqlite_master where type = 'index' order by 1`, []);
+  const all = await indexes();
+  phone.intercept('/sync', (send) => send(), dropRequest);
+
+  await expect(phone.sync()).rejects.toThrow();
+  await phone.restart();
+  await phone.sync();
+
+  expect([await indexes(), (await phone.records('customer')).length]).toEqual([all, 4501]);
+  await phone.stop();
 });

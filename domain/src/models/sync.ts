@@ -61,7 +61,7 @@ export type PullPage = {
   view: string;
   epoch: string;
   serverTime: string;
-  /** On the first page only: how many pages the whole pull will take. */
+  /** On the first page only: the most pages that the whole pull will take. */
   pages?: number;
 };
 

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, Sqlite, SqlValue } from '../device/sqlite';
 import migrations from './migrations/statements.json';
+import { restoreIndexes } from './sync/deferredIndexes';
 
 type Query = SqlConnection['query'];
 
@@ -38,7 +39,7 @@ export class LocalDatabase {
     // A submitted order must outlive a flat battery.
     await connection.query('PRAGMA synchronous = FULL', []);
     // A pull touches every index page, so a small cache or log would write each many times over.
-    await connection.query('PRAGMA cache_size = -12000', []);
+    await connection.query('PRAGMA cache_size = -6000', []);
     await connection.query('PRAGMA wal_autocheckpoint = 8000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
@@ -102,9 +103,12 @@ export class LocalDatabase {
   }
 
   private migrate(): Promise<void> {
-    return this.transaction(async ({ raw }) => {
+    return this.transaction(async (db) => {
+      const { raw } = db;
       const version = Number((await raw('PRAGMA user_version', []))[0]?.[0]);
       if (version >= migrations.length) return;
+      // Migrations expect every index, and the first sync may have been cut short.
+      if (version > 0) await restoreIndexes(db);
       for (const statement of migrations.slice(version).flat()) await raw(statement, []);
       await raw(`PRAGMA user_version = ${migrations.length}`, []);
     });

@@ -12,22 +12,35 @@ import { isPulledBy, isVisibleSql, visibleScopes } from './visibility.ts';
 const DEFAULT_LIMIT = 2000;
 const MAX_LIMIT = 10_000;
 /** A large page is read on several connections at once. */
-const IDS_PER_QUERY = 1500;
+const IDS_PER_QUERY = 1000;
+const MOST_SCOPES_MERGED = 40;
 
 type Entries = { entity: string; count: number; ids: string[] | null; evictedIds: string[] | null };
 type LogPage = { head: string; epoch: string; last: string | null; groups: Entries[] | null };
 type Loaded = { entity: string; json: string | null; removed: string[] };
 
 /** Whether a row of the log is for the caller, whose audience is in $1, $2 and $3. */
-function isForCaller(alias: string): string {
-  return `($1::text[] IS NULL OR ${alias}.scope = ANY($1)) AND (${alias}.entity <> ALL($2) OR ${alias}.scope = $3)`;
+function isForCaller(
+  alias: string,
+  isHeld = `$1::text[] IS NULL OR ${alias}.scope = ANY($1)`,
+): string {
+  return `(${isHeld}) AND (${alias}.entity <> ALL($2) OR ${alias}.scope = $3)`;
 }
 
-/** The caller's rows after the stamp in $4, at most $5 a scope. Reading scope by scope costs nothing for other people's rows. */
+/**
+ * The caller's rows after the stamp in $4, at most $5 a scope. PostgreSQL merges the scopes as it
+ * reads them, so other people's rows cost nothing. With very many, one scan is cheaper to plan.
+ */
 function rowsFor([scopes]: unknown[]): string {
-  const first = (which: string): string =>
-    `(SELECT entity, "recordId", stamp, evicted FROM change_log l WHERE ${which} AND stamp > $4 AND ${isForCaller('l')} ORDER BY stamp LIMIT $5) found`;
-  return scopes ? `unnest($1::text[]) held, LATERAL ${first('l.scope = held')}` : first('true');
+  const isFew = Array.isArray(scopes) && scopes.length <= MOST_SCOPES_MERGED;
+  const held = isFew
+    ? scopes.map((_, index) => `l.scope = ($1::text[])[${index + 1}]`)
+    : [undefined];
+  const branches = held.map(
+    (isHeld) =>
+      `(SELECT * FROM change_log l WHERE stamp > $4 AND ${isForCaller('l', isHeld)} ORDER BY stamp LIMIT $5)`,
+  );
+  return `(${branches.join(' UNION ALL ')}) found`;
 }
 
 @Injectable()
@@ -100,10 +113,10 @@ export class PullService {
     return page;
   }
 
-  private async countLog(audience: unknown[]): Promise<number> {
+  private async countLog([scopes]: unknown[]): Promise<number> {
     const [{ count }] = await this.database.query<[{ count: number }]>(
-      `SELECT count(*)::int FROM ${rowsFor(audience)}`,
-      [...audience, 0, null],
+      `SELECT count(*)::int FROM change_log WHERE $1::text[] IS NULL OR scope = ANY($1)`,
+      [scopes],
     );
     return count;
   }

@@ -11,13 +11,14 @@ import { reconcile } from '../outbox/reconcile';
 import { isIn } from '../queries';
 import type { Store } from '../store';
 import { keyOf } from '../syncedTable';
+import { deferIndexes, restoreIndexes } from './deferredIndexes';
 import { lastSyncedAt, pullPosition } from './pullPosition';
 import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 
 /** A tap waits behind at most one page being applied. */
 const PAGE_SIZE = 500;
 /** Nobody can tap during the first sync, and fewer commits make it quicker. */
-const FIRST_PAGE_SIZE = 4000;
+const FIRST_PAGE_SIZE = 3000;
 
 async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
   if (!(await db.select().from(unconfirmed).limit(1).get())) return;
@@ -33,7 +34,9 @@ async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
 
 async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
   const { changes, removed, cursor, view, epoch, more } = page;
+  if (more && !(await lastSyncedAt.get(db))) await deferIndexes(db);
   await reconcile(db, { records: changes, removed });
+  if (!more) await restoreIndexes(db);
   await confirm(db, page);
   // An absence ends only with the last page: until then, old evictions may still be unread.
   const behindSince = more ? (await pullPosition.get(db)).pulledAt : undefined;
