@@ -6,8 +6,6 @@ import { VisitWorkEntity } from '../visits/visit-work.ts';
 import { MonitoringEntity } from './monitoring.entity.ts';
 
 @Entity('answer')
-@Index(['monitoringId', 'createdAt'])
-@Index(['questionId', 'createdAt'])
 @Index(['customerId', 'userId'], { where: 'NOT superseded' })
 export class AnswerEntity extends VisitWorkEntity implements Answer {
   @ReferenceColumn(() => MonitoringEntity) monitoringId!: string;

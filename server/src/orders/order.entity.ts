@@ -11,7 +11,6 @@ import { UserEntity } from '../users/user.entity.ts';
 import { HandoverColumns } from '../deliveries/handover-columns.ts';
 
 @Entity('order')
-@Index(['userId', 'orderedAt'])
 @Index(['orderedAt'], { where: `flags <> '[]'` })
 @Index(['orderedAt'])
 @Index(['customerId', 'updatedAt'])
@@ -21,7 +20,7 @@ export class OrderEntity extends HandoverColumns implements Order {
   @Column('text', { nullable: true }) number!: string | null;
   @ReferenceColumn(() => CustomerEntity) customerId!: string;
   /** Not a reference: an order stands even if its visit was refused. */
-  @Index() @Column('uuid', { nullable: true }) visitId!: string | null;
+  @Column('uuid', { nullable: true }) visitId!: string | null;
   @ReferenceColumn(() => UserEntity) userId!: string;
   @InstantColumn() orderedAt!: string;
   @Column('jsonb') lines!: OrderLine[];

@@ -17,7 +17,7 @@ export class PaymentEntity extends RecordEntity implements Payment {
   @Index() @Column('uuid') collectionId!: string;
   @Column('text', { nullable: true }) number!: string | null;
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
-  @Index() @ReferenceColumn(() => InvoiceEntity, { nullable: true }) invoiceId!: string | null;
+  @ReferenceColumn(() => InvoiceEntity, { nullable: true }) invoiceId!: string | null;
   @MoneyColumn() amount!: number;
   @Column('text') method!: PaymentMethod;
   @Column('text', { nullable: true }) chequeNumber!: string | null;

@@ -22,9 +22,8 @@ import type { OpContext } from '../sync/record-type.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { VisitEntity } from './visit.entity.ts';
 
-/** A record made during a visit. Reports look these up by store or by user, and by time. */
+/** A record made during a visit. Reports look these up by store and by time. */
 @Index(['customerId', 'createdAt'])
-@Index(['userId', 'createdAt'])
 export abstract class VisitWorkEntity extends RecordEntity implements VisitWork {
   @Index() @ReferenceColumn(() => VisitEntity) visitId!: string;
   @ReferenceColumn(() => CustomerEntity) customerId!: string;

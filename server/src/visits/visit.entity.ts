@@ -10,7 +10,6 @@ import {
 import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('visit')
-@Index(['userId', 'plannedAt'])
 @Index(['updatedAt'], { where: `flags <> '[]'` })
 @Index(['userId'], { where: `status = 'in_progress'` })
 export class VisitEntity extends RecordEntity implements Visit {
