@@ -144,22 +144,25 @@ test('a close names the document whose op has not arrived, until it does', async
   expect((await supervisor.call('GET', `/day-closes/${id}/review`)).problems).toEqual([]);
 });
 
-test('a refused payment is named, and still counts in its collector’s cash', async () => {
-  const { rep, supervisor, customer } = await server.addTeam();
-  const invoice = await server.admin.create('invoice', { customerId: customer.id, amount: 60 });
-  const phone = await phoneOf(rep);
-  await takeCash(phone, customer, invoice.id, 60);
-  await supervisor.create('payment', { invoiceId: invoice.id, amount: 60, method: 'cash' });
-  await phone.sync();
+test.each(['before', 'with'])(
+  'a refused payment sent %s the close is named, and still counts in its collector’s cash',
+  async (when) => {
+    const { rep, supervisor, customer } = await server.addTeam();
+    const invoice = await server.admin.create('invoice', { customerId: customer.id, amount: 60 });
+    const phone = await phoneOf(rep);
+    await takeCash(phone, customer, invoice.id, 60);
+    await supervisor.create('payment', { invoiceId: invoice.id, amount: 60, method: 'cash' });
+    if (when === 'before') await phone.sync();
 
-  expect((await getOpenDay(phone.store)).cash).toBe(60);
-  const { id } = await closeDay(phone.store, { cash: 60, cheques: 0 });
-  await phone.sync();
-  expect((await phone.record('dayClose', id)).review).toMatchObject({
-    cash: 60,
-    problems: [{ entity: 'payment', state: 'refused' }],
-  });
-});
+    expect((await getOpenDay(phone.store)).cash).toBe(60);
+    const { id } = await closeDay(phone.store, { cash: 60, cheques: 0 });
+    await phone.sync();
+    expect((await phone.record('dayClose', id)).review).toMatchObject({
+      cash: 60,
+      problems: [{ entity: 'payment', state: 'refused' }],
+    });
+  },
+);
 
 test('a day is checked once, never by its collector or by a supervisor of another territory', async () => {
   const { supervisor, rep, clerk } = await addDepot(server);

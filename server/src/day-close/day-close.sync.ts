@@ -29,7 +29,7 @@ async function declare(close: DayClose, op: OpContext): Promise<void> {
   });
   close.openedAt = previous?.closedAt ?? close.openedAt;
   const documents = close.documents.filter(({ opId }) => !op.takenOpIds.has(opId));
-  close.review = await reviewDay(manager, { ...close, documents });
+  close.review = await reviewDay(manager, { ...close, documents }, op.refusedOps);
 }
 
 async function check(close: DayClose, op: OpContext): Promise<void> {

@@ -16,6 +16,7 @@ import { StockItemEntity } from '../stock/stock-item.entity.ts';
 import { StockMoveEntity } from '../stock/stock-move.entity.ts';
 import { AppliedOpEntity } from '../sync/push/applied-op.entity.ts';
 import { RefusedOpEntity } from '../sync/push/refused-op.entity.ts';
+import type { JustRefused } from '../sync/record-type.ts';
 import { DayCloseEntity } from './day-close.entity.ts';
 
 const refusedPayment = paymentSchema
@@ -25,6 +26,7 @@ const refusedPayment = paymentSchema
 async function findProblems(
   manager: EntityManager,
   { documents, userId }: DayClose,
+  justRefused: readonly JustRefused[],
 ): Promise<DayReview['problems']> {
   const id = Any(documents.map(({ opId }) => opId));
   const applied = new Set(
@@ -38,6 +40,7 @@ async function findProblems(
       op.outcome ?? op.message,
     ]),
   );
+  for (const op of justRefused) refused.set(op.id, op.message);
   return documents
     .filter(({ opId }) => !applied.has(opId))
     .map((document) => ({
@@ -51,10 +54,14 @@ async function findProblems(
 async function findRefusedPayments(
   manager: EntityManager,
   { userId, openedAt, closedAt }: DayClose,
+  justRefused: readonly JustRefused[],
 ): Promise<Pick<Payment, 'amount' | 'method'>[]> {
   const ops = await manager.findBy(RefusedOpEntity, { userId, entity: 'payment', status: 'open' });
-  const payments = ops
-    .flatMap(({ payload }) => refusedPayment.safeParse(JSON.parse(payload)).data ?? [])
+  const payments = [
+    ...ops.map(({ payload }): unknown => JSON.parse(payload)),
+    ...justRefused.filter(({ entity }) => entity === 'payment').map(({ payload }) => payload),
+  ]
+    .flatMap((payload) => refusedPayment.safeParse(payload).data ?? [])
     .filter(
       ({ updatedAt, receivedAt = updatedAt }) => receivedAt > openedAt && receivedAt <= closedAt,
     );
@@ -99,8 +106,15 @@ async function reviewVan(
   };
 }
 
-/** What the server holds, at this moment, of the day that a user declared. Call it in a transaction. */
-export async function reviewDay(manager: EntityManager, close: DayClose): Promise<DayReview> {
+/**
+ * What the server holds, at this moment, of the day that a user declared. Call it in a transaction,
+ * with the ops that this transaction has refused.
+ */
+export async function reviewDay(
+  manager: EntityManager,
+  close: DayClose,
+  justRefused: readonly JustRefused[] = [],
+): Promise<DayReview> {
   const period = [close.userId, close.openedAt, close.closedAt];
   const payments = await manager.query<Pick<Payment, 'amount' | 'method'>[]>(
     `SELECT to_json(amount) AS amount, method FROM payment p
@@ -115,8 +129,8 @@ export async function reviewDay(manager: EntityManager, close: DayClose): Promis
     period,
   );
   return {
-    problems: await findProblems(manager, close),
-    ...takings([...payments, ...(await findRefusedPayments(manager, close))]),
+    problems: await findProblems(manager, close, justRefused),
+    ...takings([...payments, ...(await findRefusedPayments(manager, close, justRefused))]),
     ...(await reviewVan(manager, close)),
     unsaleable,
   };

@@ -1,4 +1,4 @@
-import type { Fields, OpKind, Role, StatusTable } from '@shelfround/domain';
+import type { Fields, Op, OpKind, Role, StatusTable } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral, ObjectType } from 'typeorm';
 import type { z } from 'zod';
 import type { Caller } from '../auth/caller.ts';
@@ -53,6 +53,8 @@ export type WriteRules<T extends SyncedRecord = SyncedRecord> = {
 /** One test, as SQL over `r` for stored rows and as a function for those not yet written. */
 export type Condition<R> = { sql: string; holds(record: R): boolean };
 
+export type JustRefused = Op & { message: string };
+
 /** What a handler may know and do while one op is judged. */
 export type OpContext<T = unknown> = {
   readonly caller: Caller;
@@ -67,6 +69,8 @@ export type OpContext<T = unknown> = {
   readonly stored: T | undefined;
   /** The earlier ops of this batch that were taken. The ledger does not have them yet. */
   readonly takenOpIds: ReadonlySet<string>;
+  /** Those that were refused, which are not kept yet either. */
+  readonly refusedOps: readonly JustRefused[];
   /** A record by id, read together with the others that the push names. */
   find<R extends ObjectLiteral>(entity: ObjectType<R>, id: string): Promise<R | undefined>;
   /** Like `find`, but refuses the op until the record arrives. */

@@ -12,7 +12,7 @@ import {
 } from 'typeorm';
 import type { Caller } from '../../auth/caller.ts';
 import { asRefusal } from '../../database/errors.ts';
-import type { Condition, OpContext, SyncedRecord } from '../record-type.ts';
+import type { Condition, JustRefused, OpContext, SyncedRecord } from '../record-type.ts';
 import type { KnownType, RecordTypes } from '../record-types.ts';
 import type { RecordRef } from './applied-op.entity.ts';
 import { cappedTime, decide, kindOf, targetOf } from './decide.ts';
@@ -54,6 +54,7 @@ export class OpRunner {
   /** The other records that the op being judged changes. */
   private changed: (Target & { row: ObjectLiteral })[] = [];
   private readonly takenOpIds = new Set<string>();
+  private readonly refusedOps: JustRefused[] = [];
   /** While an op has a savepoint: the last change note written before it. */
   private noteMark: string | undefined;
   /** The records whose create was left waiting in this run. */
@@ -135,6 +136,7 @@ export class OpRunner {
         this.rows.forgetLocks();
       }
       if (refusal instanceof Waiting && job.op.op === 'create') this.awaitedIds.add(id);
+      this.refusedOps.push({ ...job.op, message: refusal.message });
       return refusal;
     } finally {
       this.noteMark = undefined;
@@ -200,6 +202,7 @@ export class OpRunner {
         >,
       read: () => this.rows.flush().then(() => this.manager),
       takenOpIds: this.takenOpIds,
+      refusedOps: this.refusedOps,
       database: () => this.openSavepoint(),
       provides: (key) => provided.push(key),
     };
