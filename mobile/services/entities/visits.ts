@@ -8,14 +8,14 @@ import {
   type Visit,
   type VisitStatus,
 } from '@shelfround/domain';
-import { and, between, eq, getTableColumns, inArray, ne, or, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, ne, or, type SQL } from 'drizzle-orm';
 import { t } from '@/locales';
 import { dayBounds, dayOf } from '@/utils/days';
 import { createRecord, deleteRecord, getRecord, updateRecord } from '../core/outbox/records';
 import type { Store } from '../core/store';
 import type { Fix } from '../device/location';
 import { customers, customerType } from '../tables/customers';
-import { visits, visitType } from '../tables/visits';
+import { IS_OPEN_VISIT, visits, visitType } from '../tables/visits';
 import { workLabel } from './customers';
 import { getCompany } from './settings';
 import { listSteps, stepName } from './steps';
@@ -57,17 +57,12 @@ export async function findStopWithSteps(
   return stop && { ...stop, steps: await listSteps(store, id) };
 }
 
-export async function findVisitInProgress(store: Store): Promise<Stop | undefined> {
-  return (
-    await listStops(store, and(eq(visits.userId, store.userId), eq(visits.status, 'in_progress')))
-  )[0];
+export function listOpenVisits(store: Store): Promise<Stop[]> {
+  return listStops(store, and(eq(visits.userId, store.userId), IS_OPEN_VISIT));
 }
 
-export function listOpenVisits(store: Store): Promise<Stop[]> {
-  return listStops(
-    store,
-    and(eq(visits.userId, store.userId), inArray(visits.status, ['in_progress', 'paused'])),
-  );
+export async function findVisitInProgress(store: Store): Promise<Stop | undefined> {
+  return (await listOpenVisits(store)).find(({ status }) => status === 'in_progress');
 }
 
 /** The place after all these visits in their day's route. */

@@ -30,7 +30,8 @@ export const orders = sqliteTable(
     history: text({ mode: 'json' }).$type<OrderEvent[]>().notNull().default([]),
   },
   (table) => [
-    index('order_time').on(table.orderedAt),
+    // A search goes through this without reading a row.
+    index('order_time').on(table.orderedAt, table.number, table.customerId),
     index('order_status').on(table.status, table.orderedAt),
     index('order_customer').on(table.customerId, table.status),
   ],

@@ -9,6 +9,9 @@ function expression(text: string): SQL[] {
   return text.split(',').map((piece) => sql.raw(piece));
 }
 
+/** A query must say it in the same words to use `visit_open`. */
+export const IS_OPEN_VISIT = sql`status in ('in_progress', 'paused')`;
+
 export const visits = sqliteTable(
   'visit',
   {
@@ -32,6 +35,7 @@ export const visits = sqliteTable(
   },
   (table) => [
     index('visit_day').on(table.userId, table.plannedAt),
+    index('visit_open').on(table.userId).where(IS_OPEN_VISIT),
     index('visit_customer').on(
       table.customerId,
       ...expression('coalesce("checkInAt", "plannedAt")'),
