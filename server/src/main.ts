@@ -1,3 +1,5 @@
+// First, so that every schema is compiled on its first use.
+import 'zod/compile';
 import { runCommand } from './commands/run-command.ts';
 import { readConfig } from './config.ts';
 import { createApp } from './create-app.ts';

@@ -55,7 +55,7 @@ const keyOf = ({ record: { id = randomUUID(), key, paymentId } }) => ({ id, key,
 
 test('the table has every entity that the phone or the server syncs', async () => {
   const tables = await server.sql(
-    `SELECT relname FROM pg_trigger JOIN pg_class c ON c.oid = tgrelid WHERE tgname = 'note_change'`,
+    `SELECT relname FROM pg_trigger JOIN pg_class c ON c.oid = tgrelid WHERE tgname = 'note_insert'`,
   );
 
   expect(SYNCED_TABLES.map(({ name }) => name).sort()).toEqual(NAMES.toSorted());
@@ -85,6 +85,35 @@ test('each role pulls what the table says, and no more', async () => {
 
 test('each role creates what the table says, and no more', async () => {
   await expectTableHolds('create', await prepare('fresh'), ({ record }) => record);
+});
+
+test('a push answers with each record as a pull then gives it, in full or briefly', async () => {
+  const isTaken = ({ result }) => result.status === 200;
+  const tries = (await prepare('fresh')).map((cell) => ({
+    ...cell,
+    op: makeOp(cell.entity, 'create', cell.record),
+  }));
+  for (const user of Object.values(company.users)) {
+    const own = tries.filter((cell) => cell.user === user);
+    await pushAll(own);
+    const { changes } = await user.pull();
+    const taken = own.filter(isTaken);
+    const { results } = await user.call('POST', '/sync/ops', {
+      ops: taken.map(({ op }) => op),
+      brief: true,
+    });
+
+    expect(taken).not.toEqual([]);
+    taken.forEach(({ entity, op, result }, index) => {
+      const [record] = result.records[entity] ?? [];
+      const { changed } = results[index];
+      const pulled = changes[entity]?.find(
+        ({ id, key }) => id === record?.id && key === record.key,
+      );
+      expect(record, entity).toEqual(pulled);
+      expect({ ...(changed && op.payload), ...changed }, entity).toMatchObject(record ?? {});
+    });
+  }
 });
 
 test('each role updates what the table says, and no more', async () => {

@@ -32,6 +32,11 @@ async function serverRows() {
     `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
   ))
     rows[tablename] = await sql(`TABLE "${tablename}"`);
+  // A note of 0.1.0 names one record.
+  rows.change_note = rows.change_note.map(({ recordId, ...note }) => ({
+    recordIds: [recordId],
+    ...note,
+  }));
   return rows;
 }
 

@@ -3,10 +3,12 @@ import { decimalPlaces } from '../rules/money.ts';
 
 export const id = z.guid().toLowerCase();
 
+const AS_STORED = /^.{19}\.\d{3}Z$/;
+
 /** Always stored in UTC with milliseconds, so that instants compare as text. */
 export const instant = z.iso
   .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => (AS_STORED.test(value) ? value : new Date(value).toISOString()));
 
 export const day = z.iso.date().refine((value) => !value.startsWith('0000'), 'There is no year 0');
 export const latitude = z.number().min(-90).max(90);

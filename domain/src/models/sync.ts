@@ -26,7 +26,9 @@ export const opSchema = z.object({
   id,
   entity: z.string().regex(/^\w{1,64}$/),
   op: z.enum(['create', 'update', 'delete']),
-  payload: z.record(z.string(), z.unknown()).refine((fields) => isShallow(fields, MAX_NESTING)),
+  payload: z.custom<Fields>(
+    (fields) => z.util.isPlainObject(fields) && isShallow(fields, MAX_NESTING),
+  ),
 });
 export type Op = z.infer<typeof opSchema>;
 export type OpKind = Op['op'];
@@ -35,6 +37,7 @@ export const pushSchema = z.object({
   // Each op is checked alone, so that a malformed one does not hold up the others.
   ops: z.array(z.unknown().describe('{id, entity, op, payload}')).max(MAX_OPS_PER_PUSH),
   epoch: z.string().optional().describe('The epoch last pulled. A stale one answers 409.'),
+  brief: z.boolean().optional().describe("Gives each op's own record in `changed`."),
 });
 export type PushRequest = z.infer<typeof pushSchema>;
 
@@ -44,6 +47,8 @@ export type OpResult = {
   code?: string;
   message?: string;
   records?: RecordSet;
+  /** In a brief reply, the op's own record: the fields in which it differs from the payload. */
+  changed?: Fields;
 };
 export type PushReply = { results: OpResult[] };
 
@@ -63,6 +68,8 @@ export type PullPage = {
   serverTime: string;
   /** On the first page only: the most pages that the whole pull will take. */
   pages?: number;
+  /** The cursor that the next page is expected to give, so that the one after can be fetched too. */
+  nextCursor?: string;
 };
 
 /** What an author's phone learns about an op of theirs that the server refused and kept. */

@@ -17,21 +17,46 @@ export function wireColumns(metadata: EntityMetadata, fields?: readonly string[]
     .join(', ');
 }
 
+async function selectRows<T extends ObjectLiteral>(
+  manager: EntityManager,
+  entity: EntityTarget<T>,
+  clauses: string,
+  parameters: unknown[],
+): Promise<T[]> {
+  const metadata = manager.dataSource.getMetadata(entity);
+  const [{ rows }] = await manager.query<[{ rows: T[] | null }]>(
+    `SELECT json_agg(found) AS rows FROM (
+       SELECT ${wireColumns(metadata)} FROM "${metadata.tableName}" r ${clauses}) found`,
+    parameters,
+  );
+  return rows ?? [];
+}
+
 /** Locks are taken in id order, so that two writers of one table cannot deadlock. */
-export async function loadRows<T extends ObjectLiteral>(
+export function loadRows<T extends ObjectLiteral>(
   manager: EntityManager,
   entity: EntityTarget<T>,
   ids: readonly string[],
   { lock = false, by = 'id', where = 'true' } = {},
 ): Promise<T[]> {
-  const metadata = manager.dataSource.getMetadata(entity);
-  const [{ rows }] = await manager.query<[{ rows: T[] | null }]>(
-    `SELECT json_agg(found) AS rows FROM (
-       SELECT ${wireColumns(metadata)} FROM "${metadata.tableName}" r WHERE r."${by}" = ANY($1) AND ${where}
-       ${lock ? 'ORDER BY r.id FOR NO KEY UPDATE' : ''}) found`,
-    [ids],
-  );
-  return rows ?? [];
+  const locking = lock ? 'ORDER BY r.id FOR NO KEY UPDATE' : '';
+  return selectRows(manager, entity, `WHERE r."${by}" = ANY($1) AND ${where} ${locking}`, [ids]);
+}
+
+export function loadAllRows<T extends ObjectLiteral>(
+  manager: EntityManager,
+  entity: EntityTarget<T>,
+): Promise<T[]> {
+  return selectRows(manager, entity, '', []);
+}
+
+export async function deleteRows(
+  manager: EntityManager,
+  entity: EntityTarget<ObjectLiteral>,
+  ids: readonly string[],
+): Promise<void> {
+  const { tableName } = manager.dataSource.getMetadata(entity);
+  await manager.query(`DELETE FROM "${tableName}" WHERE id = ANY($1)`, [ids]);
 }
 
 async function writeRows<T extends ObjectLiteral>(

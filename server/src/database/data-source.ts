@@ -11,8 +11,12 @@ export function createDataSource(url: string): DataSource {
     entities: [join(import.meta.dirname, `../**/*.entity${extension}`)],
     migrations: [join(import.meta.dirname, `migrations/*${extension}`)],
     installExtensions: false,
-    // Compiling a query takes longer than any of ours runs.
-    extra: { options: '-c jit=off' },
+    extra: {
+      // Compiling a query takes longer than any of ours runs.
+      options: '-c jit=off',
+      // A transaction may send several statements before the first is answered. They run in order.
+      pipeline: true,
+    },
     poolSize: 20,
     connectTimeoutMS: 30_000,
   });

@@ -1,6 +1,6 @@
 import type { Answer } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
-import { InstantColumn, ReferenceColumn } from '../database/columns.ts';
+import { InstantColumn, LastingReferenceColumn } from '../database/columns.ts';
 import { ProductEntity } from '../products/product.entity.ts';
 import { VisitWorkEntity } from '../visits/visit-work.ts';
 import { MonitoringEntity } from './monitoring.entity.ts';
@@ -8,9 +8,9 @@ import { MonitoringEntity } from './monitoring.entity.ts';
 @Entity('answer')
 @Index(['customerId', 'userId'], { where: 'NOT superseded' })
 export class AnswerEntity extends VisitWorkEntity implements Answer {
-  @ReferenceColumn(() => MonitoringEntity) monitoringId!: string;
+  @LastingReferenceColumn(() => MonitoringEntity) monitoringId!: string;
   @Column('text') questionId!: string;
-  @ReferenceColumn(() => ProductEntity, { nullable: true }) productId!: string | null;
+  @LastingReferenceColumn(() => ProductEntity, { nullable: true }) productId!: string | null;
   @Column('text', { nullable: true }) category!: string | null;
   @Column('text') value!: string;
   @Column('uuid', { array: true }) photoIds!: string[];

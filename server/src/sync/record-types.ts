@@ -1,6 +1,7 @@
 import { Injectable, type Provider } from '@nestjs/common';
 import { DataSource, type ObjectLiteral, type ObjectType } from 'typeorm';
 import { wireColumns } from '../database/bulk.ts';
+import { referenceOf } from '../database/columns.ts';
 import type { RecordType, SyncedRecord } from './record-type.ts';
 
 /** A record type with what its entity's metadata tells. */
@@ -12,36 +13,50 @@ export type KnownType = RecordType & {
   columnsSql: string;
   scopesSql: string;
   references: { field: string; entity: ObjectType<ObjectLiteral> }[];
+  /** The fields that handlers see and the wire does not carry. */
+  privateFields: string[];
 };
+
+const LOOKUPS = ['name', 'table', 'entity'] as const;
+type Lookup = (typeof LOOKUPS)[number];
 
 @Injectable()
 export class RecordTypes {
   readonly all: KnownType[] = [];
+  private readonly index: Record<Lookup, Map<unknown, KnownType>> = {
+    name: new Map(),
+    table: new Map(),
+    entity: new Map(),
+  };
 
   constructor(private readonly database: DataSource) {}
 
   add(type: RecordType): void {
     const metadata = this.database.getMetadata(type.entity);
-    this.all.push({
+    const fields = metadata.columns
+      .filter(({ isSelect }) => isSelect)
+      .map((one) => one.propertyName);
+    const known: KnownType = {
       ...type,
       table: metadata.tableName,
       keyField: metadata.primaryColumns[0]?.propertyName ?? 'id',
       columnsSql: wireColumns(metadata, Object.keys(type.schema.shape)),
       scopesSql: `(${['ARRAY[]::text[]', ...type.scopes.map(({ sql }) => `(${sql})`)].join(' || ')})`,
-      references: metadata.foreignKeys.flatMap(({ columns, referencedEntityMetadata }) =>
-        columns.map(({ propertyName }) => ({
-          field: propertyName,
-          entity: referencedEntityMetadata.target as ObjectType<ObjectLiteral>,
-        })),
-      ),
-    });
+      references: fields.flatMap((field) => {
+        const entity = referenceOf(type.entity, field);
+        return entity ? [{ field, entity }] : [];
+      }),
+      privateFields: fields.filter((field) => !(field in type.schema.shape)),
+    };
+    this.all.push(known);
+    for (const by of LOOKUPS) this.index[by].set(known[by], known);
   }
 
-  find(by: 'name' | 'table' | 'entity', value: unknown): KnownType | undefined {
-    return this.all.find((type) => type[by] === value);
+  find(by: Lookup, value: unknown): KnownType | undefined {
+    return this.index[by].get(value);
   }
 
-  get(by: 'name' | 'table' | 'entity', value: unknown): KnownType {
+  get(by: Lookup, value: unknown): KnownType {
     const type = this.find(by, value);
     if (!type) throw new TypeError(`No record type has the ${by} ${String(value)}`);
     return type;

@@ -8,6 +8,8 @@ export type Scope = {
   sql: string;
   /** The record is published again whenever the row that `column` points to in `table` moves. */
   follows?: { table: string; column: string };
+  /** For a user's scope: the field that names them. */
+  userField?: string;
 };
 
 export const COMPANY: Scope = { sql: `'company'::text` };
@@ -17,7 +19,7 @@ export function roleScope(role: Role): Scope {
 }
 
 export function userScope(column = 'userId'): Scope {
-  return { sql: `'user:' || r."${column}"` };
+  return { sql: `'user:' || r."${column}"`, userField: column };
 }
 
 export function territoryScope(column = 'territoryId'): Scope {

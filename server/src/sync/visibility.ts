@@ -25,6 +25,14 @@ export function isVisibleSql(type: KnownType, caller: Caller): string {
     AND NOT (${type.hiddenWhen?.(caller) ?? 'false'})`;
 }
 
+/** True of a record that the caller is sure to see, since it names them. */
+export function isOwnRecord(type: KnownType, caller: Caller, record: Fields): boolean {
+  return (
+    !type.hiddenWhen &&
+    type.scopes.some(({ userField }) => userField && record[userField] === caller.id)
+  );
+}
+
 /** Those of the records that the caller may see at this moment, as they are on the wire. */
 export async function loadVisible(
   manager: EntityManager,

@@ -14,6 +14,7 @@ import { CustomerEntity } from '../customers/customer.entity.ts';
 import {
   CoordinateColumn,
   InstantColumn,
+  LastingReferenceColumn,
   RecordEntity,
   ReferenceColumn,
 } from '../database/columns.ts';
@@ -26,8 +27,8 @@ import { VisitEntity } from './visit.entity.ts';
 @Index(['customerId', 'createdAt'])
 export abstract class VisitWorkEntity extends RecordEntity implements VisitWork {
   @Index() @ReferenceColumn(() => VisitEntity) visitId!: string;
-  @ReferenceColumn(() => CustomerEntity) customerId!: string;
-  @ReferenceColumn(() => UserEntity) userId!: string;
+  @LastingReferenceColumn(() => CustomerEntity) customerId!: string;
+  @LastingReferenceColumn(() => UserEntity) userId!: string;
   @Index() @InstantColumn() createdAt!: string;
   @CoordinateColumn() lat!: number | null;
   @CoordinateColumn() lng!: number | null;

@@ -4,8 +4,8 @@ import { CustomerEntity } from '../customers/customer.entity.ts';
 import {
   CoordinateColumn,
   InstantColumn,
+  LastingReferenceColumn,
   RecordEntity,
-  ReferenceColumn,
 } from '../database/columns.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
@@ -13,8 +13,8 @@ import { UserEntity } from '../users/user.entity.ts';
 @Index(['updatedAt'], { where: `flags <> '[]'` })
 @Index(['userId'], { where: `status = 'in_progress'` })
 export class VisitEntity extends RecordEntity implements Visit {
-  @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
-  @ReferenceColumn(() => UserEntity) userId!: string;
+  @Index() @LastingReferenceColumn(() => CustomerEntity) customerId!: string;
+  @LastingReferenceColumn(() => UserEntity) userId!: string;
   @InstantColumn() plannedAt!: string;
   @Column('integer') order!: number;
   @Column('text') status!: VisitStatus;

@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges, noteMoves } from '../triggers.ts';
+import { noteEachRow, noteMoves } from '../triggers.ts';
 
 export class FirstTables1799368971119 extends ForwardMigration {
   statements = [
@@ -64,7 +64,7 @@ export class FirstTables1799368971119 extends ForwardMigration {
       'order',
       'invoice',
       'refused_op',
-    ].map(noteChanges),
+    ].map(noteEachRow),
     noteMoves('customer', 'territoryId'),
   ];
 }

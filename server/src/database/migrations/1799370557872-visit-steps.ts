@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges } from '../triggers.ts';
+import { noteEachRow } from '../triggers.ts';
 
 export class VisitSteps1799370557872 extends ForwardMigration {
   statements = [
@@ -23,6 +23,6 @@ export class VisitSteps1799370557872 extends ForwardMigration {
     `ALTER TABLE "task" ADD CONSTRAINT "FK_2997f01b00a9dc7d7fec2db89ae" FOREIGN KEY ("customerId") REFERENCES "customer"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "task" ADD CONSTRAINT "FK_7384988f7eeb777e44802a0baca" FOREIGN KEY ("assigneeId") REFERENCES "user"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "task" ADD CONSTRAINT "FK_f316d3fe53497d4d8a2957db8b9" FOREIGN KEY ("userId") REFERENCES "user"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
-    ...['activity_step', 'task', 'visit_template'].map(noteChanges),
+    ...['activity_step', 'task', 'visit_template'].map(noteEachRow),
   ];
 }

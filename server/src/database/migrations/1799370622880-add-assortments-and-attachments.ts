@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges } from '../triggers.ts';
+import { noteEachRow } from '../triggers.ts';
 
 export class AddAssortmentsAndAttachments1799370622880 extends ForwardMigration {
   statements = [
@@ -13,6 +13,6 @@ export class AddAssortmentsAndAttachments1799370622880 extends ForwardMigration 
     `CREATE INDEX "IDX_13bc90bed14b0487abef61791a" ON "attachment"  ("customerId", "createdAt")`,
     `ALTER TABLE "assortment_item" ADD CONSTRAINT "FK_b75db9c34c10f8edaef541be4ce" FOREIGN KEY ("productId") REFERENCES "product"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "attachment" ADD CONSTRAINT "FK_c32d96ba8b2bab65f5432d19a3c" FOREIGN KEY ("userId") REFERENCES "user"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
-    ...['assortment', 'assortment_item', 'attachment'].map(noteChanges),
+    ...['assortment', 'assortment_item', 'attachment'].map(noteEachRow),
   ];
 }

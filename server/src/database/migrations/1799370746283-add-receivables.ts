@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges } from '../triggers.ts';
+import { noteEachRow } from '../triggers.ts';
 
 export class AddReceivables1799370746283 extends ForwardMigration {
   statements = [
@@ -53,7 +53,7 @@ export class AddReceivables1799370746283 extends ForwardMigration {
     `ALTER TABLE "return" ADD CONSTRAINT "FK_54ca59e9b7e3103614fee58a2a2" FOREIGN KEY ("orderId") REFERENCES "order"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "return" ADD CONSTRAINT "FK_aba4cfadcd81256846e3b0f07e5" FOREIGN KEY ("userId") REFERENCES "user"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     ...['credit', 'credit_use', 'decision', 'payment', 'payment_reversal', 'return'].map(
-      noteChanges,
+      noteEachRow,
     ),
   ];
 }

@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges, noteMoves } from '../triggers.ts';
+import { noteEachRow, noteMoves } from '../triggers.ts';
 
 export class Stock1799370794011 extends ForwardMigration {
   statements = [
@@ -20,7 +20,7 @@ export class Stock1799370794011 extends ForwardMigration {
     `ALTER TABLE "stock_move" ADD CONSTRAINT "FK_397de933fded3d18b0b8423e656" FOREIGN KEY ("to") REFERENCES "location"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "stock_move" ADD CONSTRAINT "FK_e2583f8d3eac6fa0eb29b31a063" FOREIGN KEY ("productId") REFERENCES "product"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "stock_move" ADD CONSTRAINT "FK_8074d281293942d8fb66471e0ee" FOREIGN KEY ("userId") REFERENCES "user"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
-    ...['location', 'stock_item', 'stock_move', 'driver_log_entry'].map(noteChanges),
+    ...['location', 'stock_item', 'stock_move', 'driver_log_entry'].map(noteEachRow),
     noteMoves('location', 'userId'),
     noteMoves('user', 'territoryIds'),
   ];

@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges } from '../triggers.ts';
+import { noteEachRow } from '../triggers.ts';
 
 export class AddShelfWork1799370864251 extends ForwardMigration {
   statements = [
@@ -58,7 +58,7 @@ export class AddShelfWork1799370864251 extends ForwardMigration {
       'location_audit',
       'trade_asset',
       'asset_audit',
-    ].map(noteChanges),
+    ].map(noteEachRow),
     // Once a statement, so that a push of many answers stays one bulk write.
     `CREATE FUNCTION supersede_answers() RETURNS trigger LANGUAGE plpgsql AS $$
      BEGIN

@@ -1,5 +1,5 @@
 import { ForwardMigration } from '../forward-migration.ts';
-import { noteChanges } from '../triggers.ts';
+import { noteEachRow } from '../triggers.ts';
 
 export class Deliveries1799371311641 extends ForwardMigration {
   statements = [
@@ -23,6 +23,6 @@ export class Deliveries1799371311641 extends ForwardMigration {
     `ALTER TABLE "delivery" ADD CONSTRAINT "FK_b37d51328f9ca210b573b19372c" FOREIGN KEY ("orderId") REFERENCES "order"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "delivery" ADD CONSTRAINT "FK_9a0b5d55dd786efe347e616a5c6" FOREIGN KEY ("driverId") REFERENCES "user"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
     `ALTER TABLE "delivery" ADD CONSTRAINT "FK_263649c8697ffc70b85b11f0ebb" FOREIGN KEY ("customerId") REFERENCES "customer"("id") ON DELETE NO ACTION ON UPDATE NO ACTION DEFERRABLE INITIALLY DEFERRED`,
-    ...['delivery', 'day_close'].map(noteChanges),
+    ...['delivery', 'day_close'].map(noteEachRow),
   ];
 }

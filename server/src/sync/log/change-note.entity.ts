@@ -7,7 +7,8 @@ export class ChangeNoteEntity {
   @PrimaryGeneratedColumn('identity', { type: 'bigint' }) id!: string;
   @Column('bigint') transactionId!: string;
   @Column('text') tableName!: string;
-  @Column('text') recordId!: string;
-  /** Records that follow this one must be published again too. */
+  /** Up to 500 of the records that one statement wrote. */
+  @Column('text', { array: true }) recordIds!: string[];
+  /** Records that follow these must be published again too. */
   @Column('boolean') moved!: boolean;
 }

@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 import { DataSource, type EntityManager } from 'typeorm';
 import { RecordTypes, type KnownType } from '../record-types.ts';
 
-const NOTES_PER_ROUND = 500;
+const RECORDS_PER_ROUND = 500;
 
 type Notes = { tableName: string; ids: string[]; movedIds: string[] | null };
 
@@ -22,10 +22,10 @@ export class PublisherService {
     private readonly types: RecordTypes,
   ) {}
 
-  /** Publishes about `limit` notes at most. True if all that was committed before the call is in the log. */
+  /** Publishes about `limit` records at most. True if all that was committed before the call is in the log. */
   async publish(limit: number): Promise<boolean> {
-    for (let taken = 0; taken <= limit; taken += NOTES_PER_ROUND) {
-      if ((await this.turn.runExclusive(() => this.round())) < NOTES_PER_ROUND) return true;
+    for (let taken = 0; taken <= limit; taken += RECORDS_PER_ROUND) {
+      if ((await this.turn.runExclusive(() => this.round())) < RECORDS_PER_ROUND) return true;
     }
     return false;
   }
@@ -52,13 +52,17 @@ export class PublisherService {
         'UPDATE sync_clock SET stamp = greatest(stamp, extract(epoch FROM clock_timestamp()) * 1e6)',
       );
       const groups = await manager.query<Notes[]>(
-        `WITH taken AS (
-           DELETE FROM change_note
-           WHERE id = ANY(ARRAY(SELECT id FROM change_note ORDER BY id LIMIT $1)) RETURNING *)
+        `WITH RECURSIVE oldest (id, records) AS (
+           SELECT 0::bigint, 0 UNION ALL
+           SELECT next.id, records + cardinality("recordIds") FROM oldest, LATERAL (
+             SELECT * FROM change_note WHERE id > oldest.id ORDER BY id LIMIT 1) next
+           WHERE records < $1
+         ), taken AS (
+           DELETE FROM change_note WHERE id = ANY(ARRAY(SELECT id FROM oldest)) RETURNING *)
          SELECT "tableName", array_agg("recordId") AS ids,
            array_agg("recordId") FILTER (WHERE moved) AS "movedIds"
-         FROM taken GROUP BY "tableName" ORDER BY min(id)`,
-        [NOTES_PER_ROUND],
+         FROM taken, unnest("recordIds") "recordId" GROUP BY "tableName" ORDER BY min(id)`,
+        [RECORDS_PER_ROUND],
       );
       for (const { tableName, ids, movedIds } of groups) {
         await this.stamp(manager, this.types.get('table', tableName), ids);

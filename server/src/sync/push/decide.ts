@@ -38,10 +38,10 @@ export function kindOf(type: KnownType, { op }: Op, stored: SyncedRecord | undef
  * the edits that really come later.
  */
 export function cappedTime(payload: Fields, field = 'updatedAt'): string {
-  const now = new Date().toISOString();
-  const time = instant.safeParse(payload[field] === undefined ? now : payload[field]).data;
+  if (payload[field] === undefined) return new Date().toISOString();
+  const time = instant.safeParse(payload[field]).data;
   if (!time) throw new Refusal('invalid', `${field}: Invalid ISO datetime`, 400);
-  return time < now ? time : now;
+  return Date.parse(time) < Date.now() ? time : new Date().toISOString();
 }
 
 /** When a document was made: the time that it gives, or else its op's. */
@@ -88,7 +88,8 @@ export async function decide(
   if (isRepeat) return stored;
 
   const merged = { ...stored, ...sentFields(rules, op), ...(await rules.serverFields?.(op)) };
-  const record = { ...stored, ...parseOrRefuse(type.schema, merged) };
+  const parsed = parseOrRefuse(type.schema, merged);
+  const record = stored ? { ...stored, ...parsed } : parsed;
   for (const { field, entity } of type.references) {
     if (record[field] && record[field] !== stored?.[field])
       await op.need(entity, record[field] as string);

@@ -28,13 +28,22 @@ export type Job = {
   /** Its refusal undoes the whole transaction. */
   isVital?: boolean;
 };
-export type Taken = { touched: RecordRef[]; provided: string[] };
+export type Taken = {
+  /** The op's own record, then the others that it wrote. */
+  touched: RecordRef[];
+  provided: string[];
+  /** Its own record as the whole batch left it, where that is known. */
+  row?: ObjectLiteral;
+};
 export type Verdict = Taken | Refusal;
 
 type Target = { type: KnownType; id: string };
 
 const CHECK_CONSTRAINTS = 'SET CONSTRAINTS ALL IMMEDIATE; SET CONSTRAINTS ALL DEFERRED';
 const OWN_NOTES = 'FROM change_note WHERE "transactionId" = txid_current()';
+
+/** PostgreSQL writes the rows of this many ops while the next are judged. */
+const OPS_PER_WRITE = 150;
 
 const logger = new Logger('Push');
 
@@ -65,7 +74,7 @@ export class OpRunner {
     private readonly types: RecordTypes,
     private readonly oneByOne: boolean,
   ) {
-    this.rows = new RowBuffer(manager);
+    this.rows = new RowBuffer(manager, types);
   }
 
   async run(jobs: readonly Job[]): Promise<Map<Job, Verdict>> {
@@ -80,10 +89,21 @@ export class OpRunner {
     );
 
     const verdicts = new Map<Job, Verdict>();
-    for (const [job, target] of targets) {
-      verdicts.set(job, target instanceof Refusal ? target : await this.judge(job, target));
+    try {
+      for (const [job, target] of targets) {
+        verdicts.set(job, target instanceof Refusal ? target : await this.judge(job, target));
+        if (verdicts.size % OPS_PER_WRITE === 0) this.rows.startWriting();
+      }
+      this.rows.startWriting();
+    } finally {
+      // A failed write fails every statement after it, so its error is the one to throw.
+      await this.rows.written;
     }
-    await this.rows.flush();
+    for (const [job, target] of targets) {
+      const verdict = verdicts.get(job) as Verdict;
+      if (!(verdict instanceof Refusal || target instanceof Refusal))
+        verdict.row = this.rows.peek(target.type, target.id);
+    }
     return verdicts;
   }
 
@@ -133,7 +153,7 @@ export class OpRunner {
       if (this.noteMark !== undefined) {
         await this.manager.query('ROLLBACK TO SAVEPOINT op; RELEASE SAVEPOINT op');
         this.rows.forget(type, id);
-        this.rows.forgetLocks();
+        this.rows.rollBack();
       }
       if (refusal instanceof Waiting && job.op.op === 'create') this.awaitedIds.add(id);
       this.refusedOps.push({ ...job.op, message: refusal.message });
@@ -163,11 +183,6 @@ export class OpRunner {
     stored: SyncedRecord | undefined,
     provided: string[],
   ): OpContext<SyncedRecord> {
-    const find = <R extends ObjectLiteral>(
-      entity: ObjectType<R>,
-      wanted: string,
-    ): Promise<R | undefined> =>
-      this.rows.find(this.types.get('entity', entity), wanted) as Promise<R | undefined>;
     return {
       caller,
       overridden: Boolean(overriddenBy),
@@ -175,11 +190,13 @@ export class OpRunner {
       stored,
       kind: kindOf(type, op, stored),
       payload: { ...op.payload, [type.keyField]: id, updatedAt: cappedTime(op.payload) },
-      find,
-      need: async (entity, wanted) => {
-        const row = await find(entity, wanted);
-        if (!row) throw missingRecord(this.types.get('entity', entity).table, wanted);
-        return row;
+      find: <R>(entity: ObjectType<R>, wanted: string) =>
+        this.rows.find(this.types.get('entity', entity), wanted) as Promise<R | undefined>,
+      need: async <R>(entity: ObjectType<R>, wanted: string) => {
+        const other = this.types.get('entity', entity);
+        const row = this.rows.peek(other, wanted) ?? (await this.rows.find(other, wanted));
+        if (!row) throw missingRecord(other.table, wanted);
+        return row as R;
       },
       all: <R>(entity: ObjectType<R>) =>
         this.rows.all(this.types.get('entity', entity)) as Promise<R[]>,
@@ -225,7 +242,7 @@ export class OpRunner {
     if (this.noteMark === undefined) return [];
     await this.rows.flush();
     const notes = await this.manager.query<{ tableName: string; recordId: string }[]>(
-      `SELECT DISTINCT "tableName", "recordId" ${OWN_NOTES} AND id > $1`,
+      `SELECT DISTINCT "tableName", unnest("recordIds") AS "recordId" ${OWN_NOTES} AND id > $1`,
       [this.noteMark],
     );
     await this.manager.query(`${CHECK_CONSTRAINTS}; RELEASE SAVEPOINT op`);

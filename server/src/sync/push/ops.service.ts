@@ -124,6 +124,9 @@ export class OpsService {
       const waiting = [...round.values()].find((verdict) => verdict instanceof Waiting);
       if (waiting && !alone) throw waiting;
       await recordVerdicts(manager, round);
+      // These ops may have changed the rows that those before them left.
+      for (const verdict of verdicts.values())
+        if (!(verdict instanceof Refusal)) verdict.row = undefined;
       round.forEach((verdict, { op }) => verdicts.set(op.id, verdict));
 
       const provided = [...round.values()].flatMap((verdict) =>

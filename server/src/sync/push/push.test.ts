@@ -129,18 +129,18 @@ describe('each op has its own result', () => {
     expect(second.message).toBe('Another customer already has the code "TWIN".');
   });
 
-  test('a passing fault gives 503 to its op and all after it, and a retry takes them', async () => {
+  test('a passing fault gives 503 to every op of the request, and a retry takes them', async () => {
     await server.sql(`
       CREATE FUNCTION fill_disk() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE disk_full; END';
       CREATE TRIGGER fill_disk BEFORE INSERT ON customer FOR EACH ROW EXECUTE FUNCTION fill_disk()`);
     const store = newCustomer();
     const orders = Array.from({ length: 500 }, () => newOrder());
-    const ops = [...orders, store, newOrder({ customerId: store.payload.id })];
+    const ops = [store, ...orders, newOrder({ customerId: store.payload.id })];
 
     const first = await statuses(rep.push(...ops));
     await server.sql('DROP FUNCTION fill_disk CASCADE');
 
-    expect(first).toEqual([...Array(500).fill(200), 503, 503]);
+    expect(first).toEqual(Array(502).fill(503));
     expect(await kept(store)).toBeUndefined();
     expect(await statuses(rep.push(...ops))).toEqual(Array(502).fill(200));
   });

@@ -1,59 +1,77 @@
-import { groupBy, id as idSchema, type Op } from '@shelfround/domain';
+import { groupBy, type Op } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral } from 'typeorm';
-import { loadRows, upsertRows } from '../../database/bulk.ts';
+import { deleteRows, loadAllRows, loadRows, upsertRows } from '../../database/bulk.ts';
+import { pipelined } from '../../database/pipeline.ts';
 import type { Condition } from '../record-type.ts';
-import type { KnownType } from '../record-types.ts';
+import type { KnownType, RecordTypes } from '../record-types.ts';
+import { NamedIds } from './named-ids.ts';
 
 /** Rows by id. Undefined marks one that does not exist. */
 type Rows = Map<string, ObjectLiteral | undefined>;
 
 function rowsOf(tables: Map<KnownType, Rows>, type: KnownType): Rows {
-  const rows = tables.get(type) ?? (new Map() as Rows);
-  tables.set(type, rows);
-  return rows;
+  if (!tables.has(type)) tables.set(type, new Map());
+  return tables.get(type) as Rows;
 }
 
 /**
  * The rows that a batch of ops reads and writes. Each op sees those before it, yet the database
- * gets about one read and one write a table.
+ * gets only a few reads and writes a table.
  */
 export class RowBuffer {
   private readonly known = new Map<KnownType, Rows>();
   private readonly unwritten = new Map<KnownType, Rows>();
   private readonly wholeTables = new Map<KnownType, ObjectLiteral[]>();
-  /** Ids that are likely to be wanted together, such as every `productId` in the batch. */
-  private readonly idsByField = new Map<string, Set<string>>();
-
+  private readonly named = new NamedIds();
   /** What has been read with a lock, and by `findBy`, for each type. */
   private readonly asked = new Map<KnownType, Set<string>>();
+  /** The writes sent so far. Every read waits for them. */
+  written: Promise<unknown> = Promise.resolve();
 
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly types: RecordTypes,
+  ) {}
 
-  /** Locks and reads the records that the ops write, in an order that all pushes share. */
+  /**
+   * Locks and reads the records that the ops write, in an order that all pushes share, and reads
+   * those that they refer to.
+   */
   async prepare(ops: readonly Op[], targets: Map<KnownType, string[]>): Promise<void> {
-    ops.forEach(({ payload }) => this.noteIds(payload));
-    for (const [type, ids] of [...targets].sort(([a], [b]) => a.table.localeCompare(b.table))) {
-      if (type.writes?.idOf && type.writes.createdOnce) await this.lockIds(ids);
-      (await this.load(type, ids, true)).forEach((row) => this.noteIds(row));
-    }
+    const sorted = [...targets].sort(([a], [b]) => (a.table < b.table ? -1 : 1));
+    await this.lockIds(
+      sorted.flatMap(([{ writes }, ids]) => (writes?.idOf && writes.createdOnce ? ids : [])),
+    );
+    const stored = await Promise.all(sorted.map(([type, ids]) => this.load(type, ids, true)));
+    for (const { payload } of ops) this.named.note(payload);
+    for (const row of stored.flat()) this.named.note(row);
+
+    const references = [...targets.keys()].flatMap((type) => type.references);
+    await Promise.all(
+      [...groupBy(references, ({ entity }) => entity)].map(([entity, group]) =>
+        this.loadUnknown(
+          this.types.get('entity', entity),
+          new Set(group.flatMap(({ field }) => [...this.named.of(field)])),
+        ),
+      ),
+    );
+  }
+
+  /** The row as the batch has left it so far, if the buffer holds it. */
+  peek(type: KnownType, id: string): ObjectLiteral | undefined {
+    return this.known.get(type)?.get(id);
   }
 
   async find(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
-    const known = rowsOf(this.known, type);
-    if (!known.has(id))
-      await this.load(
-        type,
-        this.alike(id).filter((other) => !known.has(other)),
-        false,
-      );
-    return known.get(id);
+    if (!this.known.get(type)?.has(id)) await this.loadUnknown(type, this.named.alike(id));
+    return this.peek(type, id);
   }
 
   async lock(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
     const ids = this.notYetAsked(type, 'lock', id).filter(
       (other) => !this.unwritten.get(type)?.has(other),
     );
-    if (ids.length > 0) await this.load(type, ids, true);
+    await this.load(type, ids, true);
     return this.find(type, id);
   }
 
@@ -65,11 +83,11 @@ export class RowBuffer {
   ): Promise<ObjectLiteral[]> {
     const known = rowsOf(this.known, type);
     const ids = this.notYetAsked(type, field + sql, id);
-    const stored =
-      ids.length > 0
-        ? await loadRows(this.manager, type.entity, ids, { by: field, where: sql })
-        : [];
-    for (const row of stored) if (!known.has(row.id as string)) known.set(row.id as string, row);
+    if (ids.length > 0) {
+      await this.written;
+      for (const row of await loadRows(this.manager, type.entity, ids, { by: field, where: sql }))
+        if (!known.has(row.id as string)) known.set(row.id as string, row);
+    }
     return [...known.values()].filter(
       (row): row is ObjectLiteral => row?.[field] === id && holds(row),
     );
@@ -78,7 +96,8 @@ export class RowBuffer {
   async all(type: KnownType): Promise<ObjectLiteral[]> {
     let rows = this.wholeTables.get(type);
     if (!rows) {
-      const stored = await this.manager.find(type.entity);
+      await this.written;
+      const stored = await loadAllRows(this.manager, type.entity);
       const byId: Rows = new Map(stored.map((row) => [row[type.keyField] as string, row]));
       this.unwritten.get(type)?.forEach((row, id) => byId.set(id, row));
       rows = [...byId.values()].filter((row) => row !== undefined);
@@ -101,33 +120,41 @@ export class RowBuffer {
     this.wholeTables.delete(type);
   }
 
-  /** Rolling back to a savepoint releases the locks taken since. */
-  forgetLocks(): void {
+  /** Rolling back to a savepoint releases the locks taken since, and undoes a failed write. */
+  rollBack(): void {
     this.asked.clear();
+    this.written = Promise.resolve();
+  }
+
+  /** Sends the unwritten rows without waiting. A failure shows when `written` is awaited. */
+  startWriting(): void {
+    const writes = [this.written];
+    for (const [type, rows] of this.unwritten) {
+      const goneIds = [...rows.keys()].filter((id) => !rows.get(id));
+      if (goneIds.length) writes.push(deleteRows(this.manager, type.entity, goneIds));
+      // A new row lacks the server's own columns, and one statement writes one set of them.
+      const kept = [...rows.values()].filter((row) => row !== undefined);
+      const groups = groupBy(kept, (row) => type.privateFields.filter((one) => one in row).join());
+      for (const group of groups.values())
+        writes.push(upsertRows<ObjectLiteral>(this.manager, type.entity, group));
+    }
+    this.unwritten.clear();
+    this.written = pipelined(writes);
+    this.written.catch(() => undefined);
   }
 
   async flush(): Promise<void> {
-    for (const [type, rows] of this.unwritten) {
-      const goneIds = [...rows.keys()].filter((id) => !rows.get(id));
-      if (goneIds.length) await this.manager.delete(type.entity, goneIds);
-      // A new row lacks the server's own columns, and one statement writes one set of them.
-      const kept = [...rows.values()].filter((row) => row !== undefined);
-      for (const group of groupBy(kept, (row) => Object.keys(row).sort().join()).values())
-        await upsertRows<ObjectLiteral>(this.manager, type.entity, group);
-    }
-    this.unwritten.clear();
+    this.startWriting();
+    await this.written;
   }
 
   /** Two users can make the same document at once if its id is derived, and there is no row to lock yet. */
   private async lockIds(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
     await this.manager.query(
       'SELECT pg_advisory_xact_lock(hashtextextended(id, 0)) FROM unnest($1::text[]) id',
-      [[...ids].sort()],
+      [ids.sort()],
     );
-  }
-
-  private alike(id: string): string[] {
-    return [...([...this.idsByField.values()].find((ids) => ids.has(id)) ?? [id])];
   }
 
   /** Nothing if this has been asked about the id before. Otherwise the id, and those like it. */
@@ -135,25 +162,27 @@ export class RowBuffer {
     const asked = this.asked.get(type) ?? new Set();
     this.asked.set(type, asked);
     if (asked.has(question + id)) return [];
-    return this.alike(id).filter(
-      (other) => !asked.has(question + other) && asked.add(question + other),
+    return this.named
+      .alike(id)
+      .filter((other) => !asked.has(question + other) && asked.add(question + other));
+  }
+
+  private loadUnknown(type: KnownType, ids: Iterable<string>): Promise<unknown> {
+    const known = rowsOf(this.known, type);
+    return this.load(
+      type,
+      [...ids].filter((id) => !known.has(id)),
+      false,
     );
   }
 
   private async load(type: KnownType, ids: string[], lock: boolean): Promise<ObjectLiteral[]> {
+    if (ids.length === 0) return [];
+    await this.written;
     const known = rowsOf(this.known, type);
     const rows = await loadRows(this.manager, type.entity, ids, { lock });
     ids.forEach((id) => known.set(id, undefined));
     rows.forEach((row) => known.set(row[type.keyField] as string, row));
     return rows;
-  }
-
-  private noteIds(record: object, depth = 0): void {
-    for (const [field, value] of Object.entries(record) as [string, unknown][]) {
-      if (typeof value === 'object' && value && depth < 2) this.noteIds(value, depth + 1);
-      const id =
-        typeof value === 'string' && field.endsWith('Id') && idSchema.safeParse(value).data;
-      if (id) this.idsByField.set(field, (this.idsByField.get(field) ?? new Set()).add(id));
-    }
   }
 }

@@ -2,6 +2,7 @@ import { Refusal, type Fields } from '@shelfround/domain';
 import { Any, type EntityManager, type FindOptionsWhere } from 'typeorm';
 import { loadCaller } from '../../auth/caller.ts';
 import { insertRows, loadRows, upsertRows } from '../../database/bulk.ts';
+import { pipelined } from '../../database/pipeline.ts';
 import { AppliedOpEntity } from './applied-op.entity.ts';
 import type { Job, Verdict } from './op-runner.ts';
 import { RefusedOpEntity } from './refused-op.entity.ts';
@@ -14,15 +15,15 @@ export async function standingVerdicts(
 ): Promise<Map<string, Verdict>> {
   const verdicts = new Map<string, Verdict>();
   // Locked first, so that an op which the office is applying right now is then found as taken.
-  for (const { id, status, outcome } of await loadRows(manager, RefusedOpEntity, opIds, {
-    lock: true,
-  })) {
+  const [refused, applied] = await Promise.all([
+    loadRows(manager, RefusedOpEntity, opIds, { lock: true }),
+    loadRows(manager, AppliedOpEntity, opIds),
+  ]);
+  for (const { id, status, outcome } of refused) {
     if (status !== 'open')
       verdicts.set(id, new Refusal('settled', outcome ?? 'The office has settled this.', 409));
   }
-  for (const { id, touched } of await loadRows(manager, AppliedOpEntity, opIds)) {
-    verdicts.set(id, { touched, provided: [] });
-  }
+  for (const { id, touched } of applied) verdicts.set(id, { touched, provided: [] });
   return verdicts;
 }
 
@@ -50,13 +51,15 @@ export async function recordVerdicts(
       applied.push({ id: op.id, touched: verdict.touched });
     }
   }
-  await insertRows(manager, AppliedOpEntity, applied);
-  await upsertRows(manager, RefusedOpEntity, refused);
-  await manager.update(
-    RefusedOpEntity,
-    { id: Any(applied.map(({ id }) => id)) },
-    { status: 'applied', updatedAt },
-  );
+  await pipelined([
+    insertRows(manager, AppliedOpEntity, applied),
+    upsertRows(manager, RefusedOpEntity, refused),
+    manager.update(
+      RefusedOpEntity,
+      { id: Any(applied.map(({ id }) => id)) },
+      { status: 'applied', updatedAt },
+    ),
+  ]);
 }
 
 /** Refused ops that are still open, locked and in their first order, each in its author's name. */
