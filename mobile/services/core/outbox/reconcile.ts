@@ -75,11 +75,16 @@ export async function reconcile(
     touchedBy = [],
   }: { records?: RecordSet; removed?: Record<string, string[]>; touchedBy?: string[] },
 ): Promise<void> {
+  const { opId, entity, recordId } = localChanges;
   const touched =
     touchedBy.length === 0
       ? []
       : await db
-          .select({ change: localChanges, status: outbox.status, ownId: outbox.recordId })
+          .select({
+            change: { opId, entity, recordId },
+            status: outbox.status,
+            ownId: outbox.recordId,
+          })
           .from(localChanges)
           .leftJoin(outbox, eq(outbox.id, localChanges.opId))
           .where(isIn(localChanges.opId, touchedBy))
@@ -95,7 +100,7 @@ export async function reconcile(
   const touchedByEntity = groupBy(touched, ({ change }) => change.entity);
   const withCopies = new Set(
     (await db.selectDistinct({ entity: serverCopies.entity }).from(serverCopies)).map(
-      ({ entity }) => entity,
+      (copy) => copy.entity,
     ),
   );
 

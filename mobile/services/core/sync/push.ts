@@ -1,27 +1,22 @@
-import {
-  MAX_OPS_PER_PUSH,
-  Refusal,
-  type OpResult,
-  type PushReply,
-  type RecordSet,
-} from '@shelfround/domain';
-import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { MAX_OPS_PER_PUSH, Refusal, type OpResult, type PushReply } from '@shelfround/domain';
+import { and, eq, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { outbox, refusedOps } from '../../tables/sync';
 import type { Api } from '../api';
 import type { Db } from '../database';
 import { isVerdict, Unreachable } from '../http';
-import { reconcile } from '../outbox/reconcile';
 import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
 import type { Store } from '../store';
+import { letLeave } from './letLeave';
 import { pullPosition } from './pullPosition';
 import { startNewEpoch } from './restart';
 import { sendSeals } from './seals';
+import { countAttempt, keptVerdicts, saveVerdicts } from './verdicts';
 
 /** Small enough to get through on a weak signal before the request times out. */
 const MAX_BATCH_CHARACTERS = 400_000;
 
-type Batch = { ids: string[]; json: string };
+type Batch = { ids: string[]; body: string };
 
 /**
  * Queued ops, and failed ones that the server has since applied or settled, to hear the outcome.
@@ -35,18 +30,18 @@ export function isDue(db: Db): SQL | undefined {
   return and(IS_UNSENT, or(eq(outbox.status, 'queued'), inArray(outbox.id, decided)));
 }
 
-async function nextBatch({ db }: Store): Promise<Batch> {
-  const { position } = outbox;
+async function nextBatch({ db }: Store, underWay: string[] = []): Promise<Batch> {
+  const { position, id, entity, op } = outbox;
   const next = db
     .select({ position })
     .from(outbox)
-    .where(isDue(db))
+    .where(and(isDue(db), not(isIn(id, underWay))))
     .orderBy(position)
     .limit(MAX_OPS_PER_PUSH);
   const queued = await db
     .select({
-      id: outbox.id,
-      json: sql<string>`json_object('id', id, 'entity', entity, 'op', op, 'payload', json(payload))`,
+      id,
+      json: sql<string>`printf('{"id":"%s","entity":"%s","op":"%s","payload":%s}', ${id}, ${entity}, ${op}, payload)`,
     })
     .from(outbox)
     .where(inArray(position, next))
@@ -55,62 +50,66 @@ async function nextBatch({ db }: Store): Promise<Batch> {
   const ops = queued.filter(
     ({ json }, index) => (size += json.length) <= MAX_BATCH_CHARACTERS || index === 0,
   );
-  return { ids: ops.map(({ id }) => id), json: ops.map(({ json }) => json).join() };
+  const { epoch = '' } = await pullPosition.get(db);
+  return {
+    ids: ops.map((one) => one.id),
+    body: `{"epoch":${JSON.stringify(epoch)},"brief":true,"ops":[${ops.map(({ json }) => json).join()}]}`,
+  };
 }
 
-async function saveResults(tx: Store, results: OpResult[]): Promise<void> {
-  const accepted = results.filter(({ status }) => status === 200);
-  await tx.db
-    .update(outbox)
-    .set({ status: 'accepted', acceptedAt: tx.clock.now() })
-    .where(
-      isIn(
-        outbox.id,
-        accepted.map(({ id }) => id),
-      ),
-    );
-  for (const { id, code, message } of results.filter(({ status }) => status !== 200)) {
-    await tx.db.update(outbox).set({ status: 'failed', code, message }).where(eq(outbox.id, id));
-    // This verdict is the later news, so the op is no longer due.
-    await tx.db.delete(refusedOps).where(eq(refusedOps.id, id));
+/** Gives the verdicts, which may be fewer than the ops. */
+async function send(store: Store, api: Api, { ids, body }: Batch): Promise<OpResult[]> {
+  let verdicts: OpResult[] = [];
+  try {
+    const { results } = await api.post<Partial<PushReply>>('/sync/ops', body);
+    if (!Array.isArray(results)) throw new Unreachable('foreign');
+    verdicts = results.filter(({ status }) => status === 200 || isVerdict(status));
+    return verdicts;
+  } finally {
+    const answered = new Set(verdicts.map(({ id }) => id));
+    const unanswered = ids.filter((id) => !answered.has(id));
+    if (unanswered.length > 0) await store.transaction(({ db }) => countAttempt(db, unanswered));
   }
-
-  const records: RecordSet = {};
-  for (const [entity, sent] of accepted.flatMap((result) => Object.entries(result.records ?? {}))) {
-    (records[entity] ??= []).push(...sent);
-  }
-  await reconcile(tx.db, { records, touchedBy: results.map(({ id }) => id) });
 }
 
-async function pushBatch(store: Store, api: Api, { ids, json }: Batch): Promise<void> {
-  // Counted before sending, so that it holds even if the app is killed mid-request.
-  const { epoch } = await store.transaction(async ({ db }) => {
-    await db
-      .update(outbox)
-      .set({ attempts: sql`attempts + 1` })
-      .where(isIn(outbox.id, ids));
-    return pullPosition.get(db);
-  });
-  const { results } = await api.post<Partial<PushReply>>(
-    '/sync/ops',
-    `{"epoch":${JSON.stringify(epoch ?? '')},"ops":[${json}]}`,
-  );
-  if (!Array.isArray(results)) throw new Unreachable('foreign');
-
-  const verdicts = results.filter(({ status }) => status === 200 || isVerdict(status));
-  await store.transaction((tx) => saveResults(tx, verdicts));
-  if (verdicts.length < ids.length) throw new Unreachable('busy');
+/** One request at a time. While the server judges it, the last reply is saved and the next batch read. */
+async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
+  let [batch, reply] = [first, send(store, api, first)];
+  await letLeave(reply);
+  try {
+    for (;;) {
+      const next = await nextBatch(store, batch.ids);
+      const verdicts = await reply;
+      const isWhole = verdicts.length >= batch.ids.length;
+      const goesOn = isWhole && next.ids.length > 0;
+      if (goesOn) {
+        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts));
+        await sendSeals(store, api);
+        [batch, reply] = [next, send(store, api, next)];
+        await letLeave(reply);
+      }
+      await store.transaction((tx) => saveVerdicts(tx, verdicts));
+      if (!isWhole) throw new Unreachable('busy');
+      if (!goesOn) return;
+    }
+  } finally {
+    // If saving failed, a request is still under way, and no other may start beside it.
+    await reply.catch(() => undefined);
+  }
 }
 
 /** Sends the queue in order. It returns only when every op sent has its verdict, and tells whether any was sent. */
 export async function pushQueue(store: Store, api: Api): Promise<boolean> {
+  const unsaved = await keptVerdicts.get(store.db);
+  if (unsaved.length > 0) await store.transaction((tx) => saveVerdicts(tx, unsaved));
+
   for (let hasSent = false; ; hasSent = true) {
     // First, so that an op which the office had settled is not judged afresh.
     await sendSeals(store, api);
     const batch = await nextBatch(store);
     if (batch.ids.length === 0) return hasSent;
     try {
-      await pushBatch(store, api, batch);
+      await pushFrom(store, api, batch);
     } catch (error) {
       if (!(error instanceof Refusal && error.code === 'epoch_changed')) throw error;
       await store.transaction(({ db }) => startNewEpoch(db));
