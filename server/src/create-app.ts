@@ -18,7 +18,8 @@ const MAX_BODY_BYTES = 20 * 1024 * 1024;
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
   const database = await openDatabase(config.DATABASE_URL);
   const adapter = new FastifyAdapter({
-    logger: { level: config.LOG_LEVEL },
+    // A failed query's error carries the records that it was writing.
+    logger: { level: config.LOG_LEVEL, redact: ['err.parameters'] },
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: config.TRUST_PROXY,
     // A URL that the router cannot read never reaches Nest.
@@ -32,7 +33,10 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   );
 
   await app.register(helmet);
-  await app.register(compress, { encodings: ['gzip'], zlibOptions: { level: 1 } });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1, chunkSize: 128 * 1024 },
+  });
   await app.register(rateLimit, {
     global: false,
     errorResponseBuilder: () => new HttpException('Too many requests. Try again in a minute.', 429),

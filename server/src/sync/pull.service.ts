@@ -16,7 +16,14 @@ const IDS_PER_QUERY = 1000;
 const MOST_SCOPES_MERGED = 40;
 
 type Entries = { entity: string; count: number; ids: string[] | null; evictedIds: string[] | null };
-type LogPage = { head: string; epoch: string; last: string | null; groups: Entries[] | null };
+type LogPage = {
+  head: string;
+  epoch: string;
+  last: string | null;
+  /** The last stamp of the following page, if that one is full. */
+  nextLast: string | null;
+  groups: Entries[] | null;
+};
 type Loaded = { entity: string; json: string | null; removed: string[] };
 
 /** Whether a row of the log is for the caller, whose audience is in $1, $2 and $3. */
@@ -28,8 +35,9 @@ function isForCaller(
 }
 
 /**
- * The caller's rows after the stamp in $4, at most $5 a scope. PostgreSQL merges the scopes as it
- * reads them, so other people's rows cost nothing. With very many, one scan is cheaper to plan.
+ * The caller's rows after the stamp in $4, at most two pages of $5 a scope. PostgreSQL merges the
+ * scopes as it reads them, so other people's rows cost nothing. With very many, one scan is cheaper
+ * to plan.
  */
 function rowsFor([scopes]: unknown[]): string {
   const isFew = Array.isArray(scopes) && scopes.length <= MOST_SCOPES_MERGED;
@@ -38,7 +46,7 @@ function rowsFor([scopes]: unknown[]): string {
     : [undefined];
   const branches = held.map(
     (isHeld) =>
-      `(SELECT * FROM change_log l WHERE stamp > $4 AND ${isForCaller('l', isHeld)} ORDER BY stamp LIMIT $5)`,
+      `(SELECT * FROM change_log l WHERE stamp > $4 AND ${isForCaller('l', isHeld)} ORDER BY stamp LIMIT 2 * $5)`,
   );
   return `(${branches.join(' UNION ALL ')}) found`;
 }
@@ -63,9 +71,16 @@ export class PullService {
       this.publisher.publish(limit),
       noteSync(this.database.manager, caller),
     ]);
-    const { head, epoch, last, groups } = await this.readLog(audience, request.since, limit);
+    const { head, epoch, last, nextLast, groups } = await this.readLog(
+      audience,
+      request.since,
+      limit,
+    );
     const isFull = groups?.reduce((sum, { count }) => sum + count, 0) === limit;
-    const loaded = await Promise.all((groups ?? []).map((entries) => this.load(caller, entries)));
+    const [total, ...loaded] = await Promise.all([
+      isFull && !request.since ? this.countLog(audience) : undefined,
+      ...(groups ?? []).map((entries) => this.load(caller, entries)),
+    ]);
 
     const rest: Omit<PullPage, 'changes'> = {
       removed: Object.fromEntries(
@@ -78,8 +93,8 @@ export class PullService {
       more: isFull || !caughtUp,
       view: viewOf(caller),
       epoch,
-      pages:
-        isFull && !request.since ? Math.ceil((await this.countLog(audience)) / limit) : undefined,
+      pages: total && Math.ceil(total / limit),
+      nextCursor: nextLast ? stampToCursor(BigInt(nextLast)) : undefined,
       serverTime: new Date().toISOString(),
     };
     const changes = loaded
@@ -95,14 +110,17 @@ export class PullService {
     limit: number,
   ): Promise<LogPage> {
     const [page] = await this.database.query<[LogPage]>(
-      `WITH page AS (
-         SELECT entity, "recordId", stamp, evicted FROM ${rowsFor(audience)} ORDER BY stamp LIMIT $5
+      `WITH two_pages AS (
+         SELECT entity, "recordId", stamp, evicted FROM ${rowsFor(audience)} ORDER BY stamp LIMIT 2 * $5
+       ), page AS (
+         SELECT * FROM two_pages ORDER BY stamp LIMIT $5
        ), judged AS (
          SELECT entity, "recordId", evicted AND (
            SELECT bool_and(other.evicted) FROM change_log other
            WHERE other."recordId" = page."recordId" AND other.entity = page.entity AND ${isForCaller('other')}) AS gone
          FROM page)
-       SELECT stamp AS head, epoch, (SELECT max(stamp) FROM page) AS last, (
+       SELECT stamp AS head, epoch, (SELECT max(stamp) FROM page) AS last,
+         (SELECT max(stamp) FROM two_pages HAVING count(*) = 2 * $5) AS "nextLast", (
          SELECT json_agg(entries) FROM (
            SELECT entity, count(*), json_agg("recordId") FILTER (WHERE NOT gone) AS ids,
              json_agg("recordId") FILTER (WHERE gone) AS "evictedIds"

@@ -131,6 +131,26 @@ describe('pages', () => {
     expect((await admin.pull(paged.cursor)).changes).toEqual({});
   });
 
+  test('foretell the cursor of the next one, while that is full', async () => {
+    const first = await admin.call('GET', '/sync?limit=3');
+    const second = await admin.call('GET', `/sync?limit=3&since=${first.cursor}`);
+
+    expect(first.nextCursor).toBe(second.cursor);
+    expect((await admin.pull()).nextCursor).toBeUndefined();
+  });
+
+  test('hold every row of a statement that wrote thousands', async () => {
+    const { cursor } = await admin.pull();
+    await server.sql(
+      `INSERT INTO setting (id, value, "updatedAt") SELECT 'key ' || n, '', now() FROM generate_series(1, 2345) n`,
+    );
+    const added = await admin.pull(cursor, 700);
+    await server.sql(`DELETE FROM setting WHERE id LIKE 'key %'`);
+
+    expect(added.changes.setting).toHaveLength(2345);
+    expect((await admin.pull(added.cursor, 700)).removed.setting).toHaveLength(2345);
+  });
+
   test.each(['since=yesterday', 'limit=0', 'limit=many'])('are refused for %s', async (query) => {
     expect(await admin.send('GET', `/sync?${query}`)).toMatchObject({ status: 400 });
   });

@@ -4,7 +4,7 @@ import type { Api } from '../api';
 import { transferFiles } from '../media/transfer';
 import type { Store } from '../store';
 import { pruneHistory } from './prune';
-import { pullPage, type Pulled } from './pull';
+import { pullPage, type ComingPages } from './pull';
 import { isDue, pushQueue } from './push';
 
 const RETRY_DELAYS_MS = [5_000, 30_000];
@@ -97,12 +97,11 @@ export class SyncEngine {
 
   private async exchange(): Promise<void> {
     let [pagesDone, pagesInAll] = [0, 0];
-    let next: Pulled['next'];
+    const coming: ComingPages = new Map();
     for (let more = true; more;) {
       // Before each page, so that an order made during a long pull does not wait for its end.
-      if (await pushQueue(this.store, this.api)) next = undefined;
-      const page: Pulled = await pullPage(this.store, this.api, next);
-      next = page.next;
+      if (await pushQueue(this.store, this.api)) coming.clear();
+      const page = await pullPage(this.store, this.api, coming);
       if (page.pages) [pagesDone, pagesInAll] = [0, page.pages];
       if (pagesInAll) this.state.setState({ progress: Math.min(1, ++pagesDone / pagesInAll) });
       more = page.more || (await this.store.db.$count(outbox, isDue(this.store.db))) > 0;

@@ -12,6 +12,7 @@ import { isIn } from '../queries';
 import type { Store } from '../store';
 import { keyOf } from '../syncedTable';
 import { deferIndexes, restoreIndexes } from './deferredIndexes';
+import { letLeave } from './letLeave';
 import { lastSyncedAt, pullPosition } from './pullPosition';
 import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 
@@ -58,35 +59,34 @@ async function fetchPage(
   return page;
 }
 
-export type Pulled = Pick<PullPage, 'more' | 'pages'> & {
-  /** The following page, already on its way. A push makes it stale. */
-  next?: Promise<PullPage>;
-};
+/** Pages that are already on their way, by the cursor that each follows. A push makes them stale. */
+export type ComingPages = Map<string | undefined, Promise<PullPage>>;
 
-/** Saves one page together with its cursor, while the next is fetched. */
+/** Saves one page together with its cursor, while the next two are fetched. */
 export async function pullPage(
   store: Store,
   api: Api,
-  fetched?: Promise<PullPage>,
-): Promise<Pulled> {
+  coming: ComingPages,
+): Promise<Pick<PullPage, 'more' | 'pages'>> {
+  const pageAfter = (since: string | undefined): Promise<PullPage> =>
+    coming.get(since) ?? fetchPage(store, api, since);
   const { cursor, view, epoch, pulledAt } = await pullPosition.get(store.db);
   const wasLongAway =
     pulledAt && dayjs(store.clock.now()).diff(pulledAt, 'day') > LONGEST_ABSENCE_DAYS;
-  const page = await (fetched ?? fetchPage(store, api, cursor));
+  const page = await pageAfter(cursor);
 
   const isRestored = epoch && epoch !== page.epoch;
   if (isRestored || wasLongAway || (view && view !== page.view)) {
+    coming.clear();
     await store.transaction(({ db }) => (isRestored ? startNewEpoch(db) : restartPull(db)));
     return { more: true };
   }
 
-  const next = page.more ? fetchPage(store, api, page.cursor) : undefined;
-  // Gives the request a moment to leave before the work of saving starts. Its failure shows when it is awaited.
-  if (next)
-    await Promise.race([
-      next.catch(() => undefined),
-      new Promise((resolve) => setTimeout(resolve, 1)),
-    ]);
+  const starts = page.more ? [page.cursor, page.nextCursor].filter(Boolean) : [];
+  const ahead = starts.map((since) => [since, pageAfter(since)] as const);
+  coming.clear();
+  ahead.forEach(([since, request]) => coming.set(since, request));
+  await letLeave(Promise.all(coming.values()));
   await store.transaction((tx) => applyPage(tx, page));
-  return { more: page.more, pages: page.pages, next };
+  return { more: page.more, pages: page.pages };
 }
