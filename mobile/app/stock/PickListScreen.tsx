@@ -15,7 +15,7 @@ import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { usePositionWatch } from '@/hooks/map/usePosition';
-import { listPickLists, loadVan, type PickRequest } from '@/services/entities/pickLists';
+import { findPickList, loadVan, type PickRequest } from '@/services/entities/pickLists';
 import { formatNumber } from '@/utils/format';
 
 export function PickListScreen({ route }: StaticScreenProps<Required<PickRequest>>): ReactNode {
@@ -24,8 +24,8 @@ export function PickListScreen({ route }: StaticScreenProps<Required<PickRequest
   const navigation = useNavigation();
   const { store } = useSession();
   const { notify } = useNotices();
-  const query = useLocalQuery(listPickLists, route.params);
-  const list = query.data?.[0];
+  const query = useLocalQuery(findPickList, route.params);
+  const list = query.data;
   if (!list) return <PendingScreen title={t('picking.title')} query={query} />;
 
   const units = totalUnits(list.lines.map(({ toLoad }) => ({ qty: toLoad })));

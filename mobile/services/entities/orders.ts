@@ -1,5 +1,5 @@
 import type { Order, OrderEvent, OrderLine, OrderStatus } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { getRecord, updateRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
 import { type ListRequest } from '../core/queries';
@@ -35,14 +35,18 @@ export function listOrders(
     statuses,
   }: Partial<ListRequest> & OrderFilter,
 ): Promise<OrderSummary[]> {
+  // With a join, SQLite would sort every order of these statuses to give the first few.
+  const customerName = db
+    .select({ name: customers.name })
+    .from(customers)
+    .where(eq(customers.id, orders.customerId));
   return db
     .select({
       ...getTableColumns(orders),
-      customerName: customers.name,
+      customerName: sql<string | null>`${customerName}`,
       unsent: unsentState(orders.id),
     })
     .from(orders)
-    .leftJoin(customers, eq(customers.id, orders.customerId))
     .where(
       and(
         id ? eq(orders.id, id) : undefined,

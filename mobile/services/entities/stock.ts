@@ -6,8 +6,8 @@ import {
   type Quantity,
   type StockMove,
 } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, gt, or } from 'drizzle-orm';
-import { getRecord } from '../core/outbox/records';
+import { and, desc, eq, getTableColumns, gt, inArray, or, sql } from 'drizzle-orm';
+import { findRecord, getRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
 import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
@@ -19,9 +19,11 @@ import { users } from '../tables/users';
 export type StockLine = Product & { qty: number };
 export type MoveSummary = StockMove & { userName: string | null; unsent: UnsentState };
 
-/** By how much this phone's queued ops will change each product at a location. */
-async function queuedChanges({ db }: Store, locationId: string): Promise<Map<string, number>> {
-  const moves = await db
+type Levels = Map<string, number>;
+type QueuedMove = Pick<StockMove, 'productId' | 'from' | 'to' | 'qty'>;
+
+function listQueuedMoves({ db }: Store): Promise<QueuedMove[]> {
+  return db
     .select({
       productId: stockMoves.productId,
       from: stockMoves.from,
@@ -32,6 +34,10 @@ async function queuedChanges({ db }: Store, locationId: string): Promise<Map<str
     .innerJoin(localChanges, eq(localChanges.opId, outbox.id))
     .innerJoin(stockMoves, eq(stockMoves.id, localChanges.recordId))
     .where(eq(outbox.status, 'queued'));
+}
+
+/** By how much these moves change each product at a location. */
+function changesAt(locationId: string, moves: readonly QueuedMove[]): Levels {
   return sumByProduct(
     moves
       .map((move) => ({ ...move, qty: changeAt(locationId, move) }))
@@ -39,20 +45,38 @@ async function queuedChanges({ db }: Store, locationId: string): Promise<Map<str
   );
 }
 
-/** Each level is the server's figure plus this phone's queued moves. */
+/** For each location, the levels of some products: the server's figure plus this phone's queued moves. */
+export async function levelsByLocation(
+  store: Store,
+  wanted: Record<string, string[]>,
+): Promise<Record<string, Levels>> {
+  // One row a location: fetching thousands of rows takes longer than finding them.
+  const rows = await store.db.values<[locationId: string, levels: string]>(sql`
+    select place.key, json_group_object(${stockItems.productId}, ${stockItems.qty})
+    from json_each(${JSON.stringify(wanted)}) place, json_each(place.value) product
+    cross join ${stockItems}
+      on ${stockItems.locationId} = place.key and ${stockItems.productId} = product.value
+    group by place.key`);
+  const storedAt = new Map(rows);
+  const moves = await listQueuedMoves(store);
+  return Object.fromEntries(
+    Object.entries(wanted).map(([locationId, ids]) => {
+      const stored = JSON.parse(storedAt.get(locationId) ?? '{}') as Record<string, number>;
+      const queued = changesAt(locationId, moves);
+      return [
+        locationId,
+        new Map(ids.map((id) => [id, (stored[id] ?? 0) + (queued.get(id) ?? 0)])),
+      ];
+    }),
+  );
+}
+
 export async function levelsAt(
   store: Store,
   locationId: string,
   productIds: string[],
-): Promise<Map<string, number>> {
-  const stored = sumByProduct(
-    await store.db
-      .select()
-      .from(stockItems)
-      .where(and(eq(stockItems.locationId, locationId), isIn(stockItems.productId, productIds))),
-  );
-  const queued = await queuedChanges(store, locationId);
-  return new Map(productIds.map((id) => [id, (stored.get(id) ?? 0) + (queued.get(id) ?? 0)]));
+): Promise<Levels> {
+  return (await levelsByLocation(store, { [locationId]: productIds }))[locationId] as Levels;
 }
 
 type StockFilter = {
@@ -65,10 +89,12 @@ export async function listStock(
   store: Store,
   { search, limit, locationId, wholeCatalogue, ids }: ListRequest & StockFilter,
 ): Promise<StockLine[]> {
-  const isHeld = or(
-    gt(stockItems.qty, 0),
-    isIn(products.id, [...(await queuedChanges(store, locationId)).keys()]),
-  );
+  const queuedIds = [...changesAt(locationId, await listQueuedMoves(store)).keys()];
+  const isStocked = and(eq(stockItems.locationId, locationId), gt(stockItems.qty, 0));
+  // A van carries little of the catalogue, so its products are found from its stock.
+  const isVan = (await findRecord(store, locationType, locationId))?.kind === 'van';
+  const onVan = store.db.select({ id: stockItems.productId }).from(stockItems).where(isStocked);
+  const isHeld = or(isVan ? inArray(products.id, onVan) : isStocked, isIn(products.id, queuedIds));
   const rows = await store.db
     .select(getTableColumns(products))
     .from(products)
