@@ -1,6 +1,6 @@
 import { differencesOf } from '@shelfround/domain';
 import { eq, sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { lastFix } from '@/services/core/position';
 import { checkDay, closeDay, findDayClose, getOpenDay } from '@/services/entities/dayCloses';
 import { deliver } from '@/services/entities/deliveries';
@@ -235,6 +235,41 @@ test('the cash and documents of a refused close are declared by the next one', a
   expect(await rep.record('dayClose', id)).toMatchObject({
     documents: [{ entity: 'payment' }],
     review: { cash: 60, problems: [] },
+  });
+});
+
+test('a first close also covers the cash of earlier days', async () => {
+  const { rep, customer } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  const clock = vi.spyOn(phone.store.clock, 'now').mockReturnValue(minutesAgo(3 * 1440));
+  await takeCash(phone, customer, null, 60);
+  clock.mockRestore();
+  await takeCash(phone, customer, null, 5);
+
+  const { id } = await closeDay(phone.store, await getOpenDay(phone.store));
+  await phone.sync();
+
+  expect(await rep.record('dayClose', id)).toMatchObject({
+    cash: 65,
+    documents: [{ entity: 'payment' }, { entity: 'payment' }],
+    review: { cash: 65 },
+  });
+});
+
+test('cash taken after a close is in the next one, even if the clock was set back between them', async () => {
+  const { rep, customer } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  await closeDay(phone.store, { cash: 0, cheques: 0 });
+  phone.store.clock.offsetMs = -3_600_000;
+  await takeCash(phone, customer, null, 60);
+
+  const { id } = await closeDay(phone.store, await getOpenDay(phone.store));
+  await phone.sync();
+
+  expect(await rep.record('dayClose', id)).toMatchObject({
+    cash: 60,
+    documents: [{ entity: 'payment' }],
+    review: { cash: 60 },
   });
 });
 

@@ -201,3 +201,20 @@ test('a return of goods that someone else returned first is kept, and applied on
     status: 'pending',
   });
 });
+
+test('a payment can be reversed before its invoice has reached the phone', async () => {
+  const { rep, supervisor, customer } = await server.addTeam();
+  const desk = await phoneOf(supervisor);
+  const { id: invoiceId } = await server.admin.create('invoice', { customerId: customer.id });
+  const payment = await rep.create('payment', { invoiceId, amount: 60, ...CASH });
+  desk.intercept('/sync', async (send) => {
+    const page = await (await send()).json();
+    return Response.json({ ...page, changes: { payment: page.changes.payment } });
+  });
+  await desk.sync();
+
+  await reversePayment(desk.store, payment.id, 'Entered twice');
+  await desk.sync();
+
+  expect(await desk.record('invoice', invoiceId)).toMatchObject({ paid: 0 });
+});

@@ -7,7 +7,20 @@ import {
   type DeclaredDocument,
   type HandIn,
 } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import dayjs from 'dayjs';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  min,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import { dayBounds, dayOf } from '@/utils/days';
 import { formatDate } from '@/utils/format';
@@ -60,7 +73,7 @@ function listOwnDocuments({ db }: Store, which: SQL): Promise<OwnDocument[]> {
     .orderBy(outbox.position);
 }
 
-async function getOpeningTime(store: Store): Promise<string> {
+async function findLastClosing(store: Store): Promise<string | null> {
   const { db, userId } = store;
   const [last] = await db
     .select({ id: dayCloses.id, openedAt: dayCloses.openedAt, closedAt: dayCloses.closedAt })
@@ -68,18 +81,51 @@ async function getOpeningTime(store: Store): Promise<string> {
     .where(eq(dayCloses.userId, userId))
     .orderBy(desc(dayCloses.closedAt))
     .limit(1);
-  if (!last) return (await lastClosedAt.get(db)) ?? dayBounds(dayOf(store.clock.now()))[0];
+  if (!last) return lastClosedAt.get(db);
   // A close that the server refused has closed nothing.
   const isRefused = (await listFailuresOf(store, last.id)).length > 0;
   return isRefused ? last.openedAt : last.closedAt;
 }
 
+/** Now, but never inside a closed day, where a clock that was set back would hide cash. */
+export async function nowInOpenDay(store: Store): Promise<string> {
+  const [now, closedAt] = [store.clock.now(), await findLastClosing(store)];
+  return closedAt && closedAt >= now ? dayjs(closedAt).add(1, 'ms').toISOString() : now;
+}
+
+/** A first close reaches back to the oldest work that this phone can still declare. */
+async function getFirstOpening({ db, clock }: Store): Promise<string> {
+  const oldest = await db
+    .select({ at: min(outbox.createdAt) })
+    .from(outbox)
+    .get();
+  const now = clock.now();
+  return dayBounds(dayOf(oldest?.at && oldest.at < now ? oldest.at : now))[0];
+}
+
+/** Goes by the order of the outbox, which no change of the clock upsets. */
+async function listUndeclared(store: Store): Promise<OwnDocument[]> {
+  const [lastClose] = await store.db
+    .select({ position: outbox.position })
+    .from(outbox)
+    .where(
+      and(
+        eq(outbox.entity, dayCloseType.name),
+        eq(outbox.op, 'create'),
+        ne(outbox.status, 'failed'),
+      ),
+    )
+    .orderBy(desc(outbox.position))
+    .limit(1);
+  return listOwnDocuments(store, gt(outbox.position, lastClose?.position ?? 0));
+}
+
 export async function getOpenDay(store: Store): Promise<OpenDay> {
-  const openedAt = await getOpeningTime(store);
+  const openedAt = (await findLastClosing(store)) ?? (await getFirstOpening(store));
   return {
     openedAt,
     ...(await sumTakings(store, gt(payments.receivedAt, openedAt))),
-    documents: await listOwnDocuments(store, gt(outbox.createdAt, openedAt)),
+    documents: await listUndeclared(store),
   };
 }
 
@@ -93,7 +139,7 @@ export function closeDay(
   declared: Pick<DayClose, 'cash' | 'cheques'>,
 ): Promise<DayClose> {
   return store.transaction(async (tx) => {
-    const closedAt = tx.clock.now();
+    const closedAt = await nowInOpenDay(tx);
     const close = {
       ...(await getOpenDay(tx)),
       ...declared,

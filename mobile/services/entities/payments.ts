@@ -13,6 +13,7 @@ import { invoiceType } from '../tables/invoices';
 import { paymentReversalType, paymentType } from '../tables/payments';
 import { expectCredit, payFromCredit } from './credit';
 import { workLabel } from './customers';
+import { nowInOpenDay } from './dayCloses';
 import { expectPaid } from './invoices';
 import { originOf } from './origin';
 import { getCompany } from './settings';
@@ -49,7 +50,7 @@ export function collect(
       ...tender,
       collectionId: tx.newId(),
       number: await nextNumber(tx, 'R'),
-      receivedAt: tx.clock.now(),
+      receivedAt: await nowInOpenDay(tx),
     };
     const label = await workLabel(tx, customerId, receipt.number);
     for (const share of shares) {
@@ -75,6 +76,8 @@ export function reversePayment(store: Store, paymentId: string, reason: string):
     if (await findRecord(tx, paymentReversalType, id))
       throw new Refusal('already_reversed', 'This payment is already reversed.', 409);
     const { customerId, invoiceId, amount, number } = await getRecord(tx, paymentType, paymentId);
+    // A payment can arrive a page before its invoice, and stays with its collector if the store moves.
+    const isShown = !invoiceId || (await findRecord(tx, invoiceType, invoiceId));
     await createRecord(
       tx,
       paymentReversalType,
@@ -90,7 +93,7 @@ export function reversePayment(store: Store, paymentId: string, reason: string):
       },
       {
         label: await workLabel(tx, customerId, number),
-        expected: [expectEffect(tx, customerId, { invoiceId, amount: -amount })],
+        expected: isShown ? [expectEffect(tx, customerId, { invoiceId, amount: -amount })] : [],
       },
     );
   });
