@@ -67,6 +67,11 @@ export function checkMove(move: StockMove): void {
     throw new Refusal('empty_move', 'The quantity must be above 0.');
 }
 
+/** Deliveries, returns and the day close each use "the user's van". */
+export function holdsAVan(vanName: string): Refusal {
+  return new Refusal('holds_a_van', `This user already holds ${vanName}.`);
+}
+
 export function shortOfStock(
   productName: string,
   locationName: string,

@@ -1,4 +1,4 @@
-import { Refusal, type StockLocation } from '@shelfround/domain';
+import { holdsAVan, Refusal, type StockLocation } from '@shelfround/domain';
 import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
 import { createRecord, deleteRecord, findRecord, updateRecord } from '../core/outbox/records';
 import { matches, type ListRequest } from '../core/queries';
@@ -53,8 +53,7 @@ export async function saveLocation(
 ): Promise<StockLocation> {
   const values = { ...given, userId: given.kind === 'van' ? given.userId : null };
   const held = values.userId && (await findVan(store, values.userId));
-  if (held && held.id !== id)
-    throw new Refusal('holds_a_van', `This user already holds ${held.name}.`);
+  if (held && held.id !== id) throw holdsAVan(held.name);
 
   const details = { label: values.name };
   return id

@@ -1,6 +1,7 @@
 import {
   checkMove,
   forbidden,
+  holdsAVan,
   locationSchema,
   ROLES,
   STOCK_HISTORY_DAYS,
@@ -11,9 +12,11 @@ import {
   type StockLocation,
   type StockMove,
 } from '@shelfround/domain';
+import { Not } from 'typeorm';
 import { cappedTime } from '../sync/push/decide.ts';
-import type { RecordType } from '../sync/record-type.ts';
+import type { OpContext, RecordType } from '../sync/record-type.ts';
 import { COMPANY, roleScope, type Scope } from '../sync/scopes.ts';
+import { UserEntity } from '../users/user.entity.ts';
 import { LocationEntity } from './location.entity.ts';
 import { moveStock, vanOf } from './move-stock.ts';
 import { StockItemEntity } from './stock-item.entity.ts';
@@ -27,6 +30,14 @@ function holderScope(column: string): Scope {
   };
 }
 
+async function requireNoOtherVan(vanId: string, userId: string, op: OpContext): Promise<void> {
+  const manager = await op.database();
+  // Two admins may be giving out vans at once.
+  await op.lock(UserEntity, userId);
+  const held = await manager.findOneBy(LocationEntity, { userId, id: Not(vanId) });
+  if (held) throw holdsAVan(held.name);
+}
+
 export const locationSync: RecordType<StockLocation> = {
   name: 'location',
   entity: LocationEntity,
@@ -34,8 +45,10 @@ export const locationSync: RecordType<StockLocation> = {
   scopes: [COMPANY],
   writes: {
     roles: { create: ['admin'], update: ['admin'], delete: ['admin'] },
-    apply(location) {
+    async apply(location, op) {
       if (location.kind !== 'van') location.userId = null;
+      if (location.userId && location.userId !== op.stored?.userId)
+        await requireNoOtherVan(location.id, location.userId, op);
     },
   },
 };

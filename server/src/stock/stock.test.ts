@@ -183,3 +183,21 @@ test('after any moves, replays and refusals, each level is the sum of its moves 
     { seed: 2027, numRuns: 30 },
   );
 });
+
+test('a user gets a second van only once they have given up the first', async () => {
+  const { admin } = server;
+  const { id: userId } = await server.addUser('driver', [territory]);
+  const first = await admin.create('location', { code: 'A', name: 'Van A', kind: 'van', userId });
+  const { id } = await admin.create('location', { code: 'B', name: 'Van B', kind: 'van' });
+
+  expect(await admin.attempt('location', 'update', { id, userId })).toMatchObject({
+    code: 'holds_a_van',
+    message: 'This user already holds Van A.',
+  });
+  expect(
+    await admin.push(
+      makeOp('location', 'update', { id: first.id, userId: null }),
+      makeOp('location', 'update', { id, userId }),
+    ),
+  ).toMatchObject([{ status: 200 }, { status: 200 }]);
+});
