@@ -134,6 +134,28 @@ test('a phone keeps accepted ops 30 days, closed documents 90, and open or unsen
   expect(await heldOnDay(91)).toEqual({ ops: queued, documents: idsOf([open, unsent]) });
 });
 
+test('a stop that was missed leaves phones 90 days after its day', async () => {
+  const { rep, customer } = await server.addTeam();
+  const [, lately, ahead] = await Promise.all(
+    [91, 88, -5].map((days) =>
+      rep.create('visit', {
+        customerId: customer.id,
+        plannedAt: minutesAgo(days * 1440),
+        updatedAt: minutesAgo(100 * 1440),
+      }),
+    ),
+  );
+  expect(idsOf(await rep.records('visit'))).toEqual(idsOf([lately, ahead]));
+  const phone = await phoneOf(rep);
+  expect(await phone.records('visit')).toHaveLength(2);
+
+  onTestFinished(() => vi.useRealTimers());
+  vi.setSystemTime(Date.now() + 3 * 86_400_000);
+  await pruneHistory(phone.store);
+
+  expect(await phone.records('visit')).toMatchObject([{ id: ahead.id }]);
+});
+
 test('6,000 rows from one transaction all arrive, across a lost page and a restart', async () => {
   const { rep, customer } = await server.addTeam();
   const phone = await phoneOf(rep);

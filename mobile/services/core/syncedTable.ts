@@ -16,7 +16,7 @@ export type SyncedTable<T extends Fields = Fields, Input = unknown> = {
   key: SQLiteColumn;
   /** What fills the table's `search` column. Lists sort by it too, so the name comes first. */
   searchText?(record: T): (string | null)[];
-  /** A record for which this holds is dropped after `HISTORY_DAYS` unchanged. */
+  /** A record for which this holds is dropped after `HISTORY_DAYS` unchanged. It may use the placeholder `historyStart`. */
   closedWhen?: SQL;
   /** In place of `HISTORY_DAYS`. */
   keptDays?: number;

@@ -1,5 +1,5 @@
 import { visitSchema, type VisitFlag, type VisitStatus } from '@shelfround/domain';
-import { inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { recordColumns } from './columns';
@@ -56,5 +56,8 @@ export const visitType = syncedTable({
   name: 'visit',
   schema: visitSchema,
   table: visits,
-  closedWhen: inArray(visits.status, ['completed', 'skipped']),
+  closedWhen: or(
+    inArray(visits.status, ['completed', 'skipped']),
+    and(eq(visits.status, 'planned'), lt(visits.plannedAt, sql.placeholder('historyStart'))),
+  ),
 });

@@ -1,7 +1,9 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import { Cron, CronExpression } from '@nestjs/schedule';
 import { REPLAY_DAYS, type Op } from '@shelfround/domain';
-import type { EntityManager } from 'typeorm';
+import dayjs from 'dayjs';
+import { DataSource, LessThan, Not, type EntityManager } from 'typeorm';
 import { loadCaller } from '../auth/caller.ts';
 import { asRefusal } from '../database/errors.ts';
 import { standingVerdicts } from '../sync/push/verdicts.ts';
@@ -43,8 +45,9 @@ async function recordAgain(
  * Its seal is a signed copy, which phones hold and hand back but cannot forge.
  */
 @Injectable()
-export class SealsService {
+export class SealsService implements OnApplicationBootstrap {
   constructor(
+    private readonly database: DataSource,
     private readonly jwt: JwtService,
     private readonly ops: OpsService,
   ) {}
@@ -74,5 +77,16 @@ export class SealsService {
       }
     }
     return waiting;
+  }
+
+  onApplicationBootstrap(): Promise<void> {
+    return this.forgetExpired();
+  }
+
+  /** A seal holds whole ops, so it is many times the size of its decision. */
+  @Cron(CronExpression.EVERY_DAY_AT_3AM)
+  async forgetExpired(): Promise<void> {
+    const updatedAt = LessThan(dayjs().subtract(REPLAY_DAYS, 'day').toISOString());
+    await this.database.manager.update(DecisionEntity, { updatedAt, seal: Not('') }, { seal: '' });
   }
 }

@@ -1,4 +1,5 @@
 import {
+  HISTORY_DAYS,
   isOffice,
   isVisitOpen,
   OFFICE,
@@ -28,7 +29,9 @@ export const visitSync: RecordType<Visit> = {
   schema: visitSchema,
   scopes: [CUSTOMER_SCOPE, userScope()],
   pulledBy: ['rep', ...OFFICE],
-  closedWhen: `r.status IN ('completed', 'skipped')`,
+  // A stop that was missed stays planned for good.
+  closedWhen: `r.status IN ('completed', 'skipped')
+    OR r.status = 'planned' AND r."plannedAt" < now() - interval '${HISTORY_DAYS} days'`,
   writes: {
     roles: { create: SELLERS, update: SELLERS, delete: SELLERS },
     statuses: VISIT_STATUSES,

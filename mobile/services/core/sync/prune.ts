@@ -20,15 +20,11 @@ export async function pruneHistory(store: Store): Promise<void> {
       .delete(outbox)
       .where(and(eq(outbox.status, 'accepted'), lt(outbox.acceptedAt, daysAgo(REPLAY_DAYS))));
     for (const type of SYNCED_TABLES.filter(({ closedWhen }) => closedWhen)) {
+      const historyStart = daysAgo(type.keptDays ?? HISTORY_DAYS);
       await db
         .delete(type.table)
-        .where(
-          and(
-            type.closedWhen,
-            sql`updatedAt < ${daysAgo(type.keptDays ?? HISTORY_DAYS)}`,
-            hasNoUnsentWork(db, type),
-          ),
-        );
+        .where(and(type.closedWhen, sql`updatedAt < ${historyStart}`, hasNoUnsentWork(db, type)))
+        .run({ historyStart });
     }
     await prunedAt.set(db, daysAgo(0));
   });
