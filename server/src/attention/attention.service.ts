@@ -18,46 +18,32 @@ import { SOURCES } from './sources/index.ts';
 
 async function withNames(
   manager: EntityManager,
-  kind: AttentionKind,
-  found: Found[],
+  found: (Found & { kind: AttentionKind })[],
 ): Promise<AttentionItem[]> {
   const rows = await manager.query<{ id: string; name: string }[]>(
     'SELECT id, name FROM "user" WHERE id = ANY($1) UNION ALL SELECT id, name FROM customer WHERE id = ANY($2)',
-    [found.map(({ userId }) => userId), found.map(({ customerId }) => customerId)],
+    [
+      [...new Set(found.map(({ userId }) => userId))],
+      [...new Set(found.map(({ customerId }) => customerId))],
+    ],
   );
   const names = new Map<string | null, string>(rows.map(({ id, name }) => [id, name]));
-  return found.map(
-    ({
-      id,
-      entity,
-      recordId,
-      count = 1,
-      at,
-      userId,
-      customerId,
-      label,
-      amount,
-      reasons,
-      actions,
-    }) => ({
-      ...{
-        kind,
-        id,
-        entity,
-        recordId,
-        count,
-        at,
-        userId,
-        customerId,
-        label,
-        amount,
-        reasons,
-        actions,
-      },
-      userName: names.get(userId) ?? null,
-      customerName: names.get(customerId) ?? null,
-    }),
-  );
+  return found.map((item) => ({
+    kind: item.kind,
+    id: item.id,
+    entity: item.entity,
+    recordId: item.recordId,
+    count: item.count ?? 1,
+    at: item.at,
+    userId: item.userId,
+    customerId: item.customerId,
+    label: item.label,
+    amount: item.amount,
+    reasons: item.reasons,
+    actions: item.actions,
+    userName: names.get(item.userId) ?? null,
+    customerName: names.get(item.customerId) ?? null,
+  }));
 }
 
 @Injectable()
@@ -72,18 +58,12 @@ export class AttentionService {
   /** Kind by kind, each newest first. */
   async list(caller: Caller): Promise<AttentionItem[]> {
     const { manager } = this.database;
-    const lists: AttentionItem[][] = [];
-    for (const kind of ATTENTION_KINDS) {
-      const found = await SOURCES[kind].list({ manager, caller, types: this.types });
-      lists.push(
-        await withNames(
-          manager,
-          kind,
-          found.sort((a, b) => Date.parse(b.at) - Date.parse(a.at)),
-        ),
-      );
-    }
-    return lists.flat();
+    const lists = ATTENTION_KINDS.map(async (kind) =>
+      (await SOURCES[kind].list({ manager, caller, types: this.types }))
+        .sort((a, b) => Date.parse(b.at) - Date.parse(a.at))
+        .map((found) => ({ ...found, kind })),
+    );
+    return withNames(manager, (await Promise.all(lists)).flat());
   }
 
   decide(caller: Caller, kind: AttentionKind, id: string, ruling: Ruling): Promise<void> {
@@ -96,7 +76,7 @@ export class AttentionService {
       if (!item.actions.includes(ruling.action))
         throw new Refusal('invalid', `The action must be one of: ${item.actions.join(', ')}.`, 400);
 
-      const [named] = await withNames(manager, kind, [item]);
+      const [named] = await withNames(manager, [{ ...item, kind }]);
       const decision = {
         id: randomUUID(),
         updatedAt: new Date().toISOString(),

@@ -11,9 +11,11 @@ import { Semaphore } from 'async-mutex';
 import { DataSource } from 'typeorm';
 import type { z } from 'zod';
 import type { Caller } from '../auth/caller.ts';
+import { CUSTOMER_SCOPE } from '../customers/customer-access.ts';
 import { Directory } from '../imports/kinds/references.ts';
 import { SettingEntity } from '../settings/setting.entity.ts';
 import { RecordTypes } from '../sync/record-types.ts';
+import { territoryScope, type Scope } from '../sync/scopes.ts';
 import { askableScopes } from '../sync/visibility.ts';
 import { csvFile } from './csv-file.ts';
 import { LAYOUTS, type Layout } from './layouts.ts';
@@ -33,6 +35,20 @@ function checkFilter(
   if (!field) throw new Refusal('invalid', `The ${kind} export has no filter "${filter}".`, 400);
   if (!field.safeParse(value).success)
     throw new Refusal('invalid', `The ${kind} export has no ${filter} "${value}".`, 400);
+}
+
+/** The day becomes an instant, and not the other way round, so that an index can serve. */
+function isBefore(when: NonNullable<Layout['when']>, day: string): string {
+  return 'day' in when
+    ? `${when.day} < ${day}`
+    : `${when.instant} < (${day})::timestamp AT TIME ZONE $1`;
+}
+
+/** Whether the scope is among those in $2. The customers are found once, not once a record. */
+function isHeld(scope: Scope): string {
+  return scope === CUSTOMER_SCOPE
+    ? `r."customerId" IN (SELECT id FROM customer r WHERE ${territoryScope().sql} = ANY($2))`
+    : `(ARRAY[]::text[] || (${scope.sql})) && $2`;
 }
 
 @Injectable()
@@ -76,14 +92,14 @@ export class ExportsService {
     const type = this.types.get('name', recordType);
     const values: unknown[] = [timeZone, askableScopes(type, caller)];
     const conditions = [
-      `($2::text[] IS NULL OR ${type.scopesSql} && $2)`,
+      `($2::text[] IS NULL OR ${type.scopes.map(isHeld).join(' OR ')})`,
       `NOT (${type.hiddenWhen?.(caller) ?? 'false'})`,
     ];
     if ('deleted' in type.schema.shape) conditions.push('NOT r.deleted');
     for (const [filter, value] of Object.entries(filters)) {
       const place = `$${values.push(value)}`;
-      if (when && filter === 'from') conditions.push(`${when}::date >= ${place}`);
-      else if (when && filter === 'to') conditions.push(`${when}::date <= ${place}`);
+      if (when && filter === 'from') conditions.push(`NOT ${isBefore(when, `${place}::date`)}`);
+      else if (when && filter === 'to') conditions.push(isBefore(when, `${place}::date + 1`));
       else {
         checkFilter(kind, type.schema, filter, value);
         conditions.push(`r."${filter}" = ${place}`);

@@ -17,8 +17,8 @@ export type Layout = {
   columns: Record<string, string | ((row: Fields, company: Company) => unknown)>;
   /** Columns of ids, to be written as an import would name them. */
   references?: Record<string, Reference>;
-  /** The local time or day that a period is matched against. */
-  when?: string;
+  /** What a period is matched against. */
+  when?: { instant: string } | { day: string };
   order: string;
 };
 
@@ -43,7 +43,7 @@ const PRODUCT = { productId: lookUp('product', 'sku'), productName: lookUp('prod
 const USER = { userName: lookUp('user', 'name') };
 const INVOICE = { invoiceNumber: lookUp('invoice', 'number') };
 const INVOICE_DAY = `coalesce(r."issueDate", r."dueDate")`;
-const VISIT_TIME = `coalesce(${local('checkInAt')}, ${local('plannedAt')})`;
+const VISIT_TIME = 'coalesce(r."checkInAt", r."checkOutAt", r."plannedAt")';
 
 export const LAYOUTS: Record<ExportKind, Layout> = {
   customers: {
@@ -93,7 +93,7 @@ export const LAYOUTS: Record<ExportKind, Layout> = {
       deliveredTotal: 'CASE WHEN place = 1 THEN r."deliveredTotal" END',
       ...own('note', 'id'),
     },
-    when: local('orderedAt'),
+    when: { instant: 'r."orderedAt"' },
     order: 'r."orderedAt", r.id, place',
   },
   invoices: {
@@ -104,7 +104,7 @@ export const LAYOUTS: Record<ExportKind, Layout> = {
       ...own('amount', 'paid', 'issueDate', 'dueDate'),
       orderNumber: lookUp('order', 'number'),
     },
-    when: INVOICE_DAY,
+    when: { day: INVOICE_DAY },
     order: `${INVOICE_DAY}, r.number`,
   },
   payments: {
@@ -121,7 +121,7 @@ export const LAYOUTS: Record<ExportKind, Layout> = {
       reversalReason: 'reversal.reason',
       ...own('id'),
     },
-    when: local('receivedAt'),
+    when: { instant: 'r."receivedAt"' },
     order: 'r."receivedAt", r.id',
   },
   returns: {
@@ -136,7 +136,7 @@ export const LAYOUTS: Record<ExportKind, Layout> = {
       ...USER,
       ...own('id'),
     },
-    when: local('returnedAt'),
+    when: { instant: 'r."returnedAt"' },
     order: 'r."returnedAt", r.id',
   },
   visits: {
@@ -153,7 +153,7 @@ export const LAYOUTS: Record<ExportKind, Layout> = {
       flags: `(SELECT string_agg(flag, ' ') FROM jsonb_array_elements_text(r.flags) flag)`,
       ...own('id'),
     },
-    when: VISIT_TIME,
+    when: { instant: VISIT_TIME },
     order: `${VISIT_TIME}, r.id`,
   },
   answers: {
@@ -169,7 +169,7 @@ export const LAYOUTS: Record<ExportKind, Layout> = {
       photos: 'cardinality(r."photoIds")',
       ...own('visitId'),
     },
-    when: local('createdAt'),
+    when: { instant: 'r."createdAt"' },
     order: 'r."createdAt", r.id',
   },
 };

@@ -8,11 +8,9 @@ export async function goodsLabels(
   manager: EntityManager,
   returns: Pick<Return, 'id' | 'productId' | 'qty'>[],
 ): Promise<Map<string | null, string>> {
-  const products = await loadRows(
-    manager,
-    ProductEntity,
-    returns.map(({ productId }) => productId),
-  );
+  const products = await loadRows(manager, ProductEntity, [
+    ...new Set(returns.map(({ productId }) => productId)),
+  ]);
   const names = new Map(products.map(({ id, name }) => [id, name]));
   return new Map(
     returns

@@ -1,4 +1,5 @@
-import { awaitsOffice, id as idSchema, type Fields } from '@shelfround/domain';
+import { awaitsOffice, groupBy, id as idSchema, type Fields } from '@shelfround/domain';
+import { Any } from 'typeorm';
 import { coversTerritory } from '../../auth/caller.ts';
 import { loadRows } from '../../database/bulk.ts';
 import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
@@ -14,43 +15,64 @@ export type OpenRefusal = Omit<RefusedOpEntity, 'payload'> & {
 
 type Home = { id: string; customerId: string; territoryId: string };
 
-/** The fields that can lead to an op's customer, the surest first. */
-const LINKS = ['id', 'invoiceId', 'paymentId', 'orderId', 'customerId', 'visitId', 'ownerId'];
+type Link = { entity: unknown; id: string };
 
-function linksOf(payload: Fields): string[] {
-  return LINKS.flatMap((field) =>
-    payload[field] ? (idSchema.safeParse(payload[field]).data ?? []) : [],
-  );
+/** The records that can lead to an op's customer, the surest first. */
+function linksOf(ownEntity: string, payload: Fields): Link[] {
+  return [
+    [ownEntity, payload.id],
+    ...['invoice', 'payment', 'order', 'customer', 'visit'].map((name) => [
+      name,
+      payload[`${name}Id`],
+    ]),
+    [payload.ownerType, payload.ownerId],
+  ].flatMap(([entity, sent]) => {
+    const id = sent ? idSchema.safeParse(sent).data : undefined;
+    return id ? { entity, id } : [];
+  });
 }
 
-/** The customer of each id that names a customer, or a stored record of one. */
-async function findHomes({ manager, types }: Desk, ids: string[]): Promise<Map<string, Home>> {
-  const children = types.all
-    .filter(({ schema }) => 'customerId' in schema.shape)
-    .map(({ table }) => `UNION ALL SELECT id, "customerId" FROM "${table}" WHERE id = ANY($1)`);
+/** The customer of each link that names a customer, or a stored record of one. */
+async function findHomes({ manager, types }: Desk, links: Link[]): Promise<Map<string, Home>> {
+  const byEntity = groupBy(links, ({ entity }) => entity);
+  const idsOf = (name: string): string[] => [...new Set(byEntity.get(name)?.map(({ id }) => id))];
+  const children = types.all.filter(
+    ({ name, schema }) => byEntity.has(name) && 'customerId' in schema.shape,
+  );
+  const selects = children.map(
+    ({ table }, at) =>
+      `UNION ALL SELECT id, "customerId" FROM "${table}" WHERE id = ANY($${at + 2})`,
+  );
   const homes = await manager.query<Home[]>(
-    `SELECT named.*, c."territoryId"
-     FROM (SELECT id, id AS "customerId" FROM customer WHERE id = ANY($1) ${children.join(' ')}) named
-     JOIN customer c ON c.id = named."customerId"`,
-    [[...new Set(ids)]],
+    `SELECT named.*, (SELECT "territoryId" FROM customer WHERE id = named."customerId")
+     FROM (SELECT id, id AS "customerId" FROM customer WHERE id = ANY($1) ${selects.join(' ')}) named
+     WHERE "customerId" IS NOT NULL`,
+    ['customer', ...children.map(({ name }) => name)].map(idsOf),
   );
   return new Map(homes.map((home) => [home.id, home]));
 }
 
-/** The refused ops for the caller's customers, and their team's that are for no customer. */
-export async function listOpenRefusals(desk: Desk): Promise<OpenRefusal[]> {
+/**
+ * The refused ops for the caller's customers, and their team's that are for no customer. Given an
+ * op's id, only its author's.
+ */
+export async function listOpenRefusals(desk: Desk, opId?: string): Promise<OpenRefusal[]> {
   const { manager, caller } = desk;
-  const rows = await manager.find(RefusedOpEntity, {
-    where: { status: 'open' },
-    order: { position: 'ASC' },
-  });
+  const query = manager
+    .createQueryBuilder(RefusedOpEntity, 'r')
+    .where({ status: 'open' })
+    .andWhere([{ withdrawn: false }, { entity: Any([...REFUSED_DOCUMENTS.keys()]) }])
+    .orderBy('r.position');
+  if (opId)
+    query.andWhere('r."userId" = (SELECT "userId" FROM refused_op WHERE id = :opId)', { opId });
+  const rows = await query.getMany();
   const ops = rows
     .map((row) => {
       const payload = JSON.parse(row.payload) as Fields;
       return {
         ...row,
         payload,
-        links: linksOf(payload),
+        links: linksOf(row.entity, payload),
         recordId: idSchema.safeParse(payload.id).data ?? null,
       };
     })
@@ -69,7 +91,7 @@ export async function listOpenRefusals(desk: Desk): Promise<OpenRefusal[]> {
     const isDocument = REFUSED_DOCUMENTS.has(op.entity);
     // What only waits for another refused op shares that op's fate.
     if ((!isDocument || op.waitsFor === op.recordId) && awaited.has(op.waitsFor ?? '')) return [];
-    const home = op.links.map((id) => homes.get(id)).find(Boolean);
+    const home = op.links.map(({ id }) => homes.get(id)).find(Boolean);
     const territoryIds = home ? [home.territoryId] : territoriesOf.get(op.userId);
     const isTheirs =
       caller.role === 'admin' || territoryIds?.some((id) => coversTerritory(caller, id));

@@ -82,8 +82,8 @@ async function redirect(
 }
 
 export const refusedWork: AttentionSource<Item> = {
-  async list(desk) {
-    const refusals = await listOpenRefusals(desk);
+  async list(desk, itemId) {
+    const refusals = await listOpenRefusals(desk, itemId);
     const { digits } = readCompany(await desk.manager.find(SettingEntity));
     const goods = await goodsLabels(
       desk.manager,

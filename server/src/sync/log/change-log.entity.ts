@@ -3,6 +3,7 @@ import { Column, Entity, Index, PrimaryColumn } from 'typeorm';
 /** One row for each record and scope, stamped anew after each change has committed. */
 @Entity('change_log')
 @Index(['scope', 'stamp'])
+@Index(['entity', 'stamp'])
 export class ChangeLogEntity {
   @PrimaryColumn('text', { collation: 'C' }) recordId!: string;
   @PrimaryColumn('text', { collation: 'C' }) entity!: string;

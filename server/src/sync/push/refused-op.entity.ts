@@ -4,6 +4,7 @@ import { InstantColumn, RecordEntity } from '../../database/columns.ts';
 
 /** An op that the server refused, kept whole for the office. Its id is the op's. */
 @Entity('refused_op')
+@Index(['position'], { where: `status = 'open'` })
 export class RefusedOpEntity extends RecordEntity implements RefusedOp {
   @Index() @Column('uuid') userId!: string;
   @Column('bigint') @Generated('increment') position!: string;
