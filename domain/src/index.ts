@@ -49,6 +49,8 @@ export * from './rules/geography.ts';
 export * from './rules/geojson.ts';
 export * from './rules/handover.ts';
 export * from './rules/ids.ts';
+export * from './rules/distributionQuery.ts';
+export * from './rules/kpiDialect.ts';
 export * from './rules/kpiQueries.ts';
 export * from './rules/kpis.ts';
 export * from './rules/media.ts';

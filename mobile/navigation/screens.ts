@@ -4,11 +4,13 @@ export { CampaignFormScreen as CampaignForm } from '@/app/campaigns/CampaignForm
 export { CampaignScreen as Campaign } from '@/app/campaigns/CampaignScreen';
 export { CampaignsScreen as Campaigns } from '@/app/campaigns/CampaignsScreen';
 export { ChangeHistoryScreen as ChangeHistory } from '@/app/administration/ChangeHistoryScreen';
+export { DistributionScreen as Distribution } from '@/app/reports/DistributionScreen';
 export { EmptyShelvesScreen as EmptyShelves } from '@/app/reports/EmptyShelvesScreen';
 export { FiguresScreen as Figures } from '@/app/targets/FiguresScreen';
 export { GalleryScreen as Gallery } from '@/app/reports/GalleryScreen';
 export { KeysScreen as Keys } from '@/app/administration/KeysScreen';
 export { SalesScreen as Sales } from '@/app/reports/SalesScreen';
+export { StopsScreen as Stops } from '@/app/reports/StopsScreen';
 export { TargetFormScreen as TargetForm } from '@/app/targets/TargetFormScreen';
 export { TargetsScreen as Targets } from '@/app/targets/TargetsScreen';
 export { TaskFormScreen as TaskForm } from '@/app/tasks/TaskFormScreen';

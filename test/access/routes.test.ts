@@ -53,7 +53,7 @@ test('work outside a territory changes no report, list or export inside it', asy
     `?customerId=${far.customer.id}`,
   ];
   const asked = lists.flatMap((path) => [
-    ['A', path === '/reports/kpis' ? path + filters[1] : path],
+    ['A', /^\/reports\/(kpis|distribution)/.test(path) ? path + filters[1] : path],
     ...[...'RDWS'].flatMap((letter) => filters.map((filter) => [letter, path + filter])),
   ]);
   const ask = () =>

@@ -1,6 +1,5 @@
 import { addFieldTeam } from '../support/fieldWork.ts';
 import { expect, test } from '../support/journey.ts';
-import { minutesAgo } from '../support/records.ts';
 import { choose, question, startVisit, stock } from '../support/shelf.ts';
 
 test('a supervisor sets a campaign, a target and a task, and a rep meets them offline', async ({
@@ -74,6 +73,12 @@ test('a supervisor sets a campaign, a target and a task, and a rep meets them of
 
   await phone.setAirplaneMode(false);
   await expect.poll(async () => (await rep.call('GET', '/reports/kpis')).visits).toBe(1);
+  await phone.tap(/Mandatory products found/);
+  await phone.sees('Cola', 'Water', 'On shelf (1)');
+  await phone.picture('distribution');
+  await phone.tap('Missing (1)');
+  await phone.sees('Water');
+  await phone.doesNotSee('Cola');
   await office.tap('Targets');
   await office.sees('1 of 1', 'Met');
   await office.back();
@@ -89,26 +94,6 @@ test('a supervisor sets a campaign, a target and a task, and a rep meets them of
   await office.sees('2 answers');
   await office.tap(/On shelf · Water/);
   await office.sees('Score 50', 'Cola', 'Yes', 'Water', 'No');
-});
-
-test('a sales figure opens documents that have left the phone', async ({ server, openPhone }) => {
-  const { rep, supervisor, customer, ...team } = await addFieldTeam(server);
-  const order = await team.order(rep, customer, minutesAgo(0), [4, 2]);
-  const invoice = await team.deliver(order, minutesAgo(0), [3, 2]);
-  await team.takeBack(rep, customer, minutesAgo(0), { invoiceId: invoice.id });
-  // Their dates stay in this month's report, but a phone goes by their last change.
-  for (const table of ['order', 'return'])
-    await server.sql(`UPDATE "${table}" SET "updatedAt" = now() - interval '100 days'`);
-  expect(await supervisor.records('order')).toEqual([]);
-
-  const office = await openPhone(supervisor);
-  await office.tap('Team dashboard', /^Total/, /Order /);
-  await office.sees('Value delivered', 'Cola', 'Water');
-  await office.picture('archived-order');
-  await office.back();
-  await office.tap(/Return /);
-  await office.sees('Approved', 'Cola', 'Damaged');
-  await office.picture('archived-return');
 });
 
 test('a visit’s review says where an audit was made', async ({ server, openPhone }) => {

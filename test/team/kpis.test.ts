@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { countUnsent } from '@/services/core/outbox/status';
 import { getKpis } from '@/services/entities/kpis';
+import { listPartlyCoveredIds } from '@/services/entities/territoryUsers';
 import { addFieldTeam, report } from '../support/fieldWork.ts';
 import { lineOf } from '../support/records.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
@@ -16,10 +17,32 @@ const month = addMonths(thisMonth, -1);
 const inLima = (day, time) => new Date(`${day}T${time}-05:00`).toISOString();
 const on = (day, time = '12:00:00') => inLima(`${month}-${String(day).padStart(2, '0')}`, time);
 
-/** The server's figures, once the phone has been seen to give the same. */
+const mean = (points) =>
+  points.length
+    ? Number((points.reduce((sum, one) => sum + one) / points.length).toFixed(4))
+    : null;
+
+/** The figures as worked out from the lists that they open. */
+async function figuresOfRecords(rep) {
+  const pointsOf = async (kpi) =>
+    (await report(rep, 'visits', { ...monthRange(month), kpi })).map(({ points }) => points);
+  const pairs = await report(rep, 'distribution', monthRange(month));
+  return {
+    compliance: mean(await pointsOf('compliance')),
+    perfect_store: mean(await pointsOf('perfect_store')),
+    strike_rate: mean(await pointsOf('strike_rate')),
+    route_adherence: mean(await pointsOf('route_adherence')),
+    numeric_distribution: mean(
+      pairs.map(({ presence }) => (['on_shelf', 'delivered'].includes(presence) ? 100 : 0)),
+    ),
+  };
+}
+
+/** The server's figures, once the phone and the records behind them have been seen to give the same. */
 async function figuresOf(rep) {
   const figures = await report(rep, 'kpis', { userId: rep.id, month });
   expect(await getKpis((await phoneOf(rep)).store, { month, kpis: KPIS })).toEqual(figures);
+  expect(figures).toMatchObject(await figuresOfRecords(rep));
   return figures;
 }
 
@@ -54,7 +77,7 @@ test('a month starts and ends at the company’s midnight', async () => {
 test('sales are orders less cancellations, short deliveries and approved returns', async () => {
   const { rep, driver, supervisor, customer, order, deliver, takeBack } =
     await addFieldTeam(server);
-  await order(rep, customer, on(2), [3]);
+  await order(rep, customer, on(20), [3]);
   await rep.update('order', (await order(rep, customer, on(3), [100])).id, { status: 'cancelled' });
   const invoice = await deliver(await order(rep, customer, on(4), [10]), on(5), [8]);
   await takeBack(driver, customer, on(6), { invoiceId: invoice.id, qty: 2 });
@@ -65,7 +88,7 @@ test('sales are orders less cancellations, short deliveries and approved returns
   expect((await figuresOf(rep)).sales_value).toBe((3 + 8 - 2 - 1) * 5);
   expect((await report(driver, 'kpis', { month })).sales_value).toBe(-20);
   const behind = await report(supervisor, 'sales', { ...monthRange(month), userId: rep.id });
-  expect(behind.map(({ amount }) => amount)).toEqual([-5, -10, 40, 15]);
+  expect(behind.map(({ amount }) => amount)).toEqual([15, -5, -10, 40]);
   expect(await report(supervisor, 'sales/products', monthRange(month))).toMatchObject([
     { name: 'Cola', qty: 13, amount: 65 },
   ]);
@@ -108,6 +131,9 @@ test('compliance and perfect store are means of each store’s latest score', as
     territories: [{ score: 62.5, stores: 2 }],
     worst: [{ score: 50 }, { score: 75 }],
   });
+  expect(
+    await report(supervisor, 'visits', { ...monthRange(month), kpi: 'perfect_store' }),
+  ).toMatchObject([{ points: 75 }, { points: 50 }]);
 });
 
 test('distribution goes by anyone’s latest answer, and else by what was handed over', async () => {
@@ -142,6 +168,86 @@ test('distribution goes by anyone’s latest answer, and else by what was handed
 
   // Of six pairs: cola at both stores, and juice at the second.
   expect((await figuresOf(rep)).numeric_distribution).toBe(50);
+  const pairs = await report(rep, 'distribution', monthRange(month));
+  const pairsAt = (store) =>
+    pairs.flatMap((pair) =>
+      pair.customerId === store.id ? `${pair.productName} ${pair.presence}` : [],
+    );
+  expect(stores.map(pairsAt)).toEqual([
+    ['Cola on_shelf', 'Juice unchecked', 'Water missing'],
+    ['Cola delivered', 'Juice delivered', 'Water unchecked'],
+  ]);
+  expect(await report(rep, 'distribution/summary', monthRange(month))).toEqual({
+    missing: 1,
+    unchecked: 2,
+    on_shelf: 1,
+    delivered: 2,
+  });
+});
+
+test('an answer that replaces another of the same instant is the one that counts', async () => {
+  const { rep, customer, products, visit, answer } = await addFieldTeam(server);
+  for (const value of [true, false])
+    await answer(rep, await visit(rep, customer, on(3)), products[0], value);
+
+  expect((await figuresOf(rep)).numeric_distribution).toBe(0);
+});
+
+test('a supervisor’s figures for a rep cover only the territories that they share', async () => {
+  const [north, south] = [await addFieldTeam(server), await addFieldTeam(server)];
+  const rep = await server.addUser('rep', [north.territory, south.territory]);
+  const call = await north.visit(rep, north.customer, on(3));
+  await north.order(rep, north.customer, on(3), [1], call);
+  await north.check(rep, call, 4);
+  for (const product of north.products) await north.answer(rep, call, product, true);
+  await south.check(rep, await south.visit(rep, south.customer, on(4)), 0);
+  await south.order(rep, south.customer, on(4), [20]);
+  for (const day of [5, 6]) await south.visit(rep, south.customer, on(day), 'skipped');
+
+  const inNorth = { sales_value: 5, visits: 1, compliance: 100, numeric_distribution: 50 };
+  const asked = { userId: rep.id, month };
+  expect(await report(north.supervisor, 'kpis', asked)).toMatchObject({
+    ...inNorth,
+    strike_rate: 100,
+    route_adherence: 100,
+  });
+  expect(await report(north.supervisor, 'team-kpis', { month })).toContainEqual({
+    userId: rep.id,
+    ...inNorth,
+  });
+  expect(await report(north.supervisor, 'distribution', asked)).toHaveLength(6);
+  expect(await listPartlyCoveredIds((await phoneOf(north.supervisor)).store)).toContain(rep.id);
+
+  const whole = await figuresOf(rep);
+  expect(whole).toMatchObject({
+    sales_value: 105,
+    visits: 2,
+    compliance: 50,
+    numeric_distribution: 25,
+    strike_rate: 50,
+    route_adherence: 50,
+  });
+  expect(await report(server.admin, 'kpis', asked)).toEqual(whole);
+});
+
+test('distribution over many territories counts and lists each pair once', async () => {
+  const { rep, supervisor, territory, customer, products, visit, answer } =
+    await addFieldTeam(server);
+  const [{ assortmentId }] = await server.sql('SELECT * FROM customer WHERE id = $1', [
+    customer.id,
+  ]);
+  for (let count = 0; count < 28; count++) {
+    const area = await server.admin.create('territory', { parentId: territory.id });
+    const store = await server.admin.create('customer', { territoryId: area.id, assortmentId });
+    if (count < 27) await answer(rep, await visit(rep, store, on(3)), products[0], true);
+  }
+
+  expect(await report(supervisor, 'team-kpis', { month })).toContainEqual(
+    expect.objectContaining({ userId: rep.id, numeric_distribution: 30 }),
+  );
+  const pages = await Promise.all([0, 60].map((offset) => report(rep, 'distribution', { offset })));
+  expect(pages.map(({ length }) => length)).toEqual([60, 30]);
+  expect(new Set(pages.flat().map(({ id }) => id)).size).toBe(90);
 });
 
 test('an order counts on its phone before it is sent, and once after', async () => {

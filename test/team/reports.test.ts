@@ -25,7 +25,10 @@ test('nobody gets a report or a photo from outside their territories', async () 
   });
   const names = [
     'team-kpis',
+    'distribution',
+    'distribution/summary',
     'progress',
+    'stops',
     'sales',
     'sales/days',
     'sales/products',
@@ -78,6 +81,10 @@ test('nobody gets a report or a photo from outside their territories', async () 
   expect(await download(other.supervisor, photoId)).toBe(404);
   expect(await statusOf(other.supervisor, `visits/${visit.id}`)).toBe(404);
   expect(await statusOf(other.supervisor, `kpis?userId=${rep.id}`)).toBe(403);
+  expect(await statusOf(other.supervisor, `distribution?userId=${rep.id}`)).toBe(403);
+  expect(await report(other.supervisor, 'visits', { userId: rep.id, kpi: 'compliance' })).toEqual(
+    [],
+  );
   expect(await statusOf(other.supervisor, `sales?territoryId=${territory.id}`)).toBe(403);
   expect(await report(other.supervisor, 'answers', { userId: rep.id })).toEqual([]);
 });
@@ -97,6 +104,7 @@ test('a rep gets only their own figures', async () => {
   for (const path of [
     `kpis?userId=${colleague.id}`,
     `sales?userId=${colleague.id}`,
+    `distribution?userId=${colleague.id}`,
     'team-kpis',
     'progress',
     'sales/days',
@@ -108,8 +116,9 @@ test('a rep gets only their own figures', async () => {
   expect([
     await report(rep, 'sales'),
     await report(rep, 'visits'),
+    await report(rep, 'visits', { kpi: 'visits' }),
     await rep.records('target'),
-  ]).toEqual([[], [], []]);
+  ]).toEqual([[], [], [], []]);
   expect(await report(colleague, 'sales')).toHaveLength(1);
   expect(await colleague.records('target')).toHaveLength(1);
 });
@@ -174,6 +183,17 @@ test('an empty shelf’s cause follows its order, and its task goes to whoever c
   expect(await gaps()).toEqual([['not_shelved', rep.id]]);
 });
 
+test('empty shelves are those of the last 30 days, newest first', async () => {
+  const { rep, supervisor, stores, products, visit, answer } = await addFieldTeam(server);
+  const times = [1, 10, 20, 29, 31].map(daysAgo);
+  for (const [index, at] of times.entries())
+    await answer(rep, await visit(rep, stores[index % 2], at), products[index % 3], false);
+
+  const gaps = await report(supervisor, 'empty-shelves', { offset: 1 });
+  expect(gaps.map(({ at }) => new Date(at).toISOString())).toEqual(times.slice(1, 4));
+  expect(await report(supervisor, 'empty-shelves/causes')).toMatchObject({ not_ordered: 4 });
+});
+
 test('documents of any age open for their rep and supervisor, and nobody else', async () => {
   const { rep, driver, supervisor, territory, customer, ...team } = await addFieldTeam(server);
   const order = await team.order(rep, customer, daysAgo(200), [4, 2]);
@@ -188,16 +208,30 @@ test('documents of any age open for their rep and supervisor, and nobody else', 
   });
   await supervisor.create('paymentReversal', { paymentId: payment.id, reason: 'Wrong store' });
   const [{ collectionId }] = await server.sql('SELECT * FROM payment WHERE id = $1', [payment.id]);
+  const [orderPhoto, returnPhoto, paymentPhoto] = [
+    await attachPng(rep, 'order', order.id),
+    await attachPng(driver, 'return', goods.id),
+    await attachPng(rep, 'payment', payment.id),
+  ];
   const paths = [order.id, goods.id, collectionId].map((id) => `documents/${id}`);
 
   for (const user of [rep, supervisor])
     expect(await Promise.all(paths.map((path) => report(user, path)))).toMatchObject([
       {
         amount: 30,
+        attachments: [{ id: orderPhoto }],
         content: { deliveredTotal: 25, lines: [{ qty: 4, product: { name: 'Cola' } }, { qty: 2 }] },
       },
-      { amount: 5, content: { status: 'approved', productName: 'Cola' } },
-      { amount: 7, content: { method: 'cash', payments: [{ reversalReason: 'Wrong store' }] } },
+      {
+        amount: 5,
+        attachments: [{ id: returnPhoto }],
+        content: { status: 'approved', productName: 'Cola' },
+      },
+      {
+        amount: 7,
+        attachments: [{ id: paymentPhoto }],
+        content: { method: 'cash', payments: [{ reversalReason: 'Wrong store', refunded: false }] },
+      },
     ]);
   for (const user of [
     await server.addUser('rep', [territory]),

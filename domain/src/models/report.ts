@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Attachment } from './attachment.ts';
 import { day, id, text } from './fields.ts';
 import type { LocationAudit } from './locationAudit.ts';
 import type { Answer, Question } from './monitoring.ts';
@@ -23,6 +24,23 @@ export const GAP_CAUSES = [
 ] as const;
 export type GapCause = (typeof GAP_CAUSES)[number];
 
+/** How a mandatory product stands at a store in a period. The last two count as present. */
+export const PRESENCES = ['missing', 'unchecked', 'on_shelf', 'delivered'] as const;
+export type Presence = (typeof PRESENCES)[number];
+
+/** The KPIs that are made of visits. */
+const VISIT_KPIS = [
+  'visits',
+  'compliance',
+  'perfect_store',
+  'strike_rate',
+  'route_adherence',
+] as const;
+export type VisitKpi = (typeof VISIT_KPIS)[number];
+
+export const STOP_OUTCOMES = ['done', 'missed', 'open'] as const;
+export type StopOutcome = (typeof STOP_OUTCOMES)[number];
+
 const reportDay = day.regex(/^[12]/, 'Use a day, such as 2027-03-31');
 
 /** Each report heeds the filters that bear on it. The days are the company's, and default to this month's. */
@@ -37,6 +55,9 @@ export const reportFilterSchema = z
     questionId: text(64),
     value: text(200),
     cause: z.enum(GAP_CAUSES),
+    presence: z.enum(PRESENCES),
+    kpi: z.enum(VISIT_KPIS),
+    outcome: z.enum(STOP_OUTCOMES),
     offset: z.coerce.number().int().min(0).max(1_000_000),
   })
   .partial();
@@ -58,6 +79,15 @@ export type MemberProgress = Named & {
   sales: number;
   nowAt: string | null;
   phones: { name: string; syncedAt: string }[];
+};
+
+export type ReportedStop = Work & { kind: 'visit' | 'delivery'; outcome: StopOutcome };
+
+/** A store and one of its mandatory products. */
+export type DistributionPair = Pick<Work, 'id' | 'customerId' | 'customerName'> & {
+  productId: string;
+  productName: string;
+  presence: Presence;
 };
 
 export type DaySales = { day: string; amount: number };
@@ -85,7 +115,9 @@ export type CampaignCoverage = {
   waiting: Named[];
 };
 
-export type ReportedVisit = Work & Pick<Visit, 'status' | 'storeScore' | 'flags'>;
+/** `points`, from 0 to 100, is what the visit adds to the ratio asked for as `kpi`. */
+export type ReportedVisit = Work &
+  Pick<Visit, 'status' | 'storeScore' | 'flags'> & { points: number | null };
 export type ReportedPhoto = Work & { visitId: string | null };
 export type ReportedAnswer = Work &
   Place &
@@ -122,6 +154,7 @@ export type ReportedDocument = Work & {
   number: string | null;
   amount: number;
   note: string;
+  attachments: Attachment[];
   content:
     | (Pick<Order, 'status' | 'deliveredTotal'> & {
         kind: 'order';
@@ -136,6 +169,7 @@ export type ReportedDocument = Work & {
           amount: number;
           invoiceNumber: string | null;
           reversalReason: string | null;
+          refunded: boolean | null;
         }[];
       };
 };

@@ -7,8 +7,8 @@ export const KPIS = [...TARGET_METRICS, 'perfect_store', 'strike_rate', 'route_a
 export type Kpi = (typeof KPIS)[number];
 export type Kpis = Record<Kpi, number | null>;
 
-/** One user's row of a KPI's query. A total has no `whole`. */
-export type KpiTally = { userId: string; part: number; whole: number | null };
+/** One user's or territory's row of a KPI's query. A total has no `whole`. */
+export type KpiTally = { ownerId: string; part: number; whole: number | null };
 
 /** Totals grow through the month. The other KPIs are ratios, from 0 to 100. */
 export function isTotalKpi(kpi: Kpi): boolean {
@@ -16,7 +16,7 @@ export function isTotalKpi(kpi: Kpi): boolean {
 }
 
 /** The figure of one user, or of several together, to four decimals. A ratio with no data is null. */
-export function kpiValue(kpi: Kpi, tallies: readonly Omit<KpiTally, 'userId'>[]): number | null {
+export function kpiValue(kpi: Kpi, tallies: readonly Omit<KpiTally, 'ownerId'>[]): number | null {
   const part = tallies.reduce((sum, tally) => sum + tally.part, 0);
   const whole = isTotalKpi(kpi) ? 1 : tallies.reduce((sum, tally) => sum + (tally.whole ?? 0), 0);
   return whole ? Number((part / whole).toFixed(4)) : null;
@@ -31,7 +31,6 @@ export function availabilityQuestionIds(
 }
 
 type KpiRequest = {
-  userIds: string[];
   month: string;
   now: string;
   timeZone: string;
@@ -40,7 +39,6 @@ type KpiRequest = {
 
 /** The values of the `:names` in `kpiQueries`. */
 export function kpiParameters({
-  userIds,
   month,
   now,
   timeZone,
@@ -48,7 +46,6 @@ export function kpiParameters({
 }: KpiRequest): Record<string, string | string[]> {
   const range = monthRange(month);
   return {
-    userIds,
     start: dayStartInZone(range.from, timeZone),
     end: dayEndInZone(range.to, timeZone),
     tonight: dayEndInZone(dayInZone(now, timeZone), timeZone),

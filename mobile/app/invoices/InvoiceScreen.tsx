@@ -17,7 +17,7 @@ import { ReturnCard } from '@/components/returns/ReturnCard';
 import { RefusalBanner } from '@/components/sync/RefusalBanner';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { useToday } from '@/hooks/core/useToday';
+import { useAgeingDay } from '@/hooks/reports/useAgeingDay';
 import { listCollections } from '@/services/entities/collections';
 import { findInvoice, type InvoiceSummary } from '@/services/entities/invoices';
 import { withProducts } from '@/services/entities/products';
@@ -38,7 +38,7 @@ function InvoiceDetail({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { user, formatMoney } = useProfile();
-  const today = useToday();
+  const today = useAgeingDay();
   const about = { customerId: invoice.customerId, invoiceId: invoice.id };
   const lines = useLocalQuery(withProducts<OrderLine>, invoice.lines).data ?? [];
   const collections = useLocalQuery(listCollections, about).data ?? [];

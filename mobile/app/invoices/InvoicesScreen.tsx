@@ -6,7 +6,7 @@ import { InvoiceCard } from '@/components/invoices/InvoiceCard';
 import { Chips } from '@/components/ui/Chips';
 import { useProfile } from '@/context/session';
 import { useList } from '@/hooks/core/useList';
-import { useToday } from '@/hooks/core/useToday';
+import { useAgeingDay } from '@/hooks/reports/useAgeingDay';
 import { listInvoices } from '@/services/entities/invoices';
 
 const FILTERS = ['open', 'overdue', 'closed'] as const;
@@ -21,7 +21,7 @@ export function InvoicesScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useProfile();
-  const today = useToday();
+  const today = useAgeingDay();
   const [filter, setFilter] = useState(route.params?.filter ?? 'open');
   const list = useList(listInvoices, {
     customerId,

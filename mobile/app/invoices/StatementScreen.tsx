@@ -13,7 +13,7 @@ import { ReceiptActions } from '@/components/receipts/ReceiptActions';
 import { Text } from '@/components/ui/Text';
 import { useProfile, useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { useToday } from '@/hooks/core/useToday';
+import { useAgeingDay } from '@/hooks/reports/useAgeingDay';
 import { getDebts, getStatement } from '@/services/entities/receivables';
 import { statementReceipt } from '@/services/receipts/documents';
 import { formatDate } from '@/utils/format';
@@ -23,7 +23,7 @@ export function StatementScreen({ route }: StaticScreenProps<{ customerId: strin
   const { t } = useTranslation();
   const { formatMoney } = useProfile();
   const { clock } = useSession().store;
-  const today = useToday();
+  const today = useAgeingDay();
   const debtsQuery = useLocalQuery(getDebts, customerId);
   const statementQuery = useLocalQuery(getStatement, customerId);
   const [debts, statement] = [debtsQuery.data, statementQuery.data];

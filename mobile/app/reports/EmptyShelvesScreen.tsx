@@ -26,7 +26,7 @@ export function EmptyShelvesScreen({
   const causes = [...new Set([route.params?.cause ?? GAP_CAUSES[0], ...GAP_CAUSES])].map(
     (value) => {
       const name = t(`gaps.causes.${value}`);
-      return { value, label: counts ? t('gaps.counted', { name, count: counts[value] }) : name };
+      return { value, label: counts ? t('reports.counted', { name, count: counts[value] }) : name };
     },
   );
   return (

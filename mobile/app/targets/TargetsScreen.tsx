@@ -70,7 +70,12 @@ export function TargetsScreen(): ReactNode {
         >
           {TARGET_METRICS.flatMap((metric) => own.filter((target) => target.metric === metric)).map(
             (target) => (
-              <TargetMeter key={target.id} target={target} actual={target.actual} />
+              <TargetMeter
+                key={target.id}
+                target={target}
+                actual={target.actual}
+                isPartial={target.isPartial}
+              />
             ),
           )}
         </Card>

@@ -21,7 +21,10 @@ export function BehindTarget({ territoryId }: { territoryId?: string }): ReactNo
     >
       {() =>
         targets
-          .filter(({ actual, pace }) => actual !== undefined && pace.state === 'behind')
+          .filter(
+            ({ actual, isPartial, pace }) =>
+              actual !== undefined && !isPartial && pace.state === 'behind',
+          )
           .map((target) => (
             <TargetMeter
               key={target.id}

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '@/styles/theme';
+import { Touchable } from '../buttons/Touchable';
 import { Text } from '../ui/Text';
 
-type Props = { value: string; label: string; children?: ReactNode };
+type Props = { value: string; label: string; onPress?(): unknown; children?: ReactNode };
 
 /** One of several figures across a `Hero`. */
-export function HeroFigure({ value, label, children }: Props): ReactNode {
-  return (
-    <View style={styles.figure}>
+export function HeroFigure({ value, label, onPress, children }: Props): ReactNode {
+  const content = (
+    <>
       <Text variant="heading" color="onHero">
         {value}
       </Text>
@@ -15,11 +17,19 @@ export function HeroFigure({ value, label, children }: Props): ReactNode {
         {label}
       </Text>
       {children}
-    </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable style={[styles.figure, styles.tappable]} onPress={onPress}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.figure}>{content}</View>
   );
 }
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, gap: 2 },
+  tappable: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
   label: { fontWeight: '400' },
 });

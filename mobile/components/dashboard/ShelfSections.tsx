@@ -54,7 +54,13 @@ export function PerfectStores({ filter }: { filter: ReportFilter }): ReactNode {
               figure={formatNumber(score)}
               share={score / 100}
               note={t('reports.stores', { count: stores })}
-              onPress={() => navigation.navigate('VisitReviews', { ...filter, territoryId: id })}
+              onPress={() =>
+                navigation.navigate('VisitReviews', {
+                  ...filter,
+                  territoryId: id,
+                  kpi: 'perfect_store',
+                })
+              }
             />
           ))
         }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayInZone, sumMoney, type MemberProgress } from '@shelfround/domain';
+import { dayInZone, sumMoney, type MemberProgress, type ReportFilter } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
@@ -23,7 +23,7 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
   const query = useServerQuery<MemberProgress[]>('/reports/progress', filter);
 
   function open({ id, role }: MemberProgress): void {
-    if (role === 'driver') navigation.navigate('Dispatch');
+    if (role === 'driver') navigation.navigate('Stops', { ...filter, userId: id });
     else if (role === 'warehouse') navigation.navigate('DayCloses');
     else navigation.navigate('VisitReviews', { ...filter, userId: id });
   }
@@ -43,7 +43,7 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
 
   return (
     <Stack gap="lg">
-      {query.data?.length ? <Totals team={query.data} /> : null}
+      {query.data?.length ? <Totals team={query.data} filter={filter} /> : null}
       <ReportSection title={t('today.title')} query={query} empty={t('dashboard.noTeam')}>
         {(team) =>
           team.map((member) => {
@@ -67,8 +67,9 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
   );
 }
 
-function Totals({ team }: { team: MemberProgress[] }): ReactNode {
+function Totals({ team, filter }: { team: MemberProgress[]; filter: ReportFilter }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useKpiFormat();
   const sum = (figure: 'stops' | 'done' | 'missed'): number =>
     team.reduce((total, member) => total + member[figure], 0);
@@ -77,12 +78,18 @@ function Totals({ team }: { team: MemberProgress[] }): ReactNode {
       <HeroFigure
         label={t('dashboard.salesToday')}
         value={format('sales_value', sumMoney(team.map(({ sales }) => sales)))}
+        onPress={() => navigation.navigate('Sales', filter)}
       />
       <HeroFigure
         label={t('dashboard.stopsDone')}
         value={t('dashboard.outOf', { done: sum('done'), stops: sum('stops') })}
+        onPress={() => navigation.navigate('Stops', filter)}
       />
-      <HeroFigure label={t('dashboard.stopsMissed')} value={formatNumber(sum('missed'))} />
+      <HeroFigure
+        label={t('dashboard.stopsMissed')}
+        value={formatNumber(sum('missed'))}
+        onPress={() => navigation.navigate('Stops', { ...filter, outcome: 'missed' })}
+      />
     </Hero>
   );
 }

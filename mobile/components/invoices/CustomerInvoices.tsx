@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
-import { useToday } from '@/hooks/core/useToday';
+import { useAgeingDay } from '@/hooks/reports/useAgeingDay';
 import { getDebts } from '@/services/entities/receivables';
 import { Button } from '../buttons/Button';
 import { Section } from '../layout/Section';
@@ -16,7 +16,7 @@ const SHOWN = 3;
 export function CustomerInvoices({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const today = useToday();
+  const today = useAgeingDay();
   const debts = useLocalQuery(getDebts, customerId).data;
   if (!debts) return null;
 

@@ -1,4 +1,3 @@
-import { isImage } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '@/context/device';
@@ -14,11 +13,9 @@ import {
 } from '@/services/entities/attachments';
 import { Button } from '../buttons/Button';
 import { GALLERY_LIMIT, PhotoCamera } from '../camera/PhotoCamera';
-import { Panel } from '../layout/Panel';
 import { Section } from '../layout/Section';
 import { Row } from '../layout/Stack';
-import { FileItem } from './FileItem';
-import { PhotoRow } from './PhotoRow';
+import { FileList } from './FileList';
 
 type Props = { owner: Owner; readOnly?: boolean; photosOnly?: boolean };
 
@@ -31,8 +28,6 @@ export function Attachments({ owner, readOnly, photosOnly }: Props): ReactNode {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   if (readOnly && all.length === 0) return null;
 
-  const photoIds = all.filter(({ mime }) => isImage(mime)).map(({ id }) => id);
-  const documents = all.filter(({ mime }) => !isImage(mime));
   const add = async (file: NewFile | null): Promise<unknown> =>
     file && attachFile(store, owner, file);
   const actions = readOnly
@@ -41,14 +36,7 @@ export function Attachments({ owner, readOnly, photosOnly }: Props): ReactNode {
 
   return (
     <Section title={t('media.title')}>
-      {photoIds.length > 0 && <PhotoRow ids={photoIds} {...actions} />}
-      {documents.length > 0 && (
-        <Panel>
-          {documents.map((file) => (
-            <FileItem key={file.id} attachment={file} onRemove={actions.onRemove} />
-          ))}
-        </Panel>
-      )}
+      <FileList files={all} {...actions} />
       {!readOnly && (
         <Row>
           <Button

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOffice } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile, useSession } from '@/context/session';
+import { t } from '@/locales';
 import type { ShownPayment } from '@/services/entities/collections';
 import { reversePayment } from '@/services/entities/payments';
 import { IconButton } from '../buttons/IconButton';
@@ -11,19 +11,24 @@ import { ReasonSheet } from '../dialogs/ReasonSheet';
 import { Row, Stack } from '../layout/Stack';
 import { Text } from '../ui/Text';
 
+export function howUndone({
+  reversalReason: reason,
+  refunded,
+}: Pick<ShownPayment, 'reversalReason' | 'refunded'>): string | null {
+  return reason && t(refunded ? 'payments.states.refunded' : 'payments.reversedFor', { reason });
+}
+
 /** One payment of a receipt. The office can reverse it. */
 export function PaymentItem({ payment }: { payment: ShownPayment }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { store } = useSession();
   const { user, formatMoney } = useProfile();
   const [isReversing, setIsReversing] = useState(false);
-  const { id, invoiceId, invoiceNumber, reversalReason: reason } = payment;
+  const { id, invoiceId, invoiceNumber } = payment;
   const name = invoiceNumber ?? t(invoiceId ? 'invoices.one' : 'payments.onAccount');
   const amount = formatMoney(payment.amount);
   const hasFailed = payment.unsent === 'failed';
-  const undone =
-    reason && t(payment.refunded ? 'payments.states.refunded' : 'payments.reversedFor', { reason });
+  const undone = howUndone(payment);
   return (
     <Row gap="xs">
       <Stack flex={1}>

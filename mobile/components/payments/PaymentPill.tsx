@@ -4,8 +4,10 @@ import type { ShownPayment } from '@/services/entities/collections';
 import { UnsentPill } from '../sync/UnsentPill';
 import { Pill } from '../ui/Pill';
 
+type Props = { payments: readonly Pick<ShownPayment, 'unsent' | 'reversalReason' | 'refunded'>[] };
+
 /** The state of one receipt's payments: the worst comes first. */
-export function PaymentPill({ payments }: { payments: readonly ShownPayment[] }): ReactNode {
+export function PaymentPill({ payments }: Props): ReactNode {
   const { t } = useTranslation();
   const unsent = (['failed', 'queued'] as const).find((state) =>
     payments.some((payment) => payment.unsent === state),

@@ -11,7 +11,10 @@ import { Item } from '../data/Item';
 import { Panel } from '../layout/Panel';
 import { PendingScreen, Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
+import { FileList } from '../media/FileList';
 import { OrderPill } from '../orders/OrderPill';
+import { howUndone } from '../payments/PaymentItem';
+import { PaymentPill } from '../payments/PaymentPill';
 import { PricedLines } from '../products/PricedLines';
 import { ReturnPill } from '../returns/ReturnPill';
 import { Text } from '../ui/Text';
@@ -26,7 +29,7 @@ export function ArchivedDocument({ id, title }: { id: string; title: string }): 
     return <PendingScreen title={title} query={isGone ? { ...query, error: null } : query} />;
   }
 
-  const { number, amount, at, userName, note, content } = query.data;
+  const { number, amount, at, userName, note, content, attachments } = query.data;
   return (
     <Screen title={joinFacts(title, number)}>
       <Headline
@@ -39,6 +42,9 @@ export function ArchivedDocument({ id, title }: { id: string; title: string }): 
         {content.kind === 'return' && (
           <ReturnPill goods={{ status: content.status, unsent: null }} />
         )}
+        {content.kind === 'payment' && (
+          <PaymentPill payments={content.payments.map((one) => ({ ...one, unsent: null }))} />
+        )}
       </Headline>
       <Panel>
         <CustomerFact of={query.data} />
@@ -50,6 +56,11 @@ export function ArchivedDocument({ id, title }: { id: string; title: string }): 
         {note && <Fact label={t('orders.note')} value={note} />}
       </Panel>
       <Content content={content} />
+      {attachments.length > 0 && (
+        <Section title={t('media.title')}>
+          <FileList files={attachments.map((file) => ({ ...file, state: 'uploaded' }))} />
+        </Section>
+      )}
     </Screen>
   );
 }
@@ -74,14 +85,14 @@ function Content({ content }: Pick<ReportedDocument, 'content'>): ReactNode {
   return (
     <Section title={t('payments.paidTowards')}>
       <Panel>
-        {content.payments.map(({ id, invoiceNumber, amount, reversalReason: reason }) => (
+        {content.payments.map((payment) => (
           <Item
-            key={id}
-            title={invoiceNumber ?? t('payments.onAccount')}
-            subtitle={reason && t('payments.reversedFor', { reason })}
+            key={payment.id}
+            title={payment.invoiceNumber ?? t('payments.onAccount')}
+            subtitle={howUndone(payment)}
             end={
-              <Text variant="strong" color={reason ? 'muted' : 'text'}>
-                {formatMoney(amount)}
+              <Text variant="strong" color={payment.reversalReason ? 'muted' : 'text'}>
+                {formatMoney(payment.amount)}
               </Text>
             }
           />

@@ -9,10 +9,12 @@ import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
 import { getKpis } from '@/services/entities/kpis';
 import { listTargets } from '@/services/entities/targets';
+import { listPartlyCoveredIds } from '@/services/entities/territoryUsers';
 import { Item } from '../data/Item';
 import { QueryState } from '../data/QueryState';
 import { Panel } from '../layout/Panel';
 import { Section } from '../layout/Section';
+import { Banner } from '../ui/Banner';
 import { Text } from '../ui/Text';
 import { TargetMeter } from './TargetMeter';
 
@@ -38,18 +40,19 @@ function FigureList({
   const format = useKpiFormat();
   const isManager = isOffice(useProfile().user);
   const targets = useLocalQuery(listTargets, month, userId).data ?? [];
+  const isPartial = useLocalQuery(listPartlyCoveredIds).data?.includes(userId);
   const figures = query.data;
 
   function open(kpi: Kpi): void {
     const filter = { userId, ...monthRange(month) };
     if (kpi === 'sales_value') navigation.navigate('Sales', filter);
-    else if (kpi === 'numeric_distribution' && isManager)
-      navigation.navigate('EmptyShelves', { userId });
-    else navigation.navigate('VisitReviews', filter);
+    else if (kpi === 'numeric_distribution') navigation.navigate('Distribution', { userId, month });
+    else navigation.navigate('VisitReviews', { ...filter, kpi });
   }
 
   return (
     <>
+      {isPartial && <Banner tone="info" message={t('kpis.partial')} />}
       {targets.length > 0 && (
         <Section title={t('targets.title')}>
           <Panel>
@@ -58,6 +61,7 @@ function FigureList({
                 key={target.id}
                 target={target}
                 actual={figures?.[target.metric]}
+                isPartial={isPartial}
                 onPress={
                   isManager
                     ? () => navigation.navigate('TargetForm', { id: target.id, month })

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
 import type { Palette } from '@/styles/theme';
-import { formatNumber } from '@/utils/format';
+import { formatNumber, joinFacts } from '@/utils/format';
 import { Meter } from '../data/Meter';
 import { Text } from '../ui/Text';
 
@@ -20,12 +20,14 @@ type Props = {
   target: Target;
   /** Undefined while it is not known. Then only the goal shows. */
   actual: number | null | undefined;
+  /** The figure is only a part of the person's, so it says nothing of their pace. */
+  isPartial?: boolean;
   /** Whose it is, where the screen does not say. */
   owner?: string;
   onPress?(): unknown;
 };
 
-export function TargetMeter({ target, actual, owner, onPress }: Props): ReactNode {
+export function TargetMeter({ target, actual, isPartial, owner, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useKpiFormat();
   const { state, share, remaining, perDay } = targetPace(target, actual ?? null, useCompanyToday());
@@ -45,6 +47,8 @@ export function TargetMeter({ target, actual, owner, onPress }: Props): ReactNod
     return t('targets.perDay', { amount: format(metric, amount) });
   }
 
+  const color = isPartial ? 'muted' : PACE_COLORS[state];
+  const pace = joinFacts(owner ? name : t(`targets.states.${state}`), need());
   return (
     <Meter
       title={owner ?? name}
@@ -53,11 +57,11 @@ export function TargetMeter({ target, actual, owner, onPress }: Props): ReactNod
         goal,
       })}
       share={share}
-      color={PACE_COLORS[state]}
+      color={color}
       onPress={onPress}
     >
-      <Text variant="small" color={PACE_COLORS[state]}>
-        {[owner ? name : t(`targets.states.${state}`), need()].filter(Boolean).join(' · ')}
+      <Text variant="small" color={color}>
+        {isPartial ? t('targets.partial') : pace}
       </Text>
     </Meter>
   );

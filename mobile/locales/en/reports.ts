@@ -8,6 +8,7 @@ export const reports = {
   showMore: 'Show more',
   showLess: 'Show less',
   emptyMessage: 'Try another period, or fewer filters.',
+  counted: '{{name}} ({{count, number}})',
   stores_one: '{{count, number}} store',
   stores_other: '{{count, number}} stores',
 } as const;
@@ -42,11 +43,32 @@ export const dashboard = {
   noneOverdue: 'Nothing is overdue.',
 } as const;
 
+export const teamStops = {
+  title: 'Today’s stops',
+  kinds: { visit: 'Visit', delivery: 'Delivery' },
+  outcomes: { done: 'Done', missed: 'Missed', open: 'To do' },
+  emptyTitle: 'No stops here',
+  emptyMessage: 'Try fewer filters.',
+} as const;
+
+export const distribution = {
+  presences: {
+    missing: 'Missing',
+    unchecked: 'Not checked',
+    on_shelf: 'On shelf',
+    delivered: 'Delivered',
+  },
+  emptyTitle: 'No products here',
+  emptyMessage: 'Distribution counts the mandatory products of each store’s assortment.',
+} as const;
+
 export const review = {
   title: 'Visit review',
   open: 'Review what was found',
   emptyTitle: 'No visits here',
   score: 'Score {{score}}',
+  ordered: 'Ordered',
+  noOrder: 'No order',
   documents: 'Documents',
   date: 'Date',
   deliveredValue: 'Value delivered',
@@ -78,7 +100,6 @@ export const gaps = {
   title: 'Empty shelves',
   emptyTitle: 'No empty shelves',
   emptyMessage: 'Mandatory products that reps find missing show here, with the reason.',
-  counted: '{{name}} ({{count, number}})',
   seen: 'Missing {{day}}, seen by {{name}}',
   ordered: '{{ordered, number}} ordered {{day}}',
   delivered: '{{delivered, number}} of {{ordered, number}} delivered {{day}}',

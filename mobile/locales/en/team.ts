@@ -5,6 +5,7 @@ export const kpis = {
   percent: '{{value}}%',
   thisMonth: 'Your figures this month',
   teamThisMonth: 'Your team’s figures this month',
+  partial: 'This person also works outside your territories. These figures cover only yours.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   names: {
@@ -52,6 +53,7 @@ export const targets = {
   deleteMessage: 'The work done towards it is kept.',
   progress: '{{actual}} of {{goal}}',
   goalOnly: 'Goal {{goal}}',
+  partial: 'In your territories only',
   perDay: 'Needs {{amount}} a day',
   pointsShort: '{{points}} points to go',
   states: {

@@ -19,17 +19,21 @@ const REFUSED = `SELECT "recordId" FROM "outbox" WHERE status = 'failed' AND op 
 
 const QUERIES = kpiQueries({
   isIn: (value, list) => `${value} IN (SELECT value FROM json_each(${list}))`,
+  isAmong: (column, query) => `${column} IN (${query})`,
   dayNumber(instant) {
     // Days differ in length by an hour or two at most, so only the nearest start is in doubt.
     const nearest = `CAST(julianday(${instant}) - julianday(:start) + 0.5 AS INTEGER)`;
     return `${nearest} + coalesce((:dayStarts ->> ${nearest}) <= ${instant}, 0)`;
   },
-  hasProduct: (lines, productId) =>
-    `EXISTS (SELECT 1 FROM json_each(${lines}) WHERE value ->> 'productId' = ${productId} AND value ->> 'qty' > 0)`,
+  itemsOf: (list) => `json_each(${list})`,
+  asId: (text) => text,
   // The first half spares reading each row for its id.
   stands: (id) => `(NOT EXISTS (${REFUSED}) OR ${id} NOT IN (${REFUSED}))`,
+  isAsked: `"userId" IN (SELECT value FROM json_each(:userIds))`,
   // A phone holds its user's territories and no others.
-  coverage: `SELECT u.value AS "userId", t.id AS "territoryId" FROM "territory" t, json_each(:userIds) u`,
+  isCovered: `c."territoryId" IN (SELECT id FROM "territory")`,
+  // An answer that was replaced leaves the phone.
+  answerTime: 'a."createdAt"',
 });
 
 type Request = {
@@ -65,7 +69,6 @@ export async function getKpis(
     : [{ id: userId }];
   const userIds = users.map(({ id }) => id);
   const parameters = kpiParameters({
-    userIds,
     month,
     now: clock.now(),
     timeZone: (await getCompany(store)).timeZone,

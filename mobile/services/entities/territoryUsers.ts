@@ -25,6 +25,14 @@ export async function listColleagues(
     .slice(0, request.limit);
 }
 
+/** Those who also work outside the user's territories, and whose figures the user so sees only in part. */
+export async function listPartlyCoveredIds(store: Store): Promise<string[]> {
+  const held = new Set((await listBranches(store)).map(({ id }) => id));
+  return (await listUsers(store, { search: '', limit: NO_LIMIT }))
+    .filter(({ territoryIds }) => territoryIds.some((id) => !held.has(id)))
+    .map(({ id }) => id);
+}
+
 /** For admins, and only online. It starts from the server's list, which may be newer than this phone's. */
 export async function assignTerritory(
   api: Api,

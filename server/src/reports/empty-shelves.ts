@@ -1,46 +1,54 @@
 import {
   availabilityQuestionIds,
   GAP_CAUSES,
+  inPeriodSql,
   type GapCause,
   type ShelfGap,
 } from '@shelfround/domain';
+import dayjs from 'dayjs';
 import { MonitoringEntity } from '../monitorings/monitoring.entity.ts';
-import { ifAsked, IN_TERRITORIES, listsProduct, named, PAGE, unitsOf } from './fragments.ts';
+import { ifAsked, IN_TERRITORIES, listing, named, unitsOf } from './fragments.ts';
+import { countsOf, pageOf, rowsInParts, THROUGH_PAGE, timeParts } from './parts.ts';
 import type { Report } from './report.ts';
 
 /** An older sighting no longer says how the shelf stands. */
-const IS_RECENT = `"createdAt" > now() - interval '30 days'`;
+const RECENT_DAYS = 30;
 
 /** Goods delivered this long before the shelf was found empty are taken to have sold out. */
 const SELLS_OUT_IN = `interval '7 days'`;
 
 const IS_AVAILABILITY = `NOT superseded AND "questionId" = ANY(:availabilityIds)`;
+const IN_PERIOD = inPeriodSql('"createdAt"');
 const SAME_SHELF = `later."customerId" = s."customerId" AND later."productId" = s."productId"`;
 const IS_LATER = `(later."createdAt", later.id) > (s.at, s.id)`;
 
-/** As in the perfect-store score, an availability answer outranks the same visit's location audit. */
+/**
+ * As in the perfect-store score, an availability answer outranks the same visit's location audit.
+ * `OFFSET 0` makes PostgreSQL build each listing here, and not for every order.
+ */
 const MISSING = `
-  SELECT s.* FROM (
+  SELECT s.*, ${listing('s."productId"')} AS listing FROM (
     SELECT id, "visitId", "customerId", "productId", "userId", "createdAt" AS at, true AS "isAnswer"
-    FROM answer WHERE ${IS_AVAILABILITY} AND value = 'false' AND ${IS_RECENT}
+    FROM answer WHERE ${IS_AVAILABILITY} AND value = 'false' AND ${IN_PERIOD}
     UNION ALL
     SELECT id, "visitId", "customerId", "productId", "userId", "createdAt", false
-    FROM location_audit WHERE place IN ('absent', 'back_room') AND ${IS_RECENT}) s
+    FROM location_audit WHERE place IN ('absent', 'back_room') AND ${IN_PERIOD}) s
   JOIN customer c ON c.id = s."customerId" AND NOT c.deleted
   JOIN assortment_item i ON i."assortmentId" = c."assortmentId" AND i."productId" = s."productId" AND i.status = 'mandatory'
   JOIN product p ON p.id = s."productId" AND NOT p.deleted
   WHERE ${IN_TERRITORIES} AND ${ifAsked('s."userId"', ':userId')}
     AND NOT EXISTS (SELECT FROM answer later WHERE ${SAME_SHELF} AND ${IS_AVAILABILITY} AND value <> ''
       AND (${IS_LATER} OR later."visitId" = s."visitId" AND NOT s."isAnswer"))
-    AND NOT EXISTS (SELECT FROM location_audit later WHERE ${SAME_SHELF} AND ${IS_RECENT}
-      AND ${IS_LATER} AND NOT (later."visitId" = s."visitId" AND s."isAnswer"))`;
+    AND NOT EXISTS (SELECT FROM location_audit later WHERE ${SAME_SHELF} AND "createdAt" >= :start
+      AND ${IS_LATER} AND NOT (later."visitId" = s."visitId" AND s."isAnswer"))
+  OFFSET 0`;
 
 /** Follows the store's latest order of the product as far as it got. `orderAt` is when it was handed over, or else taken. */
 const EXPLAINED = `
   SELECT s.*, o.id AS "orderId", o.lines, o."orderAt", o.status, d."driverId", d."deliveredLines",
     CASE
-      WHEN (s."visitId", s."productId") IN (SELECT "visitId", "productId" FROM location_audit
-        WHERE place = 'back_room' AND ${IS_RECENT}) THEN 'not_shelved'
+      WHEN EXISTS (SELECT FROM location_audit
+        WHERE "visitId" = s."visitId" AND "productId" = s."productId" AND place = 'back_room') THEN 'not_shelved'
       WHEN o.status = 'submitted' THEN 'awaiting_confirmation'
       WHEN o.status = 'confirmed' THEN 'not_delivered'
       WHEN o.id IS NULL OR o."orderAt" < s.at - ${SELLS_OUT_IN} THEN 'not_ordered'
@@ -53,7 +61,7 @@ const EXPLAINED = `
     SELECT id, lines, status,
       CASE WHEN "deliveredTotal" IS NULL THEN "orderedAt" ELSE (history -> -1 ->> 'at')::timestamptz END AS "orderAt"
     FROM "order"
-    WHERE "customerId" = s."customerId" AND status <> 'cancelled' AND ${listsProduct('lines', 's."productId"')}
+    WHERE "customerId" = s."customerId" AND status <> 'cancelled' AND lines @> s.listing
       AND (status IN ('submitted', 'confirmed') OR "updatedAt" >= s.at - ${SELLS_OUT_IN})
     ORDER BY "orderedAt" DESC LIMIT 1) o ON true
   LEFT JOIN LATERAL (
@@ -64,15 +72,26 @@ const EXPLAINED = `
 const FIXER = `coalesce((SELECT id FROM "user" WHERE active AND id = CASE g.cause
   WHEN 'awaiting_confirmation' THEN NULL WHEN 'not_delivered' THEN g."driverId" ELSE g."userId" END), :callerId)`;
 
-async function parametersOf({ database, caller }: Report): Promise<object> {
-  return {
-    availabilityIds: availabilityQuestionIds(await database.manager.find(MonitoringEntity)),
-    callerId: caller.id,
+/** Runs the query over the recent sightings, the newest part of them first. */
+async function readRecent<T>(report: Report, query: string): Promise<T[]> {
+  const { database, caller } = report;
+  const availabilityIds = availabilityQuestionIds(await database.manager.find(MonitoringEntity));
+  const recent = {
+    start: dayjs().subtract(RECENT_DAYS, 'day').toISOString(),
+    // Another server's clock may run a little ahead.
+    end: dayjs().add(1, 'hour').toISOString(),
   };
+  return rowsInParts(
+    report,
+    query,
+    { availabilityIds, callerId: caller.id },
+    timeParts(recent).reverse(),
+  );
 }
 
 export async function listGaps(report: Report): Promise<ShelfGap[]> {
-  return report.rows(
+  const gaps = await readRecent<ShelfGap>(
+    report,
     named(`
       SELECT g.id, g.at, g."visitId", g."customerId", g."userId", g."productId", g.cause,
         (SELECT name FROM product WHERE id = g."productId") AS "productName",
@@ -82,18 +101,15 @@ export async function listGaps(report: Report): Promise<ShelfGap[]> {
           'ordered', ${unitsOf('g.lines', 'g."productId"')},
           'delivered', CASE WHEN g.status IN ('delivered', 'partially_delivered')
             THEN ${unitsOf('coalesce(g."deliveredLines", g.lines)', 'g."productId"')} END) END AS "order"
-      FROM (SELECT * FROM (${EXPLAINED}) gap WHERE ${ifAsked('cause', ':cause', 'text')} ORDER BY at DESC, id ${PAGE}) g
+      FROM (SELECT * FROM (${EXPLAINED}) gap WHERE ${ifAsked('cause', ':cause', 'text')} ORDER BY at DESC, id ${THROUGH_PAGE}) g
       JOIN "user" fixer ON fixer.id = ${FIXER}`),
-    await parametersOf(report),
   );
+  return pageOf(gaps, report.filter);
 }
 
 export async function countGaps(report: Report): Promise<Record<GapCause, number>> {
-  const counts = await report.rows<{ cause: GapCause; count: number }>(
-    `SELECT cause, count(*) FROM (${EXPLAINED}) gap GROUP BY 1`,
-    await parametersOf(report),
+  return countsOf(
+    GAP_CAUSES,
+    await readRecent(report, `SELECT cause AS value, count(*) FROM (${EXPLAINED}) gap GROUP BY 1`),
   );
-  return Object.fromEntries(
-    GAP_CAUSES.map((cause) => [cause, counts.find((one) => one.cause === cause)?.count ?? 0]),
-  ) as Record<GapCause, number>;
 }

@@ -17,9 +17,12 @@ export function ifAsked(column: string, filter: string, type = 'uuid'): string {
   return `(${filter}::${type} IS NULL OR ${column} = ${filter})`;
 }
 
-/** Follows a table of work, and keeps that of the territories, the user and the period asked for. */
+/**
+ * Follows a table of work, and keeps that of the territories, the user and the period asked for.
+ * The join is a left one so that PostgreSQL can leave it out when nothing reads the customer.
+ */
 export function whereAsked(alias: string, instant: string): string {
-  return `JOIN customer c ON c.id = ${alias}."customerId"
+  return `LEFT JOIN customer c ON c.id = ${alias}."customerId"
     WHERE ${IN_TERRITORIES} AND ${ifAsked(`${alias}."userId"`, ':userId')} AND ${inPeriodSql(instant)}`;
 }
 
@@ -31,8 +34,9 @@ export function named(work: string, order = 'w.at DESC, w.id'): string {
     FROM (${work}) w ORDER BY ${order}`;
 }
 
-export function listsProduct(lines: string, productId: string): string {
-  return `${lines} @> jsonb_build_array(jsonb_build_object('productId', ${productId}))`;
+/** Lines that list the product contain this. It is slow to build, so build it outside a scan. */
+export function listing(productId: string): string {
+  return `jsonb_build_array(jsonb_build_object('productId', ${productId}))`;
 }
 
 export function unitsOf(lines: string, productId: string): string {

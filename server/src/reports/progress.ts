@@ -1,26 +1,42 @@
-import { SALES_SQL, VISIT_TIME_SQL, type MemberProgress } from '@shelfround/domain';
-import { IN_TEAM, IN_TERRITORIES, whereAsked } from './fragments.ts';
+import {
+  SALES_SQL,
+  VISIT_TIME_SQL,
+  type MemberProgress,
+  type ReportedStop,
+} from '@shelfround/domain';
+import { ifAsked, IN_TEAM, IN_TERRITORIES, named, PAGE, whereAsked } from './fragments.ts';
 import type { Report } from './report.ts';
 
 /** A phone last heard from this long before its user's newest is taken to be retired. */
 const RETIRED_AFTER = `interval '30 days'`;
 
+const STOPS = `
+  SELECT 'visit' AS kind, v.id, v."userId", v."customerId", ${VISIT_TIME_SQL} AS at,
+    CASE v.status WHEN 'completed' THEN 'done' WHEN 'skipped' THEN 'missed' ELSE 'open' END AS outcome,
+    CASE v.status WHEN 'in_progress' THEN c.name END AS "nowAt"
+  FROM visit v ${whereAsked('v', VISIT_TIME_SQL)}
+  UNION ALL
+  SELECT 'delivery', d.id, d."driverId", d."customerId", coalesce(d."deliveredAt", d."updatedAt"),
+    CASE WHEN d.status IN ('delivered', 'partial') THEN 'done' WHEN d.status = 'failed' THEN 'missed' ELSE 'open' END,
+    NULL
+  FROM delivery d LEFT JOIN customer c ON c.id = d."customerId"
+  WHERE ${IN_TERRITORIES} AND d.date BETWEEN :from AND :to AND NOT d."calledOff"
+    AND d."driverId" = ANY(ARRAY(SELECT id FROM "user" WHERE role = 'driver' AND ${ifAsked('id', ':userId')}))`;
+
+export function listStops({ rows }: Report): Promise<ReportedStop[]> {
+  return rows(
+    named(`SELECT kind, id, "userId", "customerId", at, outcome FROM (${STOPS}) stop
+      WHERE ${ifAsked('outcome', ':outcome', 'text')} ORDER BY at DESC, id ${PAGE}`),
+  );
+}
+
 /** Reps first, and of those the furthest behind. */
 export function teamProgress({ rows }: Report): Promise<MemberProgress[]> {
   return rows(`
-    WITH stop AS (
-      SELECT v."userId", v.status = 'completed' AS "isDone", v.status = 'skipped' AS "isMissed",
-        CASE v.status WHEN 'in_progress' THEN c.name END AS "nowAt"
-      FROM visit v ${whereAsked('v', VISIT_TIME_SQL)}
-      UNION ALL
-      SELECT d."driverId", d.status IN ('delivered', 'partial'), d.status = 'failed', NULL
-      FROM delivery d JOIN customer c ON c.id = d."customerId"
-      WHERE ${IN_TERRITORIES} AND d.date BETWEEN :from AND :to AND NOT d."calledOff"
-        AND d."driverId" = ANY(ARRAY(SELECT id FROM "user" WHERE role = 'driver'))),
-    round AS (
-      SELECT "userId", count(*) AS stops, count(*) FILTER (WHERE "isDone") AS done,
-        count(*) FILTER (WHERE "isMissed") AS missed, max("nowAt") AS "nowAt"
-      FROM stop GROUP BY 1),
+    WITH round AS (
+      SELECT "userId", count(*) AS stops, count(*) FILTER (WHERE outcome = 'done') AS done,
+        count(*) FILTER (WHERE outcome = 'missed') AS missed, max("nowAt") AS "nowAt"
+      FROM (${STOPS}) stop GROUP BY 1),
     sold AS (SELECT s."userId", sum(amount) AS sales FROM (${SALES_SQL}) s ${whereAsked('s', 's.at')} GROUP BY 1)
     SELECT u.id, u.name, u.role, coalesce(stops, 0) AS stops, coalesce(done, 0) AS done,
       coalesce(missed, 0) AS missed, coalesce(sales, 0) AS sales, "nowAt",

@@ -26,6 +26,8 @@ export type Report = {
   company: Company;
   today: string;
   filter: ReportFilter & DayRange;
+  /** The first instant of the days asked for, and the first after them. */
+  period: { start: string; end: string };
   /** The query may name any filter, `:territoryIds`, `:start`, `:end`, `:today` and those of `more`. */
   rows<T>(query: string, more?: object): Promise<T[]>;
 };
@@ -33,6 +35,10 @@ export type Report = {
 const NO_FILTER = Object.fromEntries(
   reportFilterSchema.keyof().options.map((name) => [name, null]),
 );
+
+export function loadBranches({ manager }: DataSource): Promise<TerritoryEntity[]> {
+  return manager.find(TerritoryEntity, { select: { id: true, parentId: true } });
+}
 
 /** Null is the whole company. */
 async function territoriesAsked(
@@ -43,11 +49,12 @@ async function territoriesAsked(
   if (!territoryId) return caller.role === 'admin' ? null : caller.territoryIds;
   if (!coversTerritory(caller, territoryId))
     throw forbidden('This is not one of your territories.');
-  const all = await database.manager.find(TerritoryEntity, {
-    select: { id: true, parentId: true },
-  });
-  return withDescendants(all, [territoryId]);
+  return withDescendants(await loadBranches(database), [territoryId]);
 }
+
+/** Sorts fit in memory, recent work is in the cache, and a parallel worker takes longer to start than it saves. */
+const PLANNING = `SET LOCAL work_mem = '64MB'; SET LOCAL random_page_cost = 1.1;
+  SET LOCAL max_parallel_workers_per_gather = 0`;
 
 /** Through JSON, so that numbers arrive as numbers and instants as text. */
 function readRows<T>(database: DataSource, query: string, parameters: object): Promise<T[]> {
@@ -56,8 +63,7 @@ function readRows<T>(database: DataSource, query: string, parameters: object): P
     parameters,
   );
   return database.transaction(async (manager) => {
-    // Compiling these queries takes longer than running them, and their sorts fit in memory.
-    await manager.query(`SET LOCAL jit = off; SET LOCAL work_mem = '64MB'`);
+    await manager.query(PLANNING);
     const [{ rows }] = await manager.query<[{ rows: T[] }]>(text, values);
     return rows;
   });
@@ -79,20 +85,19 @@ export async function openReport(
   if (filter.to < filter.from)
     throw new Refusal('invalid', 'A period cannot end before it starts.', 400);
 
-  const parameters = {
-    ...NO_FILTER,
-    ...filter,
-    today,
-    territoryIds: await territoriesAsked(database, caller, asked.territoryId),
+  const territoryIds = await territoriesAsked(database, caller, asked.territoryId);
+  const period = {
     start: dayStartInZone(filter.from, company.timeZone),
     end: dayEndInZone(filter.to, company.timeZone),
   };
+  const parameters = { ...NO_FILTER, ...filter, ...period, today, territoryIds };
   return {
     database,
     caller,
     company,
     today,
     filter,
+    period,
     rows: (query, more) => readRows(database, query, { ...parameters, ...more }),
   };
 }

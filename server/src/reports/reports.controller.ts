@@ -10,15 +10,18 @@ import {
   type AnswerSummary,
   type CampaignCoverage,
   type DaySales,
+  type DistributionPair,
   type GapCause,
   type Kpis,
   type MemberKpis,
   type MemberProgress,
   type Overdue,
+  type Presence,
   type ProductSales,
   type ReportedAnswer,
   type ReportedDocument,
   type ReportedPhoto,
+  type ReportedStop,
   type ReportedVisit,
   type ReportFilter,
   type SaleDocument,
@@ -32,12 +35,13 @@ import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { listAnswers, summariseAnswers } from './answers.ts';
 import { campaignCoverage } from './coverage.ts';
+import { countPairs, listPairs } from './distribution.ts';
 import { readDocument } from './documents.ts';
 import { countGaps, listGaps } from './empty-shelves.ts';
 import { teamKpis, userKpis } from './kpis.ts';
 import { overdueReceivables } from './overdue.ts';
 import { listPhotos } from './photos.ts';
-import { teamProgress } from './progress.ts';
+import { listStops, teamProgress } from './progress.ts';
 import { openReport, type Report } from './report.ts';
 import { saleDocuments, salesByDay, salesByProduct } from './sales.ts';
 import { reviewVisit } from './visit-review.ts';
@@ -69,6 +73,32 @@ export class ReportsController {
     @Query(FILTER) filter: ReportFilter,
   ): Promise<MemberProgress[]> {
     return this.open(caller, filter).then(teamProgress);
+  }
+
+  @Get('stops')
+  stops(
+    @CurrentCaller() caller: Caller,
+    @Query(FILTER) filter: ReportFilter,
+  ): Promise<ReportedStop[]> {
+    return this.open(caller, filter).then(listStops);
+  }
+
+  @Get('distribution')
+  @Allow(...SELLERS)
+  distribution(
+    @CurrentCaller() caller: Caller,
+    @Query(FILTER) filter: ReportFilter,
+  ): Promise<DistributionPair[]> {
+    return this.open(caller, filter).then(listPairs);
+  }
+
+  @Get('distribution/summary')
+  @Allow(...SELLERS)
+  distributionSummary(
+    @CurrentCaller() caller: Caller,
+    @Query(FILTER) filter: ReportFilter,
+  ): Promise<Record<Presence, number>> {
+    return this.open(caller, filter).then(countPairs);
   }
 
   @Get('sales')

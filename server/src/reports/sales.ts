@@ -1,14 +1,17 @@
 import {
   countDays,
   dayStartInZone,
+  groupBy,
   listDays,
   Refusal,
   SALES_SQL,
+  sumMoney,
   type DaySales,
   type ProductSales,
   type SaleDocument,
 } from '@shelfround/domain';
-import { listsProduct, named, PAGE, whereAsked } from './fragments.ts';
+import { listing, named, PAGE, whereAsked } from './fragments.ts';
+import { pageOf, rowsInParts, timeParts } from './parts.ts';
 import type { Report } from './report.ts';
 
 const MAX_DAYS = 366;
@@ -27,17 +30,29 @@ export async function salesByDay({ rows, filter, company }: Report): Promise<Day
 }
 
 /** As ordered: short deliveries and returns are not taken off. */
-export function salesByProduct({ rows, company: { digits } }: Report): Promise<ProductSales[]> {
-  return rows(
-    `SELECT p.id, p.name, sum(qty * times) AS qty, sum(round(qty * sold.price, :digits) * times) AS amount
+export async function salesByProduct(report: Report): Promise<ProductSales[]> {
+  const { company, filter, period } = report;
+  const sums = await rowsInParts<ProductSales>(
+    report,
+    `SELECT p.id, p.name, sum(qty::int * times) AS qty, sum(round(qty::int * sold.price::numeric, :digits) * times) AS amount
      FROM (
-       SELECT line->>'productId' AS id, (line->'qty')::int AS qty, (line->'price')::numeric AS price, count(*) AS times
-       FROM (SELECT jsonb_array_elements(o.lines) AS line
+       SELECT line->>'productId' AS id, line->>'qty' AS qty, line->>'price' AS price, count(*) AS times
+       FROM (SELECT lines -> generate_series(0, jsonb_array_length(lines) - 1) AS line
          FROM "order" o ${whereAsked('o', 'o."orderedAt"')} AND o.status <> 'cancelled') ordered
        GROUP BY 1, 2, 3) sold
-     JOIN product p ON p.id = sold.id::uuid
-     GROUP BY p.id ORDER BY amount DESC, p.id ${PAGE}`,
-    { digits },
+     JOIN product p ON p.id = sold.id::uuid GROUP BY p.id`,
+    { digits: company.digits },
+    timeParts(period),
+  );
+  const products = [...groupBy(sums, ({ id }) => id)].map(([id, parts]) => ({
+    id,
+    name: parts[0]?.name ?? '',
+    qty: parts.reduce((sum, { qty }) => sum + qty, 0),
+    amount: sumMoney(parts.map(({ amount }) => amount)),
+  }));
+  return pageOf(
+    products.sort((a, b) => b.amount - a.amount || (a.id < b.id ? -1 : 1)),
+    filter,
   );
 }
 
@@ -45,7 +60,7 @@ export function salesByProduct({ rows, company: { digits } }: Report): Promise<P
 export function saleDocuments({ rows, filter }: Report): Promise<SaleDocument[]> {
   const source = filter.productId
     ? `SELECT 'order' AS kind, id, number, "userId", "customerId", "orderedAt" AS at, total AS amount
-       FROM "order" WHERE status <> 'cancelled' AND ${listsProduct('lines', ':productId::text')}`
+       FROM "order" WHERE status <> 'cancelled' AND lines @> (SELECT ${listing(':productId::text')})`
     : SALES_SQL;
   return rows(
     named(
