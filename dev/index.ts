@@ -3,6 +3,7 @@ import { createElement, Fragment } from 'react';
 import { device } from './device';
 import { loadEngines } from './loadEngines';
 import { DevPanel } from './panel/DevPanel';
+import './screensBehind.css';
 
 // Skia must be loaded before any module that draws with it is imported.
 void loadEngines().then(async () => {

@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from '@/app/auth/SignInScreen';
@@ -15,7 +16,8 @@ import { useAccount } from '@/hooks/core/useAccount';
 import { SignedIn } from '@/navigation/SignedIn';
 import { Telemetry } from '@/services/core/Telemetry';
 import type { Device } from '@/services/device';
-import { themedStyles } from '@/styles/theme';
+import { palettes } from '@/styles/colors';
+import { IsDarkContext } from '@/styles/theme';
 import '@/locales';
 
 void SplashScreen.preventAutoHideAsync();
@@ -31,17 +33,21 @@ type Props = {
 export function App({ device, ...connection }: Props): ReactNode {
   const [telemetry] = useState(() => new Telemetry(device.preferences));
   useEffect(() => device.watchCrashes((error) => telemetry.noteCrash(error)), [device, telemetry]);
+  const isDark = useColorScheme() === 'dark';
+  const { background } = palettes[isDark ? 'dark' : 'light'];
   return (
-    <GestureHandlerRootView style={useStyles().root}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: background }}>
       <SafeAreaProvider>
-        <DeviceContext value={device}>
-          <TelemetryContext value={telemetry}>
-            <NoticesProvider>
-              <StatusBar style="auto" />
-              <Entrance {...connection} />
-            </NoticesProvider>
-          </TelemetryContext>
-        </DeviceContext>
+        <IsDarkContext value={isDark}>
+          <DeviceContext value={device}>
+            <TelemetryContext value={telemetry}>
+              <NoticesProvider>
+                <StatusBar style="auto" />
+                <Entrance {...connection} />
+              </NoticesProvider>
+            </TelemetryContext>
+          </DeviceContext>
+        </IsDarkContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -75,7 +81,3 @@ function Entrance({ serverUrl = '', allowsHttp }: Omit<Props, 'device'>): ReactN
     </SessionContext>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  root: { flex: 1, backgroundColor: colors.background },
-}));

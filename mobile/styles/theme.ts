@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { palettes, type Palette } from './colors';
 
 export type { Palette, Tone } from './colors';
@@ -13,8 +14,11 @@ export const TOUCH_SIZE = 44;
 /** Keeps content at a readable width on a tablet. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
+/** The app listens to the system once, or every text and icon would. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
 }
 
 export function usePalette(): Palette {

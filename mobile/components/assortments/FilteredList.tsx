@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { ProductFilter } from '@/hooks/assortments/useProductFilter';
 import { column, space } from '@/styles/theme';
 import { EmptyState } from '../data/EmptyState';
+import { RecycledRows } from '../data/RecycledRows';
 
 type Props<T> = Pick<FlashListProps<T>, 'getItemType'> & {
   filter: ProductFilter;
@@ -35,16 +36,13 @@ export function FilteredList<T extends { id: string }>({
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <RecycledRows
         ref={list}
         data={rows}
-        keyExtractor={({ id }) => id}
         getItemType={getItemType}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-        keyboardShouldPersistTaps="handled"
         // Rows are reused, so a field that kept the focus would take digits for another product.
         onScrollBeginDrag={Keyboard.dismiss}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </View>

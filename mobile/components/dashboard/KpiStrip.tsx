@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOffice, monthOf, targetPace, type Kpi, type Role } from '@shelfround/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
@@ -32,7 +32,9 @@ export function KpiStrip(): ReactNode {
   const { user } = useProfile();
   const today = useCompanyToday();
   const [month, kpis, ofTeam] = [monthOf(today), SHOWN[user.role], isOffice(user)];
-  const figures = useLocalQuery(getKpis, { month, kpis, ofTeam }).data;
+  // Reads take turns and a team's month is the longest, so it is asked for after the rest of the screen.
+  const asked = useDeferredValue(kpis, []);
+  const figures = useLocalQuery(getKpis, { month, kpis: asked, ofTeam }).data;
   const targets = useLocalQuery(listTargets, month, user.id).data;
   if (kpis.length === 0) return null;
 

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
@@ -9,6 +9,7 @@ import type { Action } from '../buttons/Touchable';
 import { SearchBox } from '../form/SearchBox';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { QueryState } from './QueryState';
+import { RecycledRows } from './RecycledRows';
 
 export type RecordListProps<T> = {
   list: Rows<T>;
@@ -68,17 +69,15 @@ export function RecordList<T extends { id: string }>({
         </ScrollView>
       );
     return (
-      <FlashList
+      <RecycledRows
         ref={rows}
         data={query.data}
-        keyExtractor={({ id }) => id}
+        search={{ text: search, isLoading: Boolean(query.isPlaceholderData) }}
         renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
         ListHeaderComponent={header && <View style={styles.row}>{header}</View>}
         refreshControl={refreshControl}
         overrideProps={{ style: styles.fill }}
         onEndReached={list.loadMore}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={add ? styles.clearOfAdd : undefined}
       />
     );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '@/context/session';
@@ -18,38 +18,46 @@ const NODE = 28;
 /** A day's visits and personal events along one line. */
 export function Timeline({ stops, events }: { stops: Stop[]; events: DayEvent[] }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
   const entries = mergeTimeline(stops, events, useSession().store.clock.now());
   if (entries.length === 0) return null;
   return (
     <Stack testID="timeline">
       <View style={styles.line} />
-      {entries.map((entry) => (
-        <Row key={entry.key}>
-          <View style={styles.node}>
-            {'event' in entry ? (
-              <Icon name="event" size={16} color="muted" />
-            ) : (
-              <Text variant="caption" color="accent" allowFontScaling={false}>
-                {formatNumber(entry.number)}
-              </Text>
-            )}
-          </View>
-          <Stack flex={1}>
-            {'event' in entry ? (
-              <EventCard event={entry.event} />
-            ) : (
-              <StopCard
-                stop={entry.visit}
-                onPress={() => navigation.navigate('Visit', { id: entry.visit.id })}
-              />
-            )}
-          </Stack>
-        </Row>
+      {entries.map(({ key, ...entry }) => (
+        <Entry key={key} {...entry} />
       ))}
     </Stack>
   );
 }
+
+const Entry = memo(function Entry(
+  entry: { visit: Stop; number: number } | { event: DayEvent },
+): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <View style={useStyles().node}>
+        {'event' in entry ? (
+          <Icon name="event" size={16} color="muted" />
+        ) : (
+          <Text variant="caption" color="accent" allowFontScaling={false}>
+            {formatNumber(entry.number)}
+          </Text>
+        )}
+      </View>
+      <Stack flex={1}>
+        {'event' in entry ? (
+          <EventCard event={entry.event} />
+        ) : (
+          <StopCard
+            stop={entry.visit}
+            onPress={() => navigation.navigate('Visit', { id: entry.visit.id })}
+          />
+        )}
+      </Stack>
+    </Row>
+  );
+});
 
 function EventCard({ event }: { event: DayEvent }): ReactNode {
   const { t } = useTranslation();

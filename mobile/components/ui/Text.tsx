@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { fontSize, usePalette, type Palette } from '@/styles/theme';
+import { fontSize, themedStyles, type Palette } from '@/styles/theme';
 
 type Props = TextProps & {
   variant?: keyof typeof variants;
@@ -18,10 +18,19 @@ export function Text({
   return (
     <NativeText
       {...rest}
-      style={[variants[variant], { color: usePalette()[color], textAlign: align }, style]}
+      style={[variants[variant], useInks()[color], align && aligns[align], style]}
     />
   );
 }
+
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const aligns = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
 const variants = StyleSheet.create({
   display: { fontSize: fontSize.xxxl, fontWeight: '700' },

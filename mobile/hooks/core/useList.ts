@@ -20,7 +20,13 @@ export type List<T> = {
 
 /** The least that the list shell needs, for rows that cannot be searched or are not a query's own. */
 export type Rows<T> = Partial<Omit<List<T>, 'query'>> & {
-  query: { data: T[] | undefined; isPending: boolean; error: unknown; refetch(): unknown };
+  query: {
+    data: T[] | undefined;
+    isPending: boolean;
+    isPlaceholderData?: boolean;
+    error: unknown;
+    refetch(): unknown;
+  };
 };
 
 /** Search as you type and endless scroll, over an entity service's list function. */
@@ -36,7 +42,7 @@ export function useList<T, Filter extends object>(
     setSearch: (search) => setRequest({ search, limit: FIRST_ROWS }),
     loadMore() {
       if ((query.data?.length ?? 0) >= request.limit)
-        setRequest({ ...request, limit: request.limit * 2 });
+        setRequest(({ search }) => ({ search, limit: request.limit * 2 }));
     },
   };
 }

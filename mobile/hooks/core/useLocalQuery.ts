@@ -36,7 +36,7 @@ function isBehind({ state }: Query): boolean {
 function useRead<Args extends unknown[], T>(
   read: Read<Args, T>,
   args: Args,
-  placeholderData?: UseQueryOptions<Found<T>>['placeholderData'],
+  options?: Pick<UseQueryOptions<Found<T>>, 'placeholderData' | 'select'>,
 ): UseQueryResult<Found<T>> {
   const { store, database } = useSession();
   const client = useQueryClient();
@@ -61,7 +61,7 @@ function useRead<Args extends unknown[], T>(
     meta: reader,
     // A function, so that leaving a screen does not redraw it.
     enabled: () => navigation?.isFocused() ?? true,
-    placeholderData,
+    ...options,
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -75,12 +75,17 @@ export function useLocalQuery<Args extends unknown[], T>(
   return useRead(read, args);
 }
 
+/** As a `select`, it makes the rows that new arguments leave in place stay the same objects. */
+function whole<T>(data: T): T {
+  return data;
+}
+
 /** The same, but the last result stays on screen while new arguments load. For lists and searches. */
 export function useSteadyQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useRead(read, args, keepPreviousData);
+  return useRead(read, args, { placeholderData: keepPreviousData, select: whole });
 }
 
 /** The query client of one session, kept in step with its database. */
@@ -93,11 +98,11 @@ export function useLiveQueryClient(database: LocalDatabase): QueryClient {
       database.onChange((written) => {
         const isAffected = (tables: unknown): boolean =>
           tables instanceof Set && [...written].some((table) => tables.has(table));
-        const filter = {
-          predicate: ({ meta }: { meta?: Record<string, unknown> }) => isAffected(meta?.tables),
-        };
-        // A first load that is under way may have read before this write.
-        void client.cancelQueries(filter).then(() => client.invalidateQueries(filter));
+        // Reads and writes take turns, so a read that has not ended will see this write.
+        void client.invalidateQueries({
+          fetchStatus: 'idle',
+          predicate: ({ meta }) => isAffected(meta?.tables),
+        });
       }),
     [client, database],
   );

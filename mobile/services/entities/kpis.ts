@@ -63,6 +63,7 @@ export async function getKpis(
   store: Store,
   { month, kpis, ofTeam }: Request,
 ): Promise<Partial<Kpis>> {
+  if (kpis.length === 0) return {};
   const { db, clock, userId } = store;
   const users = ofTeam
     ? await listColleagues(store, { search: '', limit: Infinity })
