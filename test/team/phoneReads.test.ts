@@ -57,3 +57,20 @@ test('a read that is no longer wanted stops at its next statement, and frees the
   await expect(read).rejects.toHaveProperty('cause.message', 'This read is no longer wanted.');
   expect(await listInvoices(store, {})).toEqual([]);
 });
+
+test('an urgent read waits for the write under way, and for nothing behind it', async () => {
+  const { database } = (await phoneOf((await server.addTeam()).rep)).session;
+  const turns = [];
+  const write = (name) => database.transaction(async () => turns.push(name));
+  const read = (name, isUrgent) =>
+    database.snapshot(
+      new Set(),
+      new AbortController().signal,
+      async () => turns.push(name),
+      isUrgent,
+    );
+
+  await Promise.all([write('page'), read('refresh', false), write('next page'), read('key', true)]);
+
+  expect(turns).toEqual(['page', 'key', 'refresh', 'next page']);
+});

@@ -5,12 +5,11 @@ import {
   useQuery,
   useQueryClient,
   type Query,
-  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '@/context/session';
-import type { LocalDatabase } from '@/services/core/database';
+import type { Db, LocalDatabase } from '@/services/core/database';
 import { storeOn, type Store } from '@/services/core/store';
 
 type Read<Args extends unknown[], T> = (store: Store, ...args: Args) => Promise<T>;
@@ -32,11 +31,15 @@ function isBehind({ state }: Query): boolean {
   return state.isInvalidated || state.data === undefined;
 }
 
+function whole<T>(data: T): T {
+  return data;
+}
+
 /** Behind another screen a query rests, and it catches up when its own comes back into view. */
 function useRead<Args extends unknown[], T>(
   read: Read<Args, T>,
   args: Args,
-  options?: Pick<UseQueryOptions<Found<T>>, 'placeholderData' | 'select'>,
+  isSteady: boolean,
 ): UseQueryResult<Found<T>> {
   const { store, database } = useSession();
   const client = useQueryClient();
@@ -54,14 +57,17 @@ function useRead<Args extends unknown[], T>(
 
   return useQuery<Found<T>>({
     queryKey,
-    queryFn: async ({ signal }) =>
-      ((await database.snapshot(reader.tables, signal, (db) =>
-        read(storeOn(db, store), ...args),
-      )) ?? null) as Found<T>,
+    async queryFn({ signal }) {
+      // A keystroke does not wait for a sync's next page, or for the reads that its last one set off.
+      const isUrgent = isSteady && client.getQueryData(queryKey) === undefined;
+      const run = (db: Db): Promise<T> => read(storeOn(db, store), ...args);
+      return ((await database.snapshot(reader.tables, signal, run, isUrgent)) ?? null) as Found<T>;
+    },
     meta: reader,
     // A function, so that leaving a screen does not redraw it.
     enabled: () => navigation?.isFocused() ?? true,
-    ...options,
+    // With a `select`, rows that new arguments leave in place stay the same objects.
+    ...(isSteady && { placeholderData: keepPreviousData, select: whole }),
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -72,12 +78,7 @@ export function useLocalQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useRead(read, args);
-}
-
-/** As a `select`, it makes the rows that new arguments leave in place stay the same objects. */
-function whole<T>(data: T): T {
-  return data;
+  return useRead(read, args, false);
 }
 
 /** The same, but the last result stays on screen while new arguments load. For lists and searches. */
@@ -85,7 +86,7 @@ export function useSteadyQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useRead(read, args, { placeholderData: keepPreviousData, select: whole });
+  return useRead(read, args, true);
 }
 
 /** The query client of one session, kept in step with its database. */

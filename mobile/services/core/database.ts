@@ -57,14 +57,20 @@ export class LocalDatabase {
   /**
    * Reads with no write in between, so that a figure and its queued deltas are of one moment.
    * The tables read are added to `seen`. Once `signal` aborts, the read gives up its turn.
+   * An urgent read goes ahead of all that waits, writes included.
    */
-  snapshot<T>(seen: Set<string>, signal: AbortSignal, read: (db: Db) => Promise<T>): Promise<T> {
+  snapshot<T>(
+    seen: Set<string>,
+    signal: AbortSignal,
+    read: (db: Db) => Promise<T>,
+    isUrgent = false,
+  ): Promise<T> {
     const db = drizzleOver((sql, params) => {
       if (signal.aborted) throw new Error('This read is no longer wanted.');
       for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
       return this.connection.query(sql, params);
     });
-    return this.queue.runExclusive(() => read(db));
+    return this.queue.runExclusive(() => read(db), isUrgent ? 1 : 0);
   }
 
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */
