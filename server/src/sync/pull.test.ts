@@ -205,3 +205,19 @@ test('a customer that has moved away is withheld even before the move is publish
 
   expect(await rep.records('customer')).toEqual([]);
 });
+
+test('what a push gave to a phone is removed, even if it moves away before it is published', async () => {
+  const { supervisor, rep, territory } = await server.addTeam();
+  const elsewhere = await admin.create('territory');
+  const { cursor } = await supervisor.pull();
+  const busyPublisher = await server.pool.connect();
+  await busyPublisher.query('BEGIN; SELECT FROM sync_clock FOR UPDATE');
+
+  const { id } = await supervisor.create('customer', { territoryId: territory.id });
+  const visit = await supervisor.create('visit', { customerId: id, userId: rep.id });
+  await admin.update('customer', id, { territoryId: elsewhere.id });
+  await busyPublisher.query('COMMIT');
+  busyPublisher.release();
+
+  expect((await supervisor.pull(cursor)).removed).toEqual({ customer: [id], visit: [visit.id] });
+});

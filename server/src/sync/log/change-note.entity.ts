@@ -11,4 +11,6 @@ export class ChangeNoteEntity {
   @Column('text', { array: true }) recordIds!: string[];
   /** Records that follow these must be published again too. */
   @Column('boolean') moved!: boolean;
+  /** Where a moved customer was. The log may not know: a push reply gives records out before they are logged. */
+  @Column('text', { nullable: true }) leftScope!: string | null;
 }

@@ -6,7 +6,12 @@ import { RecordTypes, type KnownType } from '../record-types.ts';
 
 const RECORDS_PER_ROUND = 500;
 
-type Notes = { tableName: string; ids: string[]; movedIds: string[] | null };
+type Move = { id: string; leftScope: string | null };
+type Notes = { tableName: string; ids: string[]; moves: Move[] | null };
+
+function columnsOf(moves: Move[]): unknown[] {
+  return [moves.map(({ id }) => id), moves.map(({ leftScope }) => leftScope)];
+}
 
 /**
  * Turns committed notes into the change log. Stamping after commit is what lets a cursor miss
@@ -60,13 +65,13 @@ export class PublisherService {
          ), taken AS (
            DELETE FROM change_note WHERE id = ANY(ARRAY(SELECT id FROM oldest)) RETURNING *)
          SELECT "tableName", array_agg("recordId") AS ids,
-           array_agg("recordId") FILTER (WHERE moved) AS "movedIds"
+           json_agg(json_build_object('id', "recordId", 'leftScope', "leftScope")) FILTER (WHERE moved) AS moves
          FROM taken, unnest("recordIds") "recordId" GROUP BY "tableName" ORDER BY min(id)`,
         [RECORDS_PER_ROUND],
       );
-      for (const { tableName, ids, movedIds } of groups) {
-        await this.stamp(manager, this.types.get('table', tableName), ids);
-        if (movedIds) await this.stampFollowers(manager, tableName, movedIds);
+      for (const { tableName, ids, moves } of groups) {
+        await this.stamp(manager, this.types.get('table', tableName), ids, moves ?? []);
+        if (moves) await this.stampFollowers(manager, tableName, moves);
       }
       return groups.reduce((count, { ids }) => count + ids.length, 0);
     });
@@ -75,22 +80,29 @@ export class PublisherService {
   private async stampFollowers(
     manager: EntityManager,
     table: string,
-    movedIds: string[],
+    moves: Move[],
   ): Promise<void> {
     for (const type of this.types.all) {
       for (const { follows } of type.scopes) {
         if (follows?.table !== table) continue;
-        const [{ ids }] = await manager.query<[{ ids: string[] | null }]>(
-          `SELECT array_agg(id) AS ids FROM "${type.table}" WHERE "${follows.column}" = ANY($1)`,
-          [movedIds],
+        const followers = await manager.query<Move[]>(
+          `SELECT r.id, "leftScope" FROM unnest($1::uuid[], $2::text[]) move(id, "leftScope")
+           JOIN "${type.table}" r ON r."${follows.column}" = move.id`,
+          columnsOf(moves),
         );
-        if (ids) await this.stamp(manager, type, ids);
+        const ids = followers.map(({ id }) => id);
+        if (ids.length > 0) await this.stamp(manager, type, ids, followers);
       }
     }
   }
 
   /** Stamps each record into the scopes that it has now, and evicts it from those that it had. */
-  private async stamp(manager: EntityManager, type: KnownType, ids: string[]): Promise<void> {
+  private async stamp(
+    manager: EntityManager,
+    type: KnownType,
+    ids: string[],
+    moves: Move[],
+  ): Promise<void> {
     await manager.query(
       `WITH present AS (
          SELECT DISTINCT r.id::text AS id, scope
@@ -98,6 +110,7 @@ export class PublisherService {
          WHERE r.id = ANY($2) AND scope IS NOT NULL
        ), departed AS (
          SELECT "recordId", scope FROM change_log WHERE "recordId" = ANY($3) AND entity = $1 AND NOT evicted
+         UNION SELECT * FROM unnest($4::text[], $5::text[]) move(id, scope) WHERE scope IS NOT NULL
          EXCEPT TABLE present
        ), stamped AS (
          INSERT INTO change_log (entity, "recordId", scope, evicted, stamp)
@@ -106,7 +119,7 @@ export class PublisherService {
          ON CONFLICT ("recordId", entity, scope) DO UPDATE SET evicted = excluded.evicted, stamp = excluded.stamp
          RETURNING 1)
        UPDATE sync_clock SET stamp = stamp + (SELECT count(*) FROM stamped)`,
-      [type.name, ids, ids],
+      [type.name, ids, ids, ...columnsOf(moves)],
     );
   }
 }
