@@ -2,21 +2,14 @@ import { inPeriodSql, type KpiDialect } from './kpiDialect.ts';
 
 const MANDATORY_ANYWHERE = `SELECT "productId" FROM "assortment_item" WHERE status = 'mandatory'`;
 
-/** Each store and product's latest availability answer. One that was cleared gives way to the one before it. */
-function answered({ isIn, isAmong, isCovered, answerTime }: KpiDialect): string {
-  // Comparing the latest times needs no sort, unlike numbering the rows.
+/** The store `c`'s availability answers, latest first. One that was cleared gives way to the one before it. */
+function answers({ isIn }: KpiDialect): string {
   return `
-    SELECT "customerId", "productId", CASE max(at)
-      WHEN max(at) FILTER (WHERE seen = 'true') THEN 'on_shelf'
-      WHEN max(at) FILTER (WHERE seen = 'false') THEN 'missing' END AS presence
-    FROM (
-      SELECT a."customerId", a."productId", ${answerTime} AS at,
-        CASE WHEN a.value <> '' THEN a.value WHEN a."previousAt" >= :start THEN a."previousValue" END AS seen
-      FROM "answer" a
-      WHERE ${isAmong('a."customerId"', `SELECT id FROM "customer" c WHERE ${isCovered}`)}
-        AND a."productId" IN (${MANDATORY_ANYWHERE})
-        AND ${isIn('a."questionId"', ':availabilityIds')} AND ${inPeriodSql('a."createdAt"')}) given
-    GROUP BY 1, 2`;
+    SELECT a."productId" AS "key",
+      CASE WHEN a.value <> '' THEN a.value WHEN a."previousAt" >= :start THEN a."previousValue" END AS value
+    FROM "answer" a
+    WHERE a."customerId" = c.id AND ${isIn('a."questionId"', ':availabilityIds')} AND ${inPeriodSql('a."createdAt"')}
+    ORDER BY a."createdAt" DESC, a."updatedAt" DESC, a.id`;
 }
 
 /** Reading lines is slow, so only stores with an unanswered `pair` are looked at. */
@@ -37,14 +30,14 @@ function handedOver({ isAmong, itemsOf, asId, stands }: KpiDialect): string {
 
 /** Each pair of store and mandatory product: its `territoryId`, `customerId`, `productId` and `presence`. */
 export function distributionQuery(dialect: KpiDialect): string {
+  const latest = dialect.firstByKey(answers(dialect), 'i."productId"');
   return `
     WITH pair AS (
-      SELECT c."territoryId", c.id AS "customerId", i."productId", answered.presence
-      FROM "customer" c
+      SELECT c."territoryId", c.id AS "customerId", i."productId",
+        CASE ${latest.value} WHEN 'true' THEN 'on_shelf' WHEN 'false' THEN 'missing' END AS presence
+      FROM "customer" c ${latest.join}
       JOIN "assortment_item" i ON i."assortmentId" = c."assortmentId" AND i.status = 'mandatory'
       JOIN "product" p ON p.id = i."productId" AND NOT p.deleted
-      LEFT JOIN (${answered(dialect)}) answered
-        ON answered."customerId" = c.id AND answered."productId" = i."productId"
       WHERE NOT c.deleted AND ${dialect.isCovered}),
     unanswered AS (SELECT DISTINCT "customerId" FROM pair WHERE presence IS NULL)
     SELECT "territoryId", pair."customerId", pair."productId",

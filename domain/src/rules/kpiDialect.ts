@@ -7,6 +7,8 @@ export type KpiDialect = {
   isIn(value: string, list: string): string;
   /** The column holds one of a query's values, each of which is looked up in the column's index. */
   isAmong(column: string, query: string): string;
+  /** A query's first `value` with this `key`. `join` follows the table that the query refers to. */
+  firstByKey(query: string, key: string): { join: string; value: string };
   /** How many of `:dayStarts` are not after the instant. */
   dayNumber(instant: string): string;
   /** A table of a JSON list's items, each in the column `value`. */
@@ -19,8 +21,6 @@ export type KpiDialect = {
   isAsked: string;
   /** The customer `c` is in the territories asked for. */
   isCovered: string;
-  /** Orders the answers `a` by time, each after any that it replaced. */
-  answerTime: string;
 };
 
 export function inPeriodSql(instant: string): string {

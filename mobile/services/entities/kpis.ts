@@ -20,6 +20,10 @@ const REFUSED = `SELECT "recordId" FROM "outbox" WHERE status = 'failed' AND op 
 const QUERIES = kpiQueries({
   isIn: (value, list) => `${value} IN (SELECT value FROM json_each(${list}))`,
   isAmong: (column, query) => `${column} IN (${query})`,
+  firstByKey: (query, key) => ({
+    join: '',
+    value: `(SELECT value FROM (${query}) WHERE "key" = ${key} LIMIT 1)`,
+  }),
   dayNumber(instant) {
     // Days differ in length by an hour or two at most, so only the nearest start is in doubt.
     const nearest = `CAST(julianday(${instant}) - julianday(:start) + 0.5 AS INTEGER)`;
@@ -32,8 +36,6 @@ const QUERIES = kpiQueries({
   isAsked: `"userId" IN (SELECT value FROM json_each(:userIds))`,
   // A phone holds its user's territories and no others.
   isCovered: `c."territoryId" IN (SELECT id FROM "territory")`,
-  // An answer that was replaced leaves the phone.
-  answerTime: 'a."createdAt"',
 });
 
 type Request = {

@@ -52,7 +52,7 @@ const EXPLAINED = `
       WHEN o.status = 'submitted' THEN 'awaiting_confirmation'
       WHEN o.status = 'confirmed' THEN 'not_delivered'
       WHEN o.id IS NULL OR o."orderAt" < s.at - ${SELLS_OUT_IN} THEN 'not_ordered'
-      WHEN d.status = 'partial'
+      WHEN d.status IS NOT DISTINCT FROM 'partial'
         AND ${unitsOf('d."deliveredLines"', 's."productId"')} < ${unitsOf('o.lines', 's."productId"')} THEN 'delivered_short'
       ELSE 'not_shelved'
     END AS cause

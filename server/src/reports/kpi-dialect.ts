@@ -10,13 +10,17 @@ const IS_VISIBLE = `(:visibleIds::uuid[] IS NULL OR "userId" = :callerId
 export const DIALECT: KpiDialect = {
   isIn: (value, list) => `${value} = ANY(${list})`,
   isAmong: (column, query) => `${column} = ANY(ARRAY(${query}))`,
+  // The query runs once, however many keys are looked up.
+  firstByKey: (query, key) => ({
+    join: `CROSS JOIN LATERAL (SELECT array_agg("key") AS keys, array_agg(value) AS "values" FROM (${query}) one) listed`,
+    value: `listed."values"[array_position(listed.keys, ${key})]`,
+  }),
   dayNumber: (instant) => `width_bucket(${instant}, :dayStarts::timestamptz[])`,
   itemsOf: (list) => `jsonb_array_elements(${list})`,
   asId: (text) => `(${text})::uuid`,
   stands: () => 'true',
   isAsked: `${ifAsked('"userId"', ':userId')} AND ${IS_VISIBLE}`,
   isCovered: IN_TERRITORIES,
-  answerTime: `CASE WHEN a.superseded THEN a."createdAt" - interval '1 microsecond' ELSE a."createdAt" END`,
 };
 
 /** What queries in this dialect take, beyond a report's own parameters. */
