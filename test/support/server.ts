@@ -117,6 +117,7 @@ export async function startServer() {
   return {
     url,
     env,
+    processes,
     pool,
     sql,
     admin,
@@ -135,9 +136,10 @@ export async function startServer() {
     },
 
     /** One more server process on the same database. */
-    async addProcess() {
-      processes.push(await spawnServer(env));
-      return processes.at(-1);
+    async addProcess(settings = {}) {
+      const added = await spawnServer({ ...env, ...settings });
+      processes.push(added);
+      return added;
     },
 
     /** Kills the server, and starts it again at the same address once `whileDown` is done. */

@@ -1,4 +1,5 @@
 import { extname, join } from 'node:path';
+import type { ClientBase } from 'pg';
 import { DataSource } from 'typeorm';
 import { withAdvisoryLock } from './advisory-lock.ts';
 
@@ -16,6 +17,8 @@ export function createDataSource(url: string): DataSource {
       options: '-c jit=off',
       // A transaction may send several statements before the first is answered. They run in order.
       pipeline: true,
+      // A connection can end before TypeORM listens to it, and an unheard error ends the process.
+      onConnect: (client: ClientBase) => client.on('error', () => undefined),
     },
     poolSize: 20,
     connectTimeoutMS: 30_000,
