@@ -1,5 +1,4 @@
 import { awaitsOffice, groupBy, id as idSchema, type Fields } from '@shelfround/domain';
-import { Any } from 'typeorm';
 import { coversTerritory } from '../../auth/caller.ts';
 import { loadRows } from '../../database/bulk.ts';
 import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
@@ -14,6 +13,9 @@ export type OpenRefusal = Omit<RefusedOpEntity, 'payload'> & {
 };
 
 type Home = { id: string; customerId: string; territoryId: string };
+
+/** Spares reading most of the discarded ops that `awaitsOffice` would then drop. */
+const MAY_AWAIT_OFFICE = `entity IN ('payment', 'delivery', 'return') OR strpos(payload, '"vanId":"') > 0`;
 
 type Link = { entity: unknown; id: string };
 
@@ -61,7 +63,7 @@ export async function listOpenRefusals(desk: Desk, opId?: string): Promise<OpenR
   const query = manager
     .createQueryBuilder(RefusedOpEntity, 'r')
     .where({ status: 'open' })
-    .andWhere([{ withdrawn: false }, { entity: Any([...REFUSED_DOCUMENTS.keys()]) }])
+    .andWhere(`(NOT withdrawn OR ${MAY_AWAIT_OFFICE})`)
     .orderBy('r.position');
   if (opId)
     query.andWhere('r."userId" = (SELECT "userId" FROM refused_op WHERE id = :opId)', { opId });
