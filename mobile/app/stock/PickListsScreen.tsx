@@ -5,22 +5,28 @@ import { DaySwitcher } from '@/components/dashboard/DaySwitcher';
 import { Card } from '@/components/data/Card';
 import { EmptyState } from '@/components/data/EmptyState';
 import { QueryState } from '@/components/data/QueryState';
-import { Screen } from '@/components/layout/Screen';
+import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Stack } from '@/components/layout/Stack';
 import { LocationChip } from '@/components/stock/LocationChip';
 import { Pill } from '@/components/ui/Pill';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { useSyncOnOpen } from '@/hooks/core/useSyncOnOpen';
-import { useChosenLocation } from '@/hooks/stock/useChosenLocation';
+import { useChosenLocation, type LocationChoice } from '@/hooks/stock/useChosenLocation';
 import { useShownDay } from '@/hooks/today/useShownDay';
 import { hasLoad, listPickLists, type PickList } from '@/services/entities/pickLists';
 
 export function PickListsScreen(): ReactNode {
   useSyncOnOpen();
   const { t } = useTranslation();
+  const choice = useChosenLocation('warehouse');
+  if (!choice.query.data) return <PendingScreen title={t('picking.title')} query={choice.query} />;
+  return <PickLists choice={choice} />;
+}
+
+function PickLists({ choice }: { choice: LocationChoice }): ReactNode {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { day, today, setDay } = useShownDay();
-  const choice = useChosenLocation('warehouse');
   const request = { day, warehouseId: choice.location?.id ?? '' };
   const query = useSteadyQuery(listPickLists, request);
   return (

@@ -15,17 +15,20 @@ export async function pruneHistory(store: Store): Promise<void> {
     dayjs(store.clock.now()).subtract(days, 'day').toISOString();
   if ((await prunedAt.get(store.db)) > daysAgo(1)) return;
 
+  // A table at a time, so that a tap waits for one at most.
+  for (const type of SYNCED_TABLES.filter(({ closedWhen }) => closedWhen)) {
+    const historyStart = daysAgo(type.keptDays ?? HISTORY_DAYS);
+    await store.transaction(({ db }) =>
+      db
+        .delete(type.table)
+        .where(and(type.closedWhen, sql`updatedAt < ${historyStart}`, hasNoUnsentWork(db, type)))
+        .run({ historyStart }),
+    );
+  }
   await store.transaction(async ({ db }) => {
     await db
       .delete(outbox)
       .where(and(eq(outbox.status, 'accepted'), lt(outbox.acceptedAt, daysAgo(REPLAY_DAYS))));
-    for (const type of SYNCED_TABLES.filter(({ closedWhen }) => closedWhen)) {
-      const historyStart = daysAgo(type.keptDays ?? HISTORY_DAYS);
-      await db
-        .delete(type.table)
-        .where(and(type.closedWhen, sql`updatedAt < ${historyStart}`, hasNoUnsentWork(db, type)))
-        .run({ historyStart });
-    }
     await prunedAt.set(db, daysAgo(0));
   });
 }

@@ -26,8 +26,13 @@ function ToDispatch({ children }: Props): ReactNode {
 }
 
 function ToLoad({ children }: Props): ReactNode {
+  const { query, location } = useChosenLocation('warehouse');
+  if (!query.data) return children();
+  return <ToLoadFrom warehouseId={location?.id ?? ''}>{children}</ToLoadFrom>;
+}
+
+function ToLoadFrom({ warehouseId, children }: Props & { warehouseId: string }): ReactNode {
   const { t } = useTranslation();
-  const warehouseId = useChosenLocation('warehouse').location?.id ?? '';
   const lists = useLocalQuery(listPickLists, { day: useShownDay().today, warehouseId }).data;
   const count = lists?.filter(hasLoad).length;
   return children(count ? t('menu.toLoad', { count }) : undefined);
