@@ -8,7 +8,7 @@ import { phoneOf, serverForSuite } from '../support/suite.ts';
 
 const server = await serverForSuite();
 
-/** Pays 10, makes orders, and pays 20 more. A request holds about 650 of these ops. */
+/** Pays 10, makes orders, and pays 20 more. A request holds 1,000 of these ops. */
 async function longQueue(orders) {
   const { rep, customer, product } = await server.addTeam();
   const customerId = customer.id;
@@ -37,20 +37,20 @@ async function longQueue(orders) {
 }
 
 test('the replies alone leave the phone with the server’s records', async () => {
-  const { rep, phone, paid } = await longQueue(1500);
+  const { rep, phone, paid } = await longQueue(2500);
   const byId = (records) => new Map(records.map((record) => [record.id, record]));
   phone.intercept('/sync', dropRequest);
 
   await expect(phone.sync()).rejects.toThrow('noReply');
 
   const [held, stored] = [byId(await phone.records('order')), await rep.records('order')];
-  expect(stored).toHaveLength(1500);
+  expect(stored).toHaveLength(2500);
   expect(stored.map(({ id }) => held.get(id))).toEqual(stored);
   expect(await paid()).toBe(30);
 });
 
 test('no batch is sent after one whose reply is lost', async () => {
-  const { rep, phone, paid } = await longQueue(1500);
+  const { rep, phone, paid } = await longQueue(2500);
   phone.intercept('/sync/ops', (send) => send(), dropReply);
 
   await expect(phone.sync()).rejects.toThrow('noReply');
@@ -61,12 +61,12 @@ test('no batch is sent after one whose reply is lost', async () => {
 
   await phone.sync();
   expect(await phone.unsent()).toEqual([]);
-  expect(await rep.records('order')).toHaveLength(1500);
+  expect(await rep.records('order')).toHaveLength(2500);
   expect(await rep.records('invoice')).toMatchObject([{ paid: 30 }]);
 });
 
 test('a payment counts once though the app dies with its batch sent and the one before unsaved', async () => {
-  const { rep, phone, paid } = await longQueue(1000);
+  const { rep, phone, paid } = await longQueue(1500);
   await phone.store.db.raw(
     `create trigger die before update of status on outbox begin select raise(fail, 'died'); end`,
     [],

@@ -1,6 +1,6 @@
 import { errorBodySchema, Refusal } from '@shelfround/domain';
 
-const TIMEOUT_MS = 45_000;
+export const TIMEOUT_MS = 45_000;
 
 /** No verdict came: there was no reply, the reply was not our server's, or the server asked to wait. */
 export class Unreachable extends Error {

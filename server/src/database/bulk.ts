@@ -17,6 +17,15 @@ export function wireColumns(metadata: EntityMetadata, fields?: readonly string[]
     .join(', ');
 }
 
+/**
+ * SQL over `r`: the column is one of the JSON list in $1. Given a plain array, the planner would
+ * take as long over its items as the query takes to run.
+ */
+export function isGiven(metadata: EntityMetadata, column = 'id'): string {
+  const type = metadata.findColumnWithDatabaseName(column)?.type as string;
+  return `r."${column}" = ANY(ARRAY(SELECT json_array_elements_text($1)::${type}))`;
+}
+
 async function selectRows<T extends ObjectLiteral>(
   manager: EntityManager,
   entity: EntityTarget<T>,
@@ -40,7 +49,8 @@ export function loadRows<T extends ObjectLiteral>(
   { lock = false, by = 'id', where = 'true' } = {},
 ): Promise<T[]> {
   const locking = lock ? 'ORDER BY r.id FOR NO KEY UPDATE' : '';
-  return selectRows(manager, entity, `WHERE r."${by}" = ANY($1) AND ${where} ${locking}`, [ids]);
+  const isWanted = `${isGiven(manager.dataSource.getMetadata(entity), by)} AND ${where}`;
+  return selectRows(manager, entity, `WHERE ${isWanted} ${locking}`, [JSON.stringify(ids)]);
 }
 
 export function loadAllRows<T extends ObjectLiteral>(

@@ -17,6 +17,8 @@ export function createDataSource(url: string): DataSource {
       options: '-c jit=off',
       // A transaction may send several statements before the first is answered. They run in order.
       pipeline: true,
+      // A new connection is slow until it has read the catalogue.
+      idleTimeoutMillis: 300_000,
       // A connection can end before TypeORM listens to it, and an unheard error ends the process.
       onConnect: (client: ClientBase) => client.on('error', () => undefined),
     },

@@ -8,6 +8,7 @@ import { UserEntity } from '../users/user.entity.ts';
 @Entity('invoice')
 @Check('paid BETWEEN 0 AND amount')
 @Index(['dueDate'], { where: 'paid < amount' })
+@Index(['customerId'], { where: 'paid < amount' })
 export class InvoiceEntity extends RecordEntity implements Invoice {
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @Column('text', { unique: true }) number!: string;

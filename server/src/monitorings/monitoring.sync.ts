@@ -23,7 +23,7 @@ export const monitoringSync: RecordType<Monitoring> = {
     async apply(monitoring, op) {
       const before = op.stored?.questions ?? [];
       for (const { id: questionId, label } of rewordedQuestions(before, monitoring.questions)) {
-        if (await (await op.database()).existsBy(AnswerEntity, { questionId })) {
+        if (await (await op.database()).existsBy(AnswerEntity, { questionId, superseded: false })) {
           const message = `"${label}" has answers. Retire it and add a new question.`;
           throw new Refusal('question_answered', message, 409);
         }

@@ -150,7 +150,7 @@ export class PullService {
           `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
          array_agg(r.id) FILTER (WHERE ${isOld}) AS "oldIds"
        FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE ${isVisibleSql(type, caller)}`,
-          [part, visibleScopes(type, caller)],
+          [JSON.stringify(part), visibleScopes(type, caller)],
         ),
       ),
     );

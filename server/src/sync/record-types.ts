@@ -1,6 +1,6 @@
 import { Injectable, type Provider } from '@nestjs/common';
 import { DataSource, type ObjectLiteral, type ObjectType } from 'typeorm';
-import { wireColumns } from '../database/bulk.ts';
+import { isGiven, wireColumns } from '../database/bulk.ts';
 import { referenceOf } from '../database/columns.ts';
 import type { RecordType, SyncedRecord } from './record-type.ts';
 
@@ -12,6 +12,8 @@ export type KnownType = RecordType & {
   /** SQL over `r`: the select list of the wire's fields, and the array of the record's scopes. */
   columnsSql: string;
   scopesSql: string;
+  /** SQL over `r`: it is one of the JSON list of ids in $1. */
+  isGivenSql: string;
   references: { field: string; entity: ObjectType<ObjectLiteral> }[];
   /** The fields that handlers see and the wire does not carry. */
   privateFields: string[];
@@ -42,6 +44,7 @@ export class RecordTypes {
       keyField: metadata.primaryColumns[0]?.propertyName ?? 'id',
       columnsSql: wireColumns(metadata, Object.keys(type.schema.shape)),
       scopesSql: `(${['ARRAY[]::text[]', ...type.scopes.map(({ sql }) => `(${sql})`)].join(' || ')})`,
+      isGivenSql: isGiven(metadata),
       references: fields.flatMap((field) => {
         const entity = referenceOf(type.entity, field);
         return entity ? [{ field, entity }] : [];

@@ -19,9 +19,9 @@ export function askableScopes(type: KnownType, caller: Caller): string[] | null 
   return type.askedBy?.includes(caller.role) ? heldScopes(caller) : visibleScopes(type, caller);
 }
 
-/** SQL over `r`: it is one of the ids in $1, and is now in one of the scopes in $2. */
+/** SQL over `r`: it is one of the JSON list of ids in $1, and is now in one of the scopes in $2. */
 export function isVisibleSql(type: KnownType, caller: Caller): string {
-  return `r.id = ANY($1) AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)
+  return `${type.isGivenSql} AND ($2::text[] IS NULL OR ${type.scopesSql} && $2)
     AND NOT (${type.hiddenWhen?.(caller) ?? 'false'})`;
 }
 
@@ -44,7 +44,7 @@ export async function loadVisible(
     `SELECT json_agg(found) AS records FROM (
        SELECT ${type.columnsSql} FROM "${type.table}" r
        WHERE ${isVisibleSql(type, caller)}) found`,
-    [ids, visibleScopes(type, caller)],
+    [JSON.stringify(ids), visibleScopes(type, caller)],
   );
   return records ?? [];
 }
@@ -58,7 +58,7 @@ export async function maySee(
 ): Promise<boolean> {
   const found = await manager.query<unknown[]>(
     `SELECT FROM "${type.table}" r WHERE ${isVisibleSql(type, caller)}`,
-    [[id], askableScopes(type, caller)],
+    [JSON.stringify([id]), askableScopes(type, caller)],
   );
   return found.length > 0;
 }

@@ -3,7 +3,7 @@ import { and, eq, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { outbox, refusedOps } from '../../tables/sync';
 import type { Api } from '../api';
 import type { Db } from '../database';
-import { isVerdict, Unreachable } from '../http';
+import { isVerdict, TIMEOUT_MS, Unreachable } from '../http';
 import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
 import type { Store } from '../store';
@@ -13,8 +13,9 @@ import { startNewEpoch } from './restart';
 import { sendSeals } from './seals';
 import { countAttempt, keptVerdicts, saveVerdicts } from './verdicts';
 
-/** Small enough to get through on a weak signal before the request times out. */
-const MAX_BATCH_CHARACTERS = 400_000;
+const MAX_BATCH_CHARACTERS = 800_000;
+/** What a weak signal carries. A large batch is given that long before it times out. */
+const CHARACTERS_PER_MS = 8;
 
 type Batch = { ids: string[]; body: string };
 
@@ -61,7 +62,12 @@ async function nextBatch({ db }: Store, underWay: string[] = []): Promise<Batch>
 async function send(store: Store, api: Api, { ids, body }: Batch): Promise<OpResult[]> {
   let verdicts: OpResult[] = [];
   try {
-    const { results } = await api.post<Partial<PushReply>>('/sync/ops', body);
+    const { results } = await api.request<Partial<PushReply>>({
+      method: 'POST',
+      path: '/sync/ops',
+      body,
+      timeoutMs: Math.max(TIMEOUT_MS, body.length / CHARACTERS_PER_MS),
+    });
     if (!Array.isArray(results)) throw new Unreachable('foreign');
     verdicts = results.filter(({ status }) => status === 200 || isVerdict(status));
     return verdicts;

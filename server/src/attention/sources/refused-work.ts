@@ -118,7 +118,10 @@ export const refusedWork: AttentionSource<Item> = {
   },
 
   async carryOut(desk, item, ruling) {
-    const open = await openRefusals(desk.manager, { id: Any(item.ops.map(({ id }) => id)) });
+    const open = await openRefusals(
+      desk.manager,
+      item.ops.map(({ id }) => id),
+    );
     if (open.length < item.ops.length)
       throw new Refusal('decided', 'Its author has just sent this again, and it was taken.', 409);
     if (ruling.action === 'dismiss') return dismiss(desk, item, ruling).then(() => []);

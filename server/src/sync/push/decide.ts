@@ -26,11 +26,15 @@ export function targetOf(type: KnownType, { payload }: Op): string {
     : parseOrRefuse(withKey, payload).key;
 }
 
+export function hasNaturalKey({ keyField, writes }: KnownType): boolean {
+  return keyField !== 'id' || Boolean(writes?.idOf);
+}
+
 /** A writer cannot know whether a record with a natural key exists, so either op may make it. */
 export function kindOf(type: KnownType, { op }: Op, stored: SyncedRecord | undefined): OpKind {
   if (op === 'delete') return op;
   if (stored) return 'update';
-  return type.keyField !== 'id' || type.writes?.idOf ? 'create' : op;
+  return hasNaturalKey(type) ? 'create' : op;
 }
 
 /**

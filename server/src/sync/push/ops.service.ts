@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
 import { Refusal, type Op } from '@shelfround/domain';
 import { Semaphore } from 'async-mutex';
-import { Any, DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import type { Caller } from '../../auth/caller.ts';
 import { asRefusal, databaseError } from '../../database/errors.ts';
 import { RecordTypes } from '../record-types.ts';
@@ -29,7 +29,7 @@ class Undone extends Error {
 }
 
 function waitingFor(manager: EntityManager, keys: string[]): Promise<Job[]> {
-  return openRefusals(manager, { waitsFor: Any(keys), withdrawn: false });
+  return openRefusals(manager, keys, { by: 'waitsFor', where: 'NOT r.withdrawn' });
 }
 
 /** Commits ops, their ledger rows and the refused ops that they wake, all in one transaction. */

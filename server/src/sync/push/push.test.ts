@@ -323,3 +323,27 @@ describe('a refused op', () => {
     expect(await server.sql('SELECT FROM "order" WHERE id = ANY($1)', [ids])).toHaveLength(25);
   });
 });
+
+test('an answer waits for its product, and a visit for its store and its user', async () => {
+  const { rep, supervisor, customer } = await server.addTeam();
+  const question = { id: randomUUID(), label: 'Facings', type: 'number', perProduct: true };
+  await supervisor.create('monitoring', { name: 'Shelf', questions: [question] });
+  const visit = { customerId: customer.id, userId: rep.id };
+  const { id: visitId } = await rep.create('visit', visit);
+  const productId = randomUUID();
+
+  const results = [
+    await rep.attempt('answer', 'create', {
+      visitId,
+      questionId: question.id,
+      productId,
+      value: '2',
+    }),
+    await rep.attempt('visit', 'create', { ...visit, customerId: randomUUID() }),
+    await supervisor.attempt('visit', 'create', { ...visit, userId: randomUUID() }),
+  ];
+  await server.admin.create('product', { id: productId });
+
+  expect(results.map(({ code }) => code)).toEqual(Array(3).fill('missing_record'));
+  expect(await rep.records('answer')).toMatchObject([{ productId }]);
+});

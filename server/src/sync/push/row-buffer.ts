@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { groupBy, type Op } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral } from 'typeorm';
-import { deleteRows, loadAllRows, loadRows, upsertRows } from '../../database/bulk.ts';
+import { deleteRows, insertRows, loadAllRows, loadRows, upsertRows } from '../../database/bulk.ts';
 import { pipelined } from '../../database/pipeline.ts';
 import type { Condition } from '../record-type.ts';
 import type { KnownType, RecordTypes } from '../record-types.ts';
+import { hasNaturalKey } from './decide.ts';
 import { NamedIds } from './named-ids.ts';
 
 /** Rows by id. Undefined marks one that does not exist. */
@@ -25,6 +27,8 @@ export class RowBuffer {
   private readonly named = new NamedIds();
   /** What has been read with a lock, and by `findBy`, for each type. */
   private readonly asked = new Map<KnownType, Set<string>>();
+  /** Ids that the batch brings. They are inserted, which is quicker, and a clash fails the try. */
+  private readonly newIds = new Set<string>();
   /** The writes sent so far. Every read waits for them. */
   written: Promise<unknown> = Promise.resolve();
 
@@ -42,19 +46,17 @@ export class RowBuffer {
     await this.lockIds(
       sorted.flatMap(([{ writes }, ids]) => (writes?.idOf && writes.createdOnce ? ids : [])),
     );
-    const stored = await Promise.all(sorted.map(([type, ids]) => this.load(type, ids, true)));
-    for (const { payload } of ops) this.named.note(payload);
-    for (const row of stored.flat()) this.named.note(row);
-
-    const references = [...targets.keys()].flatMap((type) => type.references);
-    await Promise.all(
-      [...groupBy(references, ({ entity }) => entity)].map(([entity, group]) =>
-        this.loadUnknown(
-          this.types.get('entity', entity),
-          new Set(group.flatMap(({ field }) => [...this.named.of(field)])),
-        ),
-      ),
-    );
+    await pipelined([
+      ...sorted.map(([type, ids]) => this.load(type, ids, true)),
+      setImmediate().then(() => this.loadReferences(ops, targets)),
+    ]);
+    for (const [type, ids] of targets) {
+      for (const id of ids) {
+        const row = this.peek(type, id);
+        if (row) this.named.note(row);
+        else if (!hasNaturalKey(type)) this.newIds.add(id);
+      }
+    }
   }
 
   /** The row as the batch has left it so far, if the buffer holds it. */
@@ -63,8 +65,13 @@ export class RowBuffer {
   }
 
   async find(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
-    if (!this.known.get(type)?.has(id)) await this.loadUnknown(type, this.named.alike(id));
-    return this.peek(type, id);
+    const known = rowsOf(this.known, type);
+    if (!known.has(id))
+      await this.load(
+        type,
+        this.named.alike(id).filter((other) => !known.has(other)),
+      );
+    return known.get(id);
   }
 
   async lock(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
@@ -135,16 +142,21 @@ export class RowBuffer {
       // A new row lacks the server's own columns, and one statement writes one set of them.
       const kept = [...rows.values()].filter((row) => row !== undefined);
       const groups = groupBy(kept, (row) => type.privateFields.filter((one) => one in row).join());
-      for (const group of groups.values())
-        writes.push(upsertRows<ObjectLiteral>(this.manager, type.entity, group));
+      for (const group of groups.values()) {
+        const added = group.filter(({ id }) => this.newIds.delete(id as string));
+        const write = added.length === group.length ? insertRows : upsertRows;
+        writes.push(write<ObjectLiteral>(this.manager, type.entity, group));
+      }
     }
     this.unwritten.clear();
     this.written = pipelined(writes);
     this.written.catch(() => undefined);
   }
 
+  /** Before a handler uses the database itself, where it may write any row. */
   async flush(): Promise<void> {
     this.startWriting();
+    this.newIds.clear();
     await this.written;
   }
 
@@ -167,22 +179,25 @@ export class RowBuffer {
       .filter((other) => !asked.has(question + other) && asked.add(question + other));
   }
 
-  private loadUnknown(type: KnownType, ids: Iterable<string>): Promise<unknown> {
-    const known = rowsOf(this.known, type);
-    return this.load(
-      type,
-      [...ids].filter((id) => !known.has(id)),
-      false,
+  private loadReferences(ops: readonly Op[], targets: Map<KnownType, string[]>): Promise<void> {
+    for (const { payload } of ops) this.named.note(payload);
+    const references = [...targets.keys()].flatMap((type) => type.references);
+    return pipelined(
+      [...groupBy(references, ({ entity }) => entity)].map(([entity, group]) => {
+        const type = this.types.get('entity', entity);
+        const ids = new Set(group.flatMap(({ field }) => [...this.named.of(field)]));
+        targets.get(type)?.forEach((id) => ids.delete(id));
+        return this.load(type, [...ids]);
+      }),
     );
   }
 
-  private async load(type: KnownType, ids: string[], lock: boolean): Promise<ObjectLiteral[]> {
-    if (ids.length === 0) return [];
+  private async load(type: KnownType, ids: string[], lock = false): Promise<void> {
+    if (ids.length === 0) return;
     await this.written;
     const known = rowsOf(this.known, type);
     const rows = await loadRows(this.manager, type.entity, ids, { lock });
     ids.forEach((id) => known.set(id, undefined));
     rows.forEach((row) => known.set(row[type.keyField] as string, row));
-    return rows;
   }
 }

@@ -1,7 +1,7 @@
 import { Refusal, type Fields } from '@shelfround/domain';
-import { Any, type EntityManager, type FindOptionsWhere } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { loadCaller } from '../../auth/caller.ts';
-import { insertRows, loadRows, upsertRows } from '../../database/bulk.ts';
+import { insertRows, isGiven, loadRows, upsertRows } from '../../database/bulk.ts';
 import { pipelined } from '../../database/pipeline.ts';
 import { AppliedOpEntity } from './applied-op.entity.ts';
 import type { Job, Verdict } from './op-runner.ts';
@@ -54,10 +54,10 @@ export async function recordVerdicts(
   await pipelined([
     insertRows(manager, AppliedOpEntity, applied),
     upsertRows(manager, RefusedOpEntity, refused),
-    manager.update(
-      RefusedOpEntity,
-      { id: Any(applied.map(({ id }) => id)) },
-      { status: 'applied', updatedAt },
+    manager.query(
+      `UPDATE refused_op r SET status = 'applied', "updatedAt" = $2
+       WHERE ${isGiven(manager.dataSource.getMetadata(RefusedOpEntity))}`,
+      [JSON.stringify(applied.map(({ id }) => id)), updatedAt],
     ),
   ]);
 }
@@ -65,13 +65,15 @@ export async function recordVerdicts(
 /** Refused ops that are still open, locked and in their first order, each in its author's name. */
 export async function openRefusals(
   manager: EntityManager,
-  where: FindOptionsWhere<RefusedOpEntity>,
+  keys: string[],
+  { by = 'id', where = 'true' } = {},
 ): Promise<Job[]> {
-  const rows = await manager.find(RefusedOpEntity, {
-    where: { ...where, status: 'open' },
-    order: { position: 'ASC' },
-    lock: { mode: 'for_no_key_update' },
+  const rows = await loadRows(manager, RefusedOpEntity, keys, {
+    by,
+    where: `${where} AND r.status = 'open'`,
+    lock: true,
   });
+  rows.sort((a, b) => Number(a.position) - Number(b.position));
   const jobs: Job[] = [];
   for (const { id, entity, op, payload, userId } of rows) {
     const caller = await loadCaller(manager, userId);
