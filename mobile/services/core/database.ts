@@ -12,6 +12,9 @@ export type Db = SqliteRemoteDatabase & { raw: Query };
 /** Is told which tables a commit wrote. */
 export type ChangeListener = (tables: ReadonlySet<string>) => void;
 
+/** Work that would simply be done again after a power cut need not wait for the disk. */
+export type Durability = { isRepeatable?: boolean };
+
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
 
@@ -35,12 +38,12 @@ export class LocalDatabase {
 
   static async open(sqlite: Sqlite, fileName: string): Promise<LocalDatabase> {
     const connection = await sqlite.open(fileName);
+    // Holds for a new file only. A pull then makes half as many writes.
+    await connection.query('PRAGMA page_size = 8192', []);
     await connection.query('PRAGMA journal_mode = WAL', []);
-    // A submitted order must outlive a flat battery.
-    await connection.query('PRAGMA synchronous = FULL', []);
     // A pull touches every index page, so a small cache or log would write each many times over.
     await connection.query('PRAGMA cache_size = -6000', []);
-    await connection.query('PRAGMA wal_autocheckpoint = 8000', []);
+    await connection.query('PRAGMA wal_autocheckpoint = 4000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
     await database.migrate();
@@ -74,7 +77,11 @@ export class LocalDatabase {
   }
 
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */
-  async transaction<T>(work: (db: Db) => Promise<T>, onCommit?: ChangeListener): Promise<T> {
+  async transaction<T>(
+    work: (db: Db) => Promise<T>,
+    { isRepeatable = false }: Durability = {},
+    onCommit?: ChangeListener,
+  ): Promise<T> {
     const written = new Set<string>();
     const db = drizzleOver((sql, params) => {
       const table = WRITTEN_TABLE.exec(sql)?.[1];
@@ -82,6 +89,8 @@ export class LocalDatabase {
       return this.connection.query(sql, params);
     });
     const result = await this.queue.runExclusive(async () => {
+      // A submitted order must outlive a flat battery.
+      await db.raw(`PRAGMA synchronous = ${isRepeatable ? 'NORMAL' : 'FULL'}`, []);
       await db.raw('BEGIN IMMEDIATE', []);
       try {
         const value = await work(db);

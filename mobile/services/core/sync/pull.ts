@@ -19,7 +19,7 @@ import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 /** A tap waits behind at most one page being applied. */
 const PAGE_SIZE = 500;
 /** Nobody can tap during the first sync, and fewer commits make it quicker. */
-const FIRST_PAGE_SIZE = 3000;
+const FIRST_PAGE_SIZE = 2000;
 
 async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
   if (!(await db.select().from(unconfirmed).limit(1).get())) return;
@@ -87,6 +87,8 @@ export async function pullPage(
   coming.clear();
   ahead.forEach(([since, request]) => coming.set(since, request));
   await letLeave(Promise.all(coming.values()));
-  await store.transaction((tx) => applyPage(tx, page));
+  await store.transaction((tx) => applyPage(tx, page), { isRepeatable: true });
+  // The finished request lingers until a full collection, and would keep every record with it.
+  page.changes = {};
   return { more: page.more, pages: page.pages };
 }
