@@ -136,8 +136,8 @@ export async function startServer() {
     },
 
     /** One more server process on the same database. */
-    async addProcess(settings = {}) {
-      const added = await spawnServer({ ...env, ...settings });
+    async addProcess(settings = {}, nodeArgs?) {
+      const added = await spawnServer({ ...env, ...settings }, nodeArgs);
       processes.push(added);
       return added;
     },
