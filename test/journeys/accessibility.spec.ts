@@ -49,17 +49,9 @@ function loadSample({ url }) {
 
 const TITLE_COLORS = { light: 'rgb(17, 24, 28)', dark: 'rgb(236, 237, 238)' };
 
-// A screen that is still filling can miss the browser's one change event, so it is given another.
-function switchTo(page, scheme) {
-  return expect(async () => {
-    for (const colorScheme of [scheme === 'dark' ? 'light' : 'dark', scheme]) {
-      await page.emulateMedia({ colorScheme });
-      await page.evaluate('new Promise(requestAnimationFrame)');
-    }
-    await expect(page.getByRole('heading').first()).toHaveCSS('color', TITLE_COLORS[scheme], {
-      timeout: 2000,
-    });
-  }).toPass({ timeout: 20_000 });
+async function switchTo(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await expect(page.getByRole('heading').first()).toHaveCSS('color', TITLE_COLORS[colorScheme]);
 }
 
 async function scan({ page }, screen) {

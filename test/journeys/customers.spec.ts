@@ -117,3 +117,22 @@ test('a refused customer is explained, kept over a sign-out, and goes once corre
     'SECOND',
   ]);
 });
+
+test('a long list draws only the rows near the view, also behind another screen', async ({
+  server,
+  openPhone,
+}) => {
+  const { rep, territory } = await server.addTeam();
+  for (let number = 10; number < 60; number++)
+    await server.admin.create('customer', { name: `Kiosk ${number}`, territoryId: territory.id });
+  const phone = await openPhone(rep);
+
+  await phone.tap('Customers', /^Kiosk 10/);
+  await phone.sees('Open balance');
+  await expect(phone.page.getByText('Kiosk 40')).toHaveCount(0);
+
+  await phone.back();
+  await phone.field('Search customers').pressSequentially('kiosk 59');
+  await phone.sees('Kiosk 59');
+  await expect(phone.field('Search customers')).toHaveValue('kiosk 59');
+});
