@@ -66,13 +66,15 @@ export async function addFieldTeam(server) {
         lines: quantities.flatMap((qty, index) => (qty ? [lineOf(products[index], qty)] : [])),
         updatedAt: at,
       }),
-    answer: (user, visit, product, value) =>
+    answer: (user, visit, product, value, previous?) =>
       user.create('answer', {
         visitId: visit.id,
         questionId: onShelf.id,
         productId: product.id,
         value: String(value),
         createdAt: visit.plannedAt,
+        previousValue: previous?.value,
+        previousAt: previous?.createdAt,
       }),
     check: (user, visit, compliant) =>
       user.create('planogramCheck', {

@@ -28,6 +28,7 @@ async function figuresOfRecords(rep) {
     (await report(rep, 'visits', { ...monthRange(month), kpi })).map(({ points }) => points);
   const pairs = await report(rep, 'distribution', monthRange(month));
   return {
+    visits: (await pointsOf('visits')).length,
     compliance: mean(await pointsOf('compliance')),
     perfect_store: mean(await pointsOf('perfect_store')),
     strike_rate: mean(await pointsOf('strike_rate')),
@@ -114,6 +115,16 @@ test('visits count once a store and local day; strike rate and adherence count e
   expect(await figuresOf(rep)).toMatchObject({ visits: 3, strike_rate: 25, route_adherence: 60 });
 });
 
+test('the visits behind a figure count once a day also across a month’s edge', async () => {
+  const { rep, customer, visit } = await addFieldTeam(server);
+  const days = [27, 28, 28].map((day) => `${addMonths(month, -1)}-${day}`);
+  for (const day of [...days, `${month}-01`, `${month}-02`])
+    await visit(rep, customer, inLima(day, '12:00:00'));
+
+  const asked = { from: days[0], to: `${month}-02`, kpi: 'visits' };
+  expect(await report(rep, 'visits', asked)).toHaveLength(4);
+});
+
 test('compliance and perfect store are means of each store’s latest score', async () => {
   const { rep, supervisor, stores, visit, check } = await addFieldTeam(server);
   for (const [store, day, compliant] of [
@@ -191,6 +202,21 @@ test('an answer that replaces another of the same instant is the one that counts
     await answer(rep, await visit(rep, customer, on(3)), products[0], value);
 
   expect((await figuresOf(rep)).numeric_distribution).toBe(0);
+});
+
+test('a cleared answer gives way to the latest before it, whoever gave that', async () => {
+  const { rep, territory, customer, products, visit, answer } = await addFieldTeam(server);
+  const [cola, water, juice] = products;
+  const colleague = await server.addUser('rep', [territory]);
+  const first = await visit(rep, customer, on(3));
+  const before = [await answer(rep, first, cola, false), await answer(rep, first, juice, true)];
+  const second = await visit(colleague, customer, on(5));
+  for (const product of [cola, water]) await answer(colleague, second, product, true);
+  const third = await visit(rep, customer, on(9));
+  for (const [index, product] of [cola, juice, water].entries())
+    await answer(rep, third, product, '', before[index]);
+
+  expect((await figuresOf(rep)).numeric_distribution).toBe(50);
 });
 
 test('a supervisor’s figures for a rep cover only the territories that they share', async () => {
@@ -288,16 +314,27 @@ test('phone and server agree on any month of work', async () => {
     qty: fc.nat(3),
     fate: fc.constantFrom('open', 'cancelled', 'short', 'returned'),
   });
+  const atHour = (hour) => new Date(Date.parse(on(1, '00:00:00')) + hour * 3_600_000).toISOString();
   await fc.assert(
     fc.asyncProperty(fc.array(call, { minLength: 3, maxLength: 8 }), async (calls) => {
       const team = await addFieldTeam(server);
       const reps = [team.rep, await server.addUser('rep', [team.territory])];
       for (const { who, hour, status, answers, compliant, qty, fate, ...one } of calls) {
         const [rep, store] = [reps[who], team.stores[one.store]];
-        const at = new Date(Date.parse(on(1, '00:00:00')) + hour * 3_600_000).toISOString();
+        const at = atHour(hour);
         const visit = await team.visit(rep, store, at, 'planned');
-        for (const [index, value] of answers.entries())
-          await team.answer(rep, visit, team.products[index], value);
+        for (const [index, value] of answers.entries()) {
+          // As a phone does, each answer carries its author's last one.
+          const last = calls
+            .filter((other) => other.who === who && other.store === one.store && other.hour <= hour)
+            .sort((a, b) => b.hour - a.hour)
+            .find((other) => typeof other.answers[index] === 'boolean');
+          const previous = last && {
+            value: String(last.answers[index]),
+            createdAt: atHour(last.hour),
+          };
+          await team.answer(rep, visit, team.products[index], value, previous);
+        }
         if (compliant !== null) await team.check(rep, visit, compliant);
         await rep.update('visit', visit.id, { status });
         if (!qty) continue;

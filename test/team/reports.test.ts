@@ -107,6 +107,7 @@ test('a rep gets only their own figures', async () => {
     `distribution?userId=${colleague.id}`,
     'team-kpis',
     'progress',
+    'stops',
     'sales/days',
     'answers',
     'photos',
@@ -130,6 +131,7 @@ test.each([
   'sales?from=0001-01-01',
   'sales?from=2026-02-02&to=2026-02-01',
   'sales/days?from=2020-01-01&to=2026-01-01',
+  'visits?kpi=visits&from=2020-01-01&to=2026-01-01',
   'answers?value=%00',
 ])('%s is refused', async (path) => {
   expect(await statusOf(server.admin, path)).toBe(400);
@@ -192,6 +194,25 @@ test('empty shelves are those of the last 30 days, newest first', async () => {
   const gaps = await report(supervisor, 'empty-shelves', { offset: 1 });
   expect(gaps.map(({ at }) => new Date(at).toISOString())).toEqual(times.slice(1, 4));
   expect(await report(supervisor, 'empty-shelves/causes')).toMatchObject({ not_ordered: 4 });
+});
+
+test('an answer that is cleared leaves the shelf as it was last seen', async () => {
+  const { rep, supervisor, customer, products, visit, answer } = await addFieldTeam(server);
+  const [cola, water, juice] = products;
+  const first = await visit(rep, customer, daysAgo(9));
+  const colaMissing = await answer(rep, first, cola, false);
+  for (const product of [water, juice]) await answer(rep, first, product, false);
+  const second = await visit(rep, customer, daysAgo(5));
+  const waterFound = await answer(rep, second, water, true);
+  await answer(rep, second, juice, true);
+  const last = await visit(rep, customer, daysAgo(1));
+  await answer(rep, last, cola, '', colaMissing);
+  await answer(rep, last, water, '', waterFound);
+  await answer(rep, last, juice, '');
+
+  expect(await report(supervisor, 'empty-shelves')).toMatchObject([
+    { productName: 'Cola', visitId: first.id },
+  ]);
 });
 
 test('documents of any age open for their rep and supervisor, and nobody else', async () => {

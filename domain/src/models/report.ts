@@ -78,6 +78,8 @@ export type MemberProgress = Named & {
   missed: number;
   sales: number;
   nowAt: string | null;
+  /** False for someone from elsewhere with work in these stores. Their phones are not listed. */
+  inTeam: boolean;
   phones: { name: string; syncedAt: string }[];
 };
 

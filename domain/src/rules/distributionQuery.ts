@@ -5,11 +5,11 @@ const MANDATORY_ANYWHERE = `SELECT "productId" FROM "assortment_item" WHERE stat
 /** The store `c`'s availability answers, latest first. One that was cleared gives way to the one before it. */
 function answers({ isIn }: KpiDialect): string {
   return `
-    SELECT a."productId" AS "key",
-      CASE WHEN a.value <> '' THEN a.value WHEN a."previousAt" >= :start THEN a."previousValue" END AS value
+    SELECT a."productId" AS "key", CASE WHEN a.value <> '' THEN a.value ELSE a."previousValue" END AS value
     FROM "answer" a
     WHERE a."customerId" = c.id AND ${isIn('a."questionId"', ':availabilityIds')} AND ${inPeriodSql('a."createdAt"')}
-    ORDER BY a."createdAt" DESC, a."updatedAt" DESC, a.id`;
+      AND (a.value <> '' OR a."previousAt" >= :start)
+    ORDER BY CASE WHEN a.value <> '' THEN a."createdAt" ELSE a."previousAt" END DESC, a."updatedAt" DESC, a.id`;
 }
 
 /** Reading lines is slow, so only stores with an unanswered `pair` are looked at. */

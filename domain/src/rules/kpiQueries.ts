@@ -27,11 +27,21 @@ function completedVisits(dialect: KpiDialect): string {
   return `"visit" v WHERE ${isCounted(dialect)} AND v.status = 'completed' AND ${inPeriodSql(VISIT_TIME_SQL)}`;
 }
 
+/** Visits that agree in these count as one. */
+function sameCall({ dayNumber }: KpiDialect): string {
+  return `"customerId", "userId", ${dayNumber(VISIT_TIME_SQL)}`;
+}
+
 /** The visits behind each of these KPIs, with the `points` of which a ratio is the mean. */
 export function kpiVisitQueries(dialect: KpiDialect): Record<VisitKpi, string> {
   const completed = completedVisits(dialect);
   return {
-    visits: `SELECT ${VISIT}, NULL AS points FROM ${completed}`,
+    visits: `
+      SELECT * FROM (
+        SELECT ${VISIT}, NULL AS points, row_number() OVER (
+          PARTITION BY ${sameCall(dialect)} ORDER BY ${VISIT_TIME_SQL}, id) AS turn
+        FROM ${completed}) made
+      WHERE turn = 1`,
     compliance: `
       SELECT * FROM (
         SELECT "userId", "customerId", "visitId", "createdAt" AS at, score AS points, row_number() OVER (
@@ -44,10 +54,11 @@ export function kpiVisitQueries(dialect: KpiDialect): Record<VisitKpi, string> {
           PARTITION BY "customerId", "userId" ORDER BY ${VISIT_TIME_SQL} DESC, id) AS age
         FROM ${completed} AND "storeScore" IS NOT NULL) scored
       WHERE age = 1`,
+    // With EXISTS, PostgreSQL may read every order ever taken, even for one page of visits.
     strike_rate: `
-      SELECT ${VISIT}, CASE WHEN EXISTS (
-        SELECT 1 FROM "order" o WHERE o."customerId" = v."customerId" AND o."visitId" = v.id
-          AND o.status NOT IN ('draft', 'cancelled') AND ${dialect.stands('o.id')}) THEN 100 ELSE 0 END AS points
+      SELECT ${VISIT}, coalesce((
+        SELECT 100 FROM "order" o WHERE o."customerId" = v."customerId" AND o."visitId" = v.id
+          AND o.status NOT IN ('draft', 'cancelled') AND ${dialect.stands('o.id')} LIMIT 1), 0) AS points
       FROM ${completed}`,
     // A visit planned for a day still to come has not been missed.
     route_adherence: `
@@ -69,8 +80,7 @@ export function kpiQueries(dialect: KpiDialect): Record<Kpi, string> {
       FROM (${SALES_SQL}) sale WHERE ${isCounted(dialect)} AND ${inPeriodSql('at')} GROUP BY 1`,
     visits: `
       SELECT "userId" AS "ownerId", count(*) AS part, NULL AS whole FROM (
-        SELECT DISTINCT "customerId", "userId", ${dialect.dayNumber(VISIT_TIME_SQL)}
-        FROM ${completedVisits(dialect)}) made
+        SELECT DISTINCT ${sameCall(dialect)} FROM ${completedVisits(dialect)}) made
       GROUP BY 1`,
     compliance: meanOf('compliance'),
     numeric_distribution: `

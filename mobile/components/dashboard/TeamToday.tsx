@@ -47,7 +47,7 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
       <ReportSection title={t('today.title')} query={query} empty={t('dashboard.noTeam')}>
         {(team) =>
           team.map((member) => {
-            const { id, name, stops, done, phones } = member;
+            const { id, name, stops, done, inTeam, phones } = member;
             return (
               <Meter
                 key={id}
@@ -57,7 +57,7 @@ export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode 
                 note={noteOn(member)}
                 onPress={() => open(member)}
               >
-                <LastSyncs phones={phones} today={today} />
+                {inTeam && <LastSyncs phones={phones} today={today} />}
               </Meter>
             );
           })

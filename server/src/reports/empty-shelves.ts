@@ -17,30 +17,41 @@ const RECENT_DAYS = 30;
 /** Goods delivered this long before the shelf was found empty are taken to have sold out. */
 const SELLS_OUT_IN = `interval '7 days'`;
 
-const IS_AVAILABILITY = `NOT superseded AND "questionId" = ANY(:availabilityIds)`;
+const IS_AVAILABILITY = `"questionId" = ANY(:availabilityIds)`;
 const IN_PERIOD = inPeriodSql('"createdAt"');
 const SAME_SHELF = `later."customerId" = s."customerId" AND later."productId" = s."productId"`;
 const IS_LATER = `(later."createdAt", later.id) > (s.at, s.id)`;
 
-/**
- * As in the perfect-store score, an availability answer outranks the same visit's location audit.
- * `OFFSET 0` makes PostgreSQL build each listing here, and not for every order.
- */
-const MISSING = `
-  SELECT s.*, ${listing('s."productId"')} AS listing FROM (
+/** The answer `a` is its author's last word: they have not answered again, or cleared what they did. */
+const STANDS = `(NOT superseded OR (
+  SELECT true FROM answer WHERE "customerId" = a."customerId" AND "userId" = a."userId" AND NOT superseded
+    AND "productId" = a."productId" AND value = '' AND "previousAt" = a."createdAt" LIMIT 1))`;
+
+/** Each time that a mandatory product was found missing. */
+const SIGHTINGS = `
+  SELECT s.* FROM (
     SELECT id, "visitId", "customerId", "productId", "userId", "createdAt" AS at, true AS "isAnswer"
-    FROM answer WHERE ${IS_AVAILABILITY} AND value = 'false' AND ${IN_PERIOD}
+    FROM answer a WHERE ${IS_AVAILABILITY} AND value = 'false' AND ${IN_PERIOD} AND ${STANDS}
     UNION ALL
     SELECT id, "visitId", "customerId", "productId", "userId", "createdAt", false
     FROM location_audit WHERE place IN ('absent', 'back_room') AND ${IN_PERIOD}) s
   JOIN customer c ON c.id = s."customerId" AND NOT c.deleted
   JOIN assortment_item i ON i."assortmentId" = c."assortmentId" AND i."productId" = s."productId" AND i.status = 'mandatory'
-  JOIN product p ON p.id = s."productId" AND NOT p.deleted
   WHERE ${IN_TERRITORIES} AND ${ifAsked('s."userId"', ':userId')}
-    AND NOT EXISTS (SELECT FROM answer later WHERE ${SAME_SHELF} AND ${IS_AVAILABILITY} AND value <> ''
-      AND (${IS_LATER} OR later."visitId" = s."visitId" AND NOT s."isAnswer"))
+    AND s."productId" NOT IN (SELECT id FROM product WHERE deleted)`;
+
+/**
+ * As in the perfect-store score, an availability answer outranks the same visit's location audit.
+ * Each `OFFSET 0` keeps PostgreSQL to this order of work, however few sightings it expects: it
+ * looks up each one's store, and builds each listing here and not for every order.
+ */
+const MISSING = `
+  SELECT s.*, ${listing('s."productId"')} AS listing FROM (${SIGHTINGS} OFFSET 0) s
+  WHERE NOT EXISTS (SELECT FROM answer later WHERE ${SAME_SHELF} AND ${IS_AVAILABILITY} AND NOT superseded
+      AND CASE value WHEN '' THEN later."previousAt" > s.at
+        ELSE ${IS_LATER} OR later."visitId" = s."visitId" AND NOT s."isAnswer" END OFFSET 0)
     AND NOT EXISTS (SELECT FROM location_audit later WHERE ${SAME_SHELF} AND "createdAt" >= :start
-      AND ${IS_LATER} AND NOT (later."visitId" = s."visitId" AND s."isAnswer"))
+      AND ${IS_LATER} AND NOT (later."visitId" = s."visitId" AND s."isAnswer") OFFSET 0)
   OFFSET 0`;
 
 /** Follows the store's latest order of the product as far as it got. `orderAt` is when it was handed over, or else taken. */

@@ -6,7 +6,7 @@ import { inPeriodSql, REPORT_PAGE_SIZE } from '@shelfround/domain';
 export const IN_TERRITORIES = `(:territoryIds::uuid[] IS NULL OR c."territoryId" = ANY(:territoryIds))`;
 
 /** The user `u` works in the territories asked for. */
-export const IN_TEAM = `(:territoryIds::uuid[] IS NULL OR u."territoryIds" && :territoryIds)`;
+export const IN_TEAM = `(:teamIds::uuid[] IS NULL OR u."territoryIds" && :teamIds)`;
 
 /** Each territory beside itself and each one above it. */
 export const LINEAGE = `(SELECT id, jsonb_array_elements_text("ancestorIds" || to_jsonb(id))::uuid AS "topId" FROM territory) lineage`;

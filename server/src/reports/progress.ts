@@ -30,7 +30,7 @@ export function listStops({ rows }: Report): Promise<ReportedStop[]> {
   );
 }
 
-/** Reps first, and of those the furthest behind. */
+/** The team, and anyone else with work here, so that the rows add up. Reps first, the furthest behind on top. */
 export function teamProgress({ rows }: Report): Promise<MemberProgress[]> {
   return rows(`
     WITH round AS (
@@ -39,13 +39,13 @@ export function teamProgress({ rows }: Report): Promise<MemberProgress[]> {
       FROM (${STOPS}) stop GROUP BY 1),
     sold AS (SELECT s."userId", sum(amount) AS sales FROM (${SALES_SQL}) s ${whereAsked('s', 's.at')} GROUP BY 1)
     SELECT u.id, u.name, u.role, coalesce(stops, 0) AS stops, coalesce(done, 0) AS done,
-      coalesce(missed, 0) AS missed, coalesce(sales, 0) AS sales, "nowAt",
+      coalesce(missed, 0) AS missed, coalesce(sales, 0) AS sales, "nowAt", ${IN_TEAM} AS "inTeam",
       ARRAY(
         SELECT json_build_object('name', "deviceName", 'syncedAt', "syncedAt") FROM installation
-        WHERE "userId" = u.id
+        WHERE "userId" = u.id AND ${IN_TEAM}
           AND "syncedAt" > (SELECT max("syncedAt") FROM installation WHERE "userId" = u.id) - ${RETIRED_AFTER}
         ORDER BY "syncedAt" DESC) AS phones
     FROM "user" u LEFT JOIN round ON round."userId" = u.id LEFT JOIN sold ON sold."userId" = u.id
-    WHERE u.active AND ${IN_TEAM} AND (u.role IN ('rep', 'driver', 'warehouse') OR stops > 0)
+    WHERE u.active AND ${IN_TEAM} AND u.role IN ('rep', 'driver', 'warehouse') OR stops > 0 OR sales <> 0
     ORDER BY u.role <> 'rep', done::float / stops, u.name`);
 }

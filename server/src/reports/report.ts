@@ -28,7 +28,7 @@ export type Report = {
   filter: ReportFilter & DayRange;
   /** The first instant of the days asked for, and the first after them. */
   period: { start: string; end: string };
-  /** The query may name any filter, `:territoryIds`, `:start`, `:end`, `:today` and those of `more`. */
+  /** The query may name any filter, `:territoryIds`, `:teamIds`, `:start`, `:end`, `:today` and those of `more`. */
   rows<T>(query: string, more?: object): Promise<T[]>;
 };
 
@@ -37,19 +37,28 @@ const NO_FILTER = Object.fromEntries(
 );
 
 export function loadBranches({ manager }: DataSource): Promise<TerritoryEntity[]> {
-  return manager.find(TerritoryEntity, { select: { id: true, parentId: true } });
+  return manager.find(TerritoryEntity, { select: { id: true, parentId: true, ancestorIds: true } });
 }
 
-/** Null is the whole company. */
+/** Null is the whole company. Those assigned above a territory work in it too, so `teamIds` reaches up. */
 async function territoriesAsked(
   database: DataSource,
   caller: Caller,
   territoryId: string | undefined,
-): Promise<string[] | null> {
-  if (!territoryId) return caller.role === 'admin' ? null : caller.territoryIds;
+): Promise<Record<'territoryIds' | 'teamIds', string[] | null>> {
+  if (!territoryId) {
+    const ids = caller.role === 'admin' ? null : caller.territoryIds;
+    return { territoryIds: ids, teamIds: ids };
+  }
   if (!coversTerritory(caller, territoryId))
     throw forbidden('This is not one of your territories.');
-  return withDescendants(await loadBranches(database), [territoryId]);
+  const all = await loadBranches(database);
+  const territoryIds = withDescendants(all, [territoryId]);
+  const above = all.find(({ id }) => id === territoryId)?.ancestorIds ?? [];
+  return {
+    territoryIds,
+    teamIds: [...territoryIds, ...above.filter((id) => coversTerritory(caller, id))],
+  };
 }
 
 /** Sorts fit in memory, recent work is in the cache, and a parallel worker takes longer to start than it saves. */
@@ -85,12 +94,12 @@ export async function openReport(
   if (filter.to < filter.from)
     throw new Refusal('invalid', 'A period cannot end before it starts.', 400);
 
-  const territoryIds = await territoriesAsked(database, caller, asked.territoryId);
+  const territories = await territoriesAsked(database, caller, asked.territoryId);
   const period = {
     start: dayStartInZone(filter.from, company.timeZone),
     end: dayEndInZone(filter.to, company.timeZone),
   };
-  const parameters = { ...NO_FILTER, ...filter, ...period, today, territoryIds };
+  const parameters = { ...NO_FILTER, ...filter, ...period, today, ...territories };
   return {
     database,
     caller,

@@ -1,29 +1,22 @@
 import {
-  countDays,
-  dayStartInZone,
   groupBy,
-  listDays,
-  Refusal,
   SALES_SQL,
   sumMoney,
   type DaySales,
   type ProductSales,
   type SaleDocument,
 } from '@shelfround/domain';
+import { daysAsked } from './days.ts';
 import { listing, named, PAGE, whereAsked } from './fragments.ts';
 import { pageOf, rowsInParts, timeParts } from './parts.ts';
 import type { Report } from './report.ts';
 
-const MAX_DAYS = 366;
-
-export async function salesByDay({ rows, filter, company }: Report): Promise<DaySales[]> {
-  if (countDays(filter) > MAX_DAYS)
-    throw new Refusal('invalid', `Ask for at most ${MAX_DAYS} days.`, 400);
-  const days = listDays(filter);
-  const sums = await rows<{ place: number; amount: number }>(
+export async function salesByDay(report: Report): Promise<DaySales[]> {
+  const { days, dayStarts } = daysAsked(report);
+  const sums = await report.rows<{ place: number; amount: number }>(
     `SELECT width_bucket(s.at, :dayStarts::timestamptz[]) AS place, sum(amount) AS amount
      FROM (${SALES_SQL}) s ${whereAsked('s', 's.at')} GROUP BY 1`,
-    { dayStarts: days.map((day) => dayStartInZone(day, company.timeZone)) },
+    { dayStarts },
   );
   const amounts = new Map(sums.map(({ place, amount }) => [place, amount]));
   return days.map((day, index) => ({ day, amount: amounts.get(index + 1) ?? 0 }));

@@ -4,7 +4,8 @@ import {
   type ReportedVisit,
   type StoreScores,
 } from '@shelfround/domain';
-import { IN_TERRITORIES, named, PAGE, whereAsked } from './fragments.ts';
+import { daysAsked } from './days.ts';
+import { IN_TERRITORIES, LINEAGE, named, PAGE, whereAsked } from './fragments.ts';
 import { DIALECT, dialectParameters } from './kpi-dialect.ts';
 import type { Report } from './report.ts';
 
@@ -32,10 +33,14 @@ export async function listVisits(report: Report): Promise<ReportedVisit[]> {
         SELECT "visitId", at, points FROM (${visitsAsked(report.filter)}) asked
         LEFT JOIN customer c ON c.id = "customerId" WHERE ${IN_TERRITORIES} ORDER BY at DESC, "visitId" ${PAGE}) page
       JOIN visit v ON v.id = "visitId"`),
-    await dialectParameters(report),
+    {
+      ...(await dialectParameters(report)),
+      ...(report.filter.kpi === 'visits' && daysAsked(report)),
+    },
   );
 }
 
+/** Lists the territories with scored stores of their own. As everywhere, each includes those inside it. */
 export async function storeScores({ rows }: Report): Promise<StoreScores> {
   const worst = named(
     `SELECT id, at, "customerId", "userId", score FROM latest ORDER BY score, id ${PAGE}`,
@@ -45,6 +50,7 @@ export async function storeScores({ rows }: Report): Promise<StoreScores> {
     WITH latest AS (${LATEST_SCORES})
     SELECT ARRAY(SELECT to_json(store) FROM (${worst}) store) AS worst,
       ARRAY(SELECT json_build_object('id', t.id, 'name', t.name, 'score', avg(score), 'stores', count(*))
-        FROM latest JOIN territory t ON t.id = "territoryId" GROUP BY t.id ORDER BY avg(score), t.name) AS territories`);
+        FROM latest JOIN ${LINEAGE} ON lineage.id = "territoryId" JOIN territory t ON t.id = "topId"
+        WHERE t.id IN (SELECT "territoryId" FROM latest) GROUP BY t.id ORDER BY avg(score), t.name) AS territories`);
   return scores as StoreScores;
 }
