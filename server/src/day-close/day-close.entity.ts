@@ -11,7 +11,7 @@ import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('day_close')
 @Index(['userId', 'closedAt'])
-@Index(['checkedAt'], { where: `review ->> 'vanId' IS NOT NULL` })
+@Index('day_close_van', { synchronize: false })
 export class DayCloseEntity extends RecordEntity implements DayClose {
   @ReferenceColumn(() => UserEntity) userId!: string;
   @Column('date') date!: string;

@@ -8,9 +8,13 @@ import { codesOf } from './codes.ts';
 import { FEEDS, type Feed } from './feeds.ts';
 
 const MAX_LIMIT = 1000;
+const MOST_ROWS_READ = 10 * MAX_LIMIT;
+/** Given `entity = $1`, PostgreSQL would look for a common entity all through the log. */
+const LATER_ROWS = `FROM change_log WHERE (entity, stamp) > ($1, $2) AND entity <= $1 ORDER BY entity, stamp`;
 
 export type FeedPage = { items: Fields[]; cursor: string; more: boolean };
-type LogPage = { head: string; last: string; ids: string[] };
+/** `last` is where the page stopped, or null if it reached the end of the log. */
+type LogPage = { head: string; last: string | null; ids: string[] };
 
 /** Reads the change log for one kind of record, in every scope and of any age. */
 @Injectable()
@@ -25,25 +29,26 @@ export class FeedsService {
     const limit = Math.min(Math.floor(request.limit ?? MAX_LIMIT), MAX_LIMIT);
     const caughtUp = await this.publisher.publish(MAX_LIMIT);
     // A record is logged once a scope, and only its last row counts. In one statement, the head
-    // and the rows are of the same moment. OFFSET 0 keeps the check from running past the page's end.
+    // and the rows are of the same moment.
     const [{ head, last, ids }] = await this.database.query<[LogPage]>(
       `WITH page AS (
-         SELECT "recordId", stamp FROM (
-           SELECT "recordId", stamp FROM change_log WHERE entity = $1 AND stamp > $2 ORDER BY stamp OFFSET 0) l
+         SELECT "recordId", stamp FROM (SELECT * ${LATER_ROWS} LIMIT ${MOST_ROWS_READ}) l
          WHERE (
            SELECT max(other.stamp) <= l.stamp FROM change_log other
            WHERE other."recordId" = l."recordId" AND other.entity = $1 GROUP BY other."recordId")
-         ORDER BY stamp LIMIT $3)
-       SELECT stamp AS head, (SELECT max(stamp) FROM page) AS last,
+         ORDER BY entity, stamp LIMIT $3)
+       SELECT stamp AS head,
+         coalesce(
+           (SELECT max(stamp) FROM page HAVING count(*) = $3),
+           (SELECT stamp ${LATER_ROWS} OFFSET ${MOST_ROWS_READ - 1} LIMIT 1)) AS last,
          ARRAY(SELECT "recordId" FROM page ORDER BY page.stamp) AS ids
        FROM sync_clock`,
       [FEEDS[feed].recordType, request.since ? cursorToStamp(request.since) : 0, limit],
     );
-    const isFull = ids.length === limit;
     return {
       items: await this.items(feed, ids),
-      cursor: stampToCursor(BigInt(isFull ? last : head)),
-      more: isFull || !caughtUp,
+      cursor: stampToCursor(BigInt(last ?? head)),
+      more: last !== null || !caughtUp,
     };
   }
 

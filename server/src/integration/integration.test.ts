@@ -202,3 +202,20 @@ test('a feed misses no change that commits after a later one', async () => {
 
   expect([before, await customers()]).toMatchObject([[{ name: 'Quick' }], [{ name: 'Slow' }]]);
 });
+
+test('a feed reads on past a long stretch of the log that holds no item', async () => {
+  const next = follow('products', 1000);
+  await next();
+  const { id } = await admin.create('product');
+  await admin.pull();
+  // 500 records, each logged in 21 scopes.
+  await server.sql(
+    `WITH clock AS (UPDATE sync_clock SET stamp = stamp + 10500 RETURNING stamp)
+     INSERT INTO change_log (entity, "recordId", scope, stamp, evicted)
+     SELECT 'product', md5((n % 500)::text)::uuid, n, stamp - n, true FROM clock, generate_series(0, 10499) n`,
+  );
+  const later = await admin.create('product');
+
+  const ids = (await next()).map((item) => item.id);
+  expect([ids.length, ids[0], ids.at(-1)]).toEqual([502, id, later.id]);
+});
