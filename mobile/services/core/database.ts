@@ -18,6 +18,11 @@ export type Durability = { isRepeatable?: boolean };
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
 
+/** A long write-ahead log is less work in all, but a tap waits longer while it is emptied. */
+export function limitLog(query: Query, length: 'long' | 'short'): Promise<unknown> {
+  return query(`PRAGMA wal_autocheckpoint = ${length === 'long' ? 4000 : 250}`, []);
+}
+
 function drizzleOver(query: Query): Db {
   const db = drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await query(sql, params);
@@ -43,7 +48,7 @@ export class LocalDatabase {
     await connection.query('PRAGMA journal_mode = WAL', []);
     // A pull touches every index page, so a small cache or log would write each many times over.
     await connection.query('PRAGMA cache_size = -6000', []);
-    await connection.query('PRAGMA wal_autocheckpoint = 4000', []);
+    await limitLog(connection.query, 'long');
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
     await database.migrate();

@@ -5,7 +5,7 @@ import { SYNCED_TABLES } from '../../tables';
 import { unconfirmed } from '../../tables/sync';
 import type { Api } from '../api';
 import { savedClockOffset } from '../clock';
-import type { Db } from '../database';
+import { limitLog, type Db } from '../database';
 import { Unreachable } from '../http';
 import { reconcile } from '../outbox/reconcile';
 import { isIn } from '../queries';
@@ -35,7 +35,9 @@ async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
 
 async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
   const { changes, removed, cursor, view, epoch, more } = page;
-  if (more && !(await lastSyncedAt.get(db))) await deferIndexes(db);
+  const isFirst = !(await lastSyncedAt.get(db));
+  await limitLog(db.raw, more && !isFirst ? 'short' : 'long');
+  if (more && isFirst) await deferIndexes(db);
   await reconcile(db, { records: changes, removed });
   if (!more) await restoreIndexes(db);
   await confirm(db, page);
