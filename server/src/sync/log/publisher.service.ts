@@ -108,8 +108,11 @@ export class PublisherService {
          SELECT DISTINCT r.id::text AS id, scope
          FROM "${type.table}" r, unnest(${type.scopesSql}) AS scope
          WHERE r.id = ANY($2) AND scope IS NOT NULL
+       ), logged AS MATERIALIZED (
+         -- Apart, or an entity that the statistics think rare would have all its rows read.
+         SELECT * FROM change_log WHERE "recordId" = ANY($3)
        ), departed AS (
-         SELECT "recordId", scope FROM change_log WHERE "recordId" = ANY($3) AND entity = $1 AND NOT evicted
+         SELECT "recordId", scope FROM logged WHERE entity = $1 AND NOT evicted
          UNION SELECT * FROM unnest($4::text[], $5::text[]) move(id, scope) WHERE scope IS NOT NULL
          EXCEPT TABLE present
        ), stamped AS (
