@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { SYNCED_TABLES } from '@/services/tables';
 import { addCompany, draftAt, pushAll, sendDrafts } from '../support/company.ts';
 import { makeOp } from '../support/server.ts';
-import { serverForSuite } from '../support/suite.ts';
+import { phoneOf, serverForSuite } from '../support/suite.ts';
 import { asRow, cellsOf, ENTITIES, NOBODY } from './table.ts';
 
 const server = await serverForSuite();
@@ -81,6 +81,19 @@ test('each role pulls what the table says, and no more', async () => {
 
   expect(tableOf(cells)).toEqual(byEntity((name) => ENTITIES[name].pull));
   expect(JSON.stringify(pulled)).not.toMatch(/"login"|password|argon2/i);
+});
+
+test('a phone, which pulls tables, holds every kind of record as the API gives it', async () => {
+  const phone = await phoneOf(server.admin);
+  const { changes } = await server.admin.pull();
+
+  for (const name of NAMES) {
+    const held = new Map((await phone.records(name)).map((one) => [one.id ?? one.key, one]));
+    expect(
+      changes[name].map((one) => held.get(one.id ?? one.key)),
+      name,
+    ).toMatchObject(changes[name]);
+  }
 });
 
 test('each role creates what the table says, and no more', async () => {

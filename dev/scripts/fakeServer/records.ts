@@ -1,4 +1,12 @@
-import type { Fields, Op, OpResult, PullPage, PullRequest } from '@shelfround/domain';
+import type {
+  Fields,
+  Op,
+  OpResult,
+  PullPage,
+  PullRequest,
+  RecordTable,
+  TableRow,
+} from '@shelfround/domain';
 import * as domain from '@shelfround/domain';
 import type { z } from 'zod';
 
@@ -13,6 +21,16 @@ function defaultsOf(entity: string): Fields {
   const schema = (domain as Fields)[`${entity}Schema`] as z.ZodObject | undefined;
   const fields = Object.entries<z.ZodType>(schema?.shape ?? {});
   return Object.fromEntries(fields.map(([name, field]) => [name, field.safeParse(undefined).data]));
+}
+
+function toTable(records: Fields[]): RecordTable {
+  const fields = [...new Set(records.flatMap(Object.keys))];
+  const toCell = (value: unknown): TableRow[number] => {
+    if (value === undefined || value === null) return null;
+    if (typeof value === 'object') return JSON.stringify(value);
+    return typeof value === 'string' ? value : Number(value);
+  };
+  return { fields, rows: records.map((record) => fields.map((field) => toCell(record[field]))) };
 }
 
 /** Everyone sees and may write every record, and the last op to arrive wins. */
@@ -61,7 +79,7 @@ export class FakeRecords {
     this.save('invoice', keyOf(invoice), { ...invoice, paid });
   }
 
-  pull({ since, limit = 2000 }: PullRequest): PullPage {
+  pull({ since, limit = 2000, format }: PullRequest): PullPage {
     const after = since ? Date.parse(since) : 0;
     const due = [...this.entries.values()]
       .filter(({ stamp }) => stamp > after)
@@ -80,6 +98,10 @@ export class FakeRecords {
       if (record) (page.changes[entity] ??= []).push(record);
       else (page.removed[entity] ??= []).push(key);
     }
-    return page;
+    if (format !== 'tables') return page;
+    const tables = Object.entries(page.changes).map(
+      ([entity, all]) => [entity, toTable(all)] as const,
+    );
+    return { ...page, changes: {}, tables: Object.fromEntries(tables) };
   }
 }

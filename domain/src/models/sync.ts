@@ -55,11 +55,18 @@ export type PushReply = { results: OpResult[] };
 export const pullSchema = z.object({
   since: z.iso.datetime({ offset: true }).optional(),
   limit: z.coerce.number().min(1).optional(),
+  format: z.enum(['records', 'tables']).optional().describe('Tables take the place of `changes`.'),
 });
 export type PullRequest = z.infer<typeof pullSchema>;
 
+/** A record's values as SQLite holds them: booleans as 1 and 0, lists and objects as JSON text. */
+export type TableRow = (string | number | null)[];
+export type RecordTable = { fields: string[]; rows: TableRow[] };
+
 export type PullPage = {
   changes: RecordSet;
+  /** By entity name. */
+  tables?: Record<string, RecordTable>;
   removed: Record<string, string[]>;
   cursor: string;
   more: boolean;

@@ -47,7 +47,7 @@ export class LocalDatabase {
     await connection.query('PRAGMA page_size = 8192', []);
     await connection.query('PRAGMA journal_mode = WAL', []);
     // A pull touches every index page, so a small cache or log would write each many times over.
-    await connection.query('PRAGMA cache_size = -6000', []);
+    await connection.query('PRAGMA cache_size = -4000', []);
     await limitLog(connection.query, 'long');
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);

@@ -49,32 +49,36 @@ export async function readRows<T extends Fields>(
 }
 
 /** Bypasses drizzle's builder, which takes longer than SQLite does on thousands of rows. */
-export async function writeRows(
+export async function replaceRows<Row>(
   db: Db,
-  type: SyncedTable,
-  records: readonly Fields[],
+  { table }: SyncedTable,
+  rows: readonly Row[],
+  readerOf: (column: SQLiteColumn) => (row: Row) => SqlValue,
 ): Promise<void> {
-  const columns = Object.values(getTableColumns(type.table));
-  const insert = `insert or replace into "${getTableName(type.table)}" (${columns.map(({ name }) => `"${name}"`).join()}) values `;
+  if (rows.length === 0) return;
+  const columns = Object.values(getTableColumns(table));
+  const readers = columns.map(readerOf);
+  const insert = `insert or replace into "${getTableName(table)}" (${columns.map(({ name }) => `"${name}"`).join()}) values `;
   const placeholders = `(${columns.map(() => '?').join()})`;
 
-  for (const chunk of chunks(records, ROWS_PER_INSERT)) {
+  for (const chunk of chunks(rows, ROWS_PER_INSERT)) {
     const params: SqlValue[] = [];
-    for (const record of chunk) {
-      for (const column of columns) {
-        const value =
-          column.name === 'search'
-            ? foldText(type.searchText?.(record).join(' ') ?? '')
-            : (record[column.name] ?? column.default);
-        params.push(
-          value === undefined || value === null
-            ? null
-            : (column.mapToDriverValue(value) as SqlValue),
-        );
-      }
-    }
+    for (const row of chunk) for (const read of readers) params.push(read(row));
     await db.raw(insert + chunk.map(() => placeholders).join(), params);
   }
+}
+
+/** What a column holds for a record. */
+export function storedValue(type: SyncedTable, column: SQLiteColumn, record: Fields): SqlValue {
+  if (column.name === 'search') return foldText(type.searchText?.(record).join(' ') ?? '');
+  const value = record[column.name] ?? column.default;
+  return value === undefined || value === null
+    ? null
+    : (column.mapToDriverValue(value) as SqlValue);
+}
+
+export function writeRows(db: Db, type: SyncedTable, records: readonly Fields[]): Promise<void> {
+  return replaceRows(db, type, records, (column) => (record) => storedValue(type, column, record));
 }
 
 export async function deleteRows(db: Db, type: SyncedTable, ids: readonly string[]): Promise<void> {

@@ -1,20 +1,33 @@
 import type { EntityManager, EntityMetadata, EntityTarget, ObjectLiteral } from 'typeorm';
 
-// Many rows in one statement, passed as JSON: several times quicker than building entities.
+// Many rows in one statement: several times quicker than building entities.
+
+type Column = EntityMetadata['columns'][number];
+
+function wireValue({ databaseName, type }: Column): string {
+  return type === 'timestamptz'
+    ? `to_char(r."${databaseName}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : `r."${databaseName}"`;
+}
 
 /** A select list over the alias `r` that gives each field as it is on the wire. */
 export function wireColumns(metadata: EntityMetadata, fields?: readonly string[]): string {
   return metadata.columns
     .filter(({ propertyName, isSelect }) => fields?.includes(propertyName) ?? isSelect)
-    .map(({ databaseName, propertyName, type }) => {
-      const column = `r."${databaseName}"`;
-      const value =
-        type === 'timestamptz'
-          ? `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-          : column;
-      return `${value} AS "${propertyName}"`;
-    })
+    .map((column) => `${wireValue(column)} AS "${column.propertyName}"`)
     .join(', ');
+}
+
+/** SQL over `r` that gives these fields as a `TableRow`. */
+export function tableRow(metadata: EntityMetadata, fields: readonly string[]): string {
+  const values = fields.map((field) => {
+    const column = metadata.findColumnWithPropertyName(field) as Column;
+    const value = wireValue(column);
+    if (column.isArray) return `to_json(${value})::text`;
+    if (column.type === 'jsonb') return `${value}::text`;
+    return column.type === 'boolean' ? `${value}::int` : value;
+  });
+  return `json_build_array(${values.join()})`;
 }
 
 /**
@@ -69,6 +82,13 @@ export async function deleteRows(
   await manager.query(`DELETE FROM "${tableName}" WHERE id = ANY($1)`, [ids]);
 }
 
+/** Rows are sent as one list a column. Such a list cannot nest, so a list of ids goes as text. */
+function listItem({ type, isArray }: Column, value: unknown): unknown {
+  if (value === undefined || value === null) return null;
+  if (isArray) return `{${(value as string[]).join()}}`;
+  return type === 'jsonb' ? JSON.stringify(value) : value;
+}
+
 async function writeRows<T extends ObjectLiteral>(
   manager: EntityManager,
   entity: EntityTarget<T>,
@@ -81,14 +101,16 @@ async function writeRows<T extends ObjectLiteral>(
   const metadata = manager.dataSource.getMetadata(entity);
   const columns = metadata.columns.filter(({ propertyName }) => propertyName in first);
   const names = columns.map(({ databaseName }) => `"${databaseName}"`);
-  const fields = columns.map(
-    (column) =>
-      `"${column.propertyName}" ${driver.normalizeType(column)}${column.isArray ? '[]' : ''}`,
-  );
+  const lists = columns.map((column, at) => {
+    const type = driver.normalizeType(column);
+    return column.isArray
+      ? `unnest($${at + 1}::text[])::${type}[]`
+      : `unnest($${at + 1}::${type}[])`;
+  });
   await manager.query(
     `INSERT INTO "${metadata.tableName}" (${names.join()})
-     SELECT * FROM json_to_recordset($1) AS given(${fields.join()}) ${onConflict(names)}`,
-    [JSON.stringify(rows)],
+     SELECT ${lists.join()} ${onConflict(names)}`,
+    columns.map((column) => rows.map((row) => listItem(column, row[column.propertyName]))),
   );
 }
 

@@ -18,7 +18,11 @@ test('/openapi.json describes what each request takes', async () => {
 
   expect(bodyOf(paths['/auth/login'].post).required).toEqual(['login', 'password']);
   expect(bodyOf(paths['/sync/ops'].post).required).toEqual(['ops']);
-  expect(paths['/sync'].get.parameters.map(({ name }) => name).sort()).toEqual(['limit', 'since']);
+  expect(paths['/sync'].get.parameters.map(({ name }) => name).sort()).toEqual([
+    'format',
+    'limit',
+    'since',
+  ]);
 });
 
 test('every route but sign-in and health needs a token', async () => {

@@ -62,6 +62,7 @@ export class PullService {
   /** A page as JSON text. The records' JSON comes from PostgreSQL and is never parsed here. */
   async pull(caller: Caller, request: PullRequest): Promise<string> {
     const limit = Math.min(Math.floor(request.limit ?? DEFAULT_LIMIT), MAX_LIMIT);
+    const asTables = request.format === 'tables';
     const withheld = this.types.all
       .filter((type) => !isPulledBy(type, caller))
       .map(({ name }) => name);
@@ -79,7 +80,7 @@ export class PullService {
     const isFull = groups?.reduce((sum, { count }) => sum + count, 0) === limit;
     const [total, ...loaded] = await Promise.all([
       isFull && !request.since ? this.countLog(audience) : undefined,
-      ...(groups ?? []).map((entries) => this.load(caller, entries)),
+      ...(groups ?? []).map((entries) => this.load(caller, entries, asTables)),
     ]);
 
     const rest: Omit<PullPage, 'changes'> = {
@@ -97,10 +98,11 @@ export class PullService {
       nextCursor: nextLast ? stampToCursor(BigInt(nextLast)) : undefined,
       serverTime: new Date().toISOString(),
     };
-    const changes = loaded
+    const found = loaded
       .filter(({ json }) => json)
-      .map(({ entity, json }) => `"${entity}":[${json}]`);
-    return `{"changes":{${changes.join()}},${JSON.stringify(rest).slice(1)}`;
+      .map(({ entity, json }) => `"${entity}":${json}`);
+    const opening = asTables ? '"changes":{},"tables"' : '"changes"';
+    return `{${opening}:{${found.join()}},${JSON.stringify(rest).slice(1)}`;
   }
 
   /** One statement, so that the head and the rows are of the same moment. */
@@ -140,24 +142,30 @@ export class PullService {
   }
 
   /** A record that has left the caller's scopes since it was logged is held back: its eviction follows. */
-  private async load(caller: Caller, { entity, ids, evictedIds }: Entries): Promise<Loaded> {
+  private async load(
+    caller: Caller,
+    { entity, ids, evictedIds }: Entries,
+    asTable: boolean,
+  ): Promise<Loaded> {
     const type = this.types.get('name', entity);
     const { table, columnsSql, closedWhen = 'false', outdatedWhen = 'false' } = type;
     const isOld = `(${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${type.keptDays ?? HISTORY_DAYS} days'`;
+    const row = asTable ? type.tableRowSql : 'row_to_json(record)';
     const parts = await Promise.all(
       chunks([...new Set(ids)], IDS_PER_QUERY).map((part) =>
         this.database.query<[{ json: string | null; oldIds: string[] | null }]>(
-          `SELECT string_agg(row_to_json(record)::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
+          `SELECT string_agg(${row}::text, ',') FILTER (WHERE NOT (${isOld})) AS json,
          array_agg(r.id) FILTER (WHERE ${isOld}) AS "oldIds"
        FROM "${table}" r, LATERAL (SELECT ${columnsSql}) record WHERE ${isVisibleSql(type, caller)}`,
           [JSON.stringify(part), visibleScopes(type, caller)],
         ),
       ),
     );
-    const json = parts.flatMap(([part]) => part.json ?? []).join();
+    const rows = parts.flatMap(([part]) => part.json ?? []).join();
+    const fields = JSON.stringify(Object.keys(type.schema.shape));
     return {
       entity,
-      json,
+      json: rows && (asTable ? `{"fields":${fields},"rows":[${rows}]}` : `[${rows}]`),
       removed: [
         ...new Set([...(evictedIds ?? []), ...parts.flatMap(([part]) => part.oldIds ?? [])]),
       ],

@@ -1,6 +1,6 @@
 import { Injectable, type Provider } from '@nestjs/common';
 import { DataSource, type ObjectLiteral, type ObjectType } from 'typeorm';
-import { isGiven, wireColumns } from '../database/bulk.ts';
+import { isGiven, tableRow, wireColumns } from '../database/bulk.ts';
 import { referenceOf } from '../database/columns.ts';
 import type { RecordType, SyncedRecord } from './record-type.ts';
 
@@ -14,6 +14,8 @@ export type KnownType = RecordType & {
   scopesSql: string;
   /** SQL over `r`: it is one of the JSON list of ids in $1. */
   isGivenSql: string;
+  /** SQL over `r`: the wire's fields as a `TableRow`. */
+  tableRowSql: string;
   references: { field: string; entity: ObjectType<ObjectLiteral> }[];
   /** The fields that handlers see and the wire does not carry. */
   privateFields: string[];
@@ -45,6 +47,7 @@ export class RecordTypes {
       columnsSql: wireColumns(metadata, Object.keys(type.schema.shape)),
       scopesSql: `(${['ARRAY[]::text[]', ...type.scopes.map(({ sql }) => `(${sql})`)].join(' || ')})`,
       isGivenSql: isGiven(metadata),
+      tableRowSql: tableRow(metadata, Object.keys(type.schema.shape)),
       references: fields.flatMap((field) => {
         const entity = referenceOf(type.entity, field);
         return entity ? [{ field, entity }] : [];

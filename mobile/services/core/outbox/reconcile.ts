@@ -1,8 +1,9 @@
-import { groupBy, type Fields, type RecordSet } from '@shelfround/domain';
+import { groupBy, type Fields, type RecordSet, type RecordTable } from '@shelfround/domain';
 import { and, eq } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
 import { localChanges, outbox, serverCopies } from '../../tables/sync';
 import type { Db } from '../database';
+import { recordOf, writeTable } from '../pulledTable';
 import { isIn } from '../queries';
 import { deleteRows, keyOf, writeRows, type SyncedTable } from '../syncedTable';
 import { hasDelta, patched } from './patches';
@@ -63,17 +64,18 @@ async function overlayUnsent(
   }
 }
 
-/**
- * Stores what the server sent or removed, and drops the local changes of ops that are done with.
- * `touchedBy` are ops whose status has just changed, or that have left the outbox.
- */
+type News = {
+  records?: RecordSet;
+  tables?: Record<string, RecordTable>;
+  removed?: Record<string, string[]>;
+  /** Ops whose status has just changed, or that have left the outbox. */
+  touchedBy?: string[];
+};
+
+/** Stores what the server sent or removed, and drops the local changes of ops that are done with. */
 export async function reconcile(
   db: Db,
-  {
-    records = {},
-    removed = {},
-    touchedBy = [],
-  }: { records?: RecordSet; removed?: Record<string, string[]>; touchedBy?: string[] },
+  { records = {}, tables = {}, removed = {}, touchedBy = [] }: News,
 ): Promise<void> {
   const { opId, entity, recordId } = localChanges;
   const touched =
@@ -106,7 +108,11 @@ export async function reconcile(
 
   for (const type of SYNCED_TABLES) {
     const sent: Copies = new Map(removed[type.name]?.map((id) => [id, null]));
-    records[type.name]?.forEach((record) => sent.set(keyOf(type, record), record));
+    const add = (record: Fields): unknown => sent.set(keyOf(type, record), record);
+    records[type.name]?.forEach(add);
+    const table = tables[type.name];
+    if (table && !withCopies.has(type.name)) await writeTable(db, type, table);
+    else table?.rows.forEach((row) => add(recordOf(type, table, row)));
     const changes = touchedByEntity.get(type.name) ?? [];
 
     let rows = sent;

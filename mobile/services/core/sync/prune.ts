@@ -7,7 +7,7 @@ import { stateValue } from '../localState';
 import type { Store } from '../store';
 import { hasNoUnsentWork } from './restart';
 
-const prunedAt = stateValue('prunedAt', '');
+export const prunedAt = stateValue('prunedAt', '');
 
 /** Once a day, drops the history that a phone does not need. */
 export async function pruneHistory(store: Store): Promise<void> {

@@ -8,11 +8,12 @@ import { savedClockOffset } from '../clock';
 import { limitLog, type Db } from '../database';
 import { Unreachable } from '../http';
 import { reconcile } from '../outbox/reconcile';
+import { keysOf } from '../pulledTable';
 import { isIn } from '../queries';
 import type { Store } from '../store';
-import { keyOf } from '../syncedTable';
 import { deferIndexes, restoreIndexes } from './deferredIndexes';
 import { letLeave } from './letLeave';
+import { prunedAt } from './prune';
 import { lastSyncedAt, pullPosition } from './pullPosition';
 import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 
@@ -21,10 +22,11 @@ const PAGE_SIZE = 500;
 /** Nobody can tap during the first sync, and fewer commits make it quicker. */
 const FIRST_PAGE_SIZE = 2000;
 
-async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
+async function confirm(db: Db, { tables, more }: PullPage): Promise<void> {
   if (!(await db.select().from(unconfirmed).limit(1).get())) return;
   for (const type of SYNCED_TABLES) {
-    const ids = changes[type.name]?.map((record) => keyOf(type, record));
+    const table = tables?.[type.name];
+    const ids = table && keysOf(type, table);
     if (ids)
       await db
         .delete(unconfirmed)
@@ -34,12 +36,14 @@ async function confirm(db: Db, { changes, more }: PullPage): Promise<void> {
 }
 
 async function applyPage({ db, clock }: Store, page: PullPage): Promise<void> {
-  const { changes, removed, cursor, view, epoch, more } = page;
+  const { tables, removed, cursor, view, epoch, more } = page;
   const isFirst = !(await lastSyncedAt.get(db));
   await limitLog(db.raw, more && !isFirst ? 'short' : 'long');
   if (more && isFirst) await deferIndexes(db);
-  await reconcile(db, { records: changes, removed });
+  await reconcile(db, { tables, removed });
   if (!more) await restoreIndexes(db);
+  // The server sends nothing that is due for pruning.
+  if (!more && isFirst) await prunedAt.set(db, clock.now());
   await confirm(db, page);
   // An absence ends only with the last page: until then, old evictions may still be unread.
   const behindSince = more ? (await pullPosition.get(db)).pulledAt : undefined;
@@ -55,8 +59,8 @@ async function fetchPage(
 ): Promise<PullPage> {
   const limit = (await lastSyncedAt.get(db)) ? PAGE_SIZE : FIRST_PAGE_SIZE;
   const sentAt = Date.now();
-  const page = await api.get<PullPage>('/sync', { since, limit });
-  if (typeof page.cursor !== 'string') throw new Unreachable('foreign');
+  const page = await api.get<PullPage>('/sync', { since, limit, format: 'tables' });
+  if (typeof page.cursor !== 'string' || !page.tables) throw new Unreachable('foreign');
   clock.measure(page.serverTime, sentAt);
   return page;
 }
@@ -91,6 +95,6 @@ export async function pullPage(
   await letLeave(Promise.all(coming.values()));
   await store.transaction((tx) => applyPage(tx, page), { isRepeatable: true });
   // The finished request lingers until a full collection, and would keep every record with it.
-  page.changes = {};
+  page.tables = {};
   return { more: page.more, pages: page.pages };
 }
