@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { createRecords } from '@/services/core/outbox/records';
+import { discardOp } from '@/services/core/outbox/status';
+import { createCustomer } from '@/services/entities/customers';
 import { collect } from '@/services/entities/payments';
 import { orderType } from '@/services/tables/orders';
 import { dropReply, dropRequest } from '../support/phone.ts';
@@ -8,7 +10,20 @@ import { phoneOf, serverForSuite } from '../support/suite.ts';
 
 const server = await serverForSuite();
 
-/** Pays 10, makes orders, and pays 20 more. A request holds 1,000 of these ops. */
+/** A request holds 1,000 of these ops. */
+function queueOrders({ store }, customerId, product, count) {
+  const fields = {
+    customerId,
+    userId: store.userId,
+    orderedAt: store.clock.now(),
+    lines: [lineOf(product)],
+    total: 5,
+    status: 'queued',
+  };
+  return createRecords(store, orderType, Array(count).fill({ fields, label: '' }));
+}
+
+/** Pays 10, makes orders, and pays 20 more. */
 async function longQueue(orders) {
   const { rep, customer, product } = await server.addTeam();
   const customerId = customer.id;
@@ -20,16 +35,8 @@ async function longQueue(orders) {
       tender: { method: 'cash' },
       shares: [{ invoiceId: invoice.id, amount }],
     });
-  const fields = {
-    customerId,
-    userId: rep.id,
-    orderedAt: phone.store.clock.now(),
-    lines: [lineOf(product)],
-    total: 5,
-    status: 'queued',
-  };
   await pay(10);
-  await createRecords(phone.store, orderType, Array(orders).fill({ fields, label: '' }));
+  await queueOrders(phone, customerId, product, orders);
   await pay(20);
 
   const paid = async () => (await phone.record('invoice', invoice.id)).paid;
@@ -82,4 +89,22 @@ test('a payment counts once though the app dies with its batch sent and the one 
   await expect(phone.sync()).rejects.toThrow('noReply');
 
   expect(await paid()).toBe(30);
+});
+
+test('an order discarded while one batch is under way is not woken by the next', async () => {
+  const { rep, territory, customer, product } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  const kiosk = { id: crypto.randomUUID(), name: 'Kiosk', territoryId: territory.id };
+  const [unwanted] = await queueOrders(phone, kiosk.id, product, 1);
+  await phone.sync();
+  const [refused] = await phone.unsent();
+  await queueOrders(phone, customer.id, product, 1000);
+  await createCustomer(phone.store, kiosk);
+  phone.intercept('/sync/ops', (send) => send().finally(() => discardOp(phone.store, refused.id)));
+
+  await phone.sync();
+
+  expect(await rep.record('customer', kiosk.id)).toMatchObject(kiosk);
+  expect(await rep.record('order', unwanted.id)).toBeUndefined();
+  expect(await phone.unsent()).toEqual([]);
 });

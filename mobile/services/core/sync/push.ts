@@ -78,16 +78,22 @@ async function send(store: Store, api: Api, { ids, body }: Batch): Promise<OpRes
   }
 }
 
+function countFailed({ db }: Store): Promise<number> {
+  return db.$count(outbox, eq(outbox.status, 'failed'));
+}
+
 /** One request at a time. While the server judges it, the last reply is saved and the next batch read. */
 async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
   let [batch, reply] = [first, send(store, api, first)];
   await letLeave(reply);
   try {
     for (;;) {
+      const failed = await countFailed(store);
       const next = await nextBatch(store, batch.ids);
       const verdicts = await reply;
       const isWhole = verdicts.length >= batch.ids.length;
-      const goesOn = isWhole && next.ids.length > 0;
+      // A failed op that was discarded, corrected or retried meanwhile must go before that batch.
+      const goesOn = isWhole && next.ids.length > 0 && (await countFailed(store)) === failed;
       if (goesOn) {
         await store.transaction(({ db }) => keptVerdicts.set(db, verdicts));
         await sendSeals(store, api);
