@@ -260,3 +260,17 @@ test('a long pull misses nothing that changes while its pages are fetched ahead'
   expect(held).toHaveLength(3001);
   expect(names(held)).toEqual(names(await rep.records('customer')));
 });
+
+test('a page that promises more without moving the cursor is asked for again', async () => {
+  const { rep, customer } = await server.addTeam();
+  const phone = await phoneOf(rep);
+  // As when the publisher is behind and the server's clock has been set back.
+  const promiseMore = async (send) =>
+    Response.json({ ...(await (await send()).json()), more: true });
+  const rename = (send) => admin.update('customer', customer.id, { name: 'Renamed' }).then(send);
+  phone.intercept('/sync', promiseMore, promiseMore, rename);
+
+  await phone.sync();
+
+  expect(await phone.record('customer', customer.id)).toMatchObject({ name: 'Renamed' });
+});

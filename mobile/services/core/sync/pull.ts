@@ -80,6 +80,8 @@ export async function pullPage(
   const wasLongAway =
     pulledAt && dayjs(store.clock.now()).diff(pulledAt, 'day') > LONGEST_ABSENCE_DAYS;
   const page = await pageAfter(cursor);
+  // A page can end where it began, and must not then follow itself.
+  coming.delete(cursor);
 
   const isRestored = epoch && epoch !== page.epoch;
   if (isRestored || wasLongAway || (view && view !== page.view)) {
