@@ -88,6 +88,25 @@ describe('a refresh token', () => {
   });
 });
 
+test('lapsed sessions and counts of failed sign-ins are deleted, and live ones are not', async () => {
+  const [gone, active] = [await server.addUser('rep'), await server.addUser('rep')];
+  for (const { login } of [gone, active]) await logIn(login, 'a wrong password');
+  await server.sql('UPDATE session SET "expiresAt" = now() WHERE "userId" = $1', [gone.id]);
+  await server.sql('UPDATE sign_in_attempts SET "expiresAt" = now() WHERE login = $1', [
+    gone.login,
+  ]);
+
+  await server.restart();
+
+  const rowsOf = ({ id, login }) =>
+    server.sql(
+      'SELECT FROM session WHERE "userId" = $1 UNION ALL SELECT FROM sign_in_attempts WHERE login = $2',
+      [id, login],
+    );
+  expect(await rowsOf(gone)).toHaveLength(0);
+  expect(await rowsOf(active)).toHaveLength(2);
+});
+
 test.each([
   ['signing out', ({ tokens }) => stranger.call('POST', '/auth/logout', tokens), 200],
   ['deactivation', (user) => patch(user, { active: false }), 401],

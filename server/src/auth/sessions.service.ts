@@ -1,5 +1,5 @@
 import { createHash, createHmac, randomBytes, randomInt, randomUUID } from 'node:crypto';
-import { Inject, Injectable } from '@nestjs/common';
+import { Inject, Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { Refusal, type AccessClaims, type Credentials, type Tokens } from '@shelfround/domain';
@@ -35,7 +35,7 @@ function sessionEnded(): Refusal {
 }
 
 @Injectable()
-export class SessionsService {
+export class SessionsService implements OnApplicationBootstrap {
   constructor(
     private readonly database: DataSource,
     private readonly jwt: JwtService,
@@ -86,6 +86,10 @@ export class SessionsService {
     const caller = claims?.sid && (await loadCaller(this.database.manager, claims.sub, claims.sid));
     if (!caller) throw sessionEnded();
     return { ...caller, sessionId: claims.sid };
+  }
+
+  onApplicationBootstrap(): Promise<void> {
+    return this.forgetExpired();
   }
 
   @Cron(CronExpression.EVERY_HOUR)

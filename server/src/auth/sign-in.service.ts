@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
 import { hash, verify } from '@node-rs/argon2';
 import { Refusal, type Credentials } from '@shelfround/domain';
@@ -11,7 +11,7 @@ const MAX_FAILURES = 10;
 const WINDOW_MINUTES = 15;
 
 @Injectable()
-export class SignInService {
+export class SignInService implements OnApplicationBootstrap {
   /** Checked for unknown logins, so that they take as long to refuse as known ones. */
   private readonly decoyHash = hash(randomUUID());
 
@@ -48,6 +48,10 @@ export class SignInService {
     });
     if (!userId) throw new Refusal('wrong_credentials', 'Wrong login or password.', 401);
     return userId;
+  }
+
+  onApplicationBootstrap(): Promise<void> {
+    return this.forgetExpired();
   }
 
   @Cron(CronExpression.EVERY_HOUR)
