@@ -82,11 +82,15 @@ export async function deleteRows(
   await manager.query(`DELETE FROM "${tableName}" WHERE id = ANY($1)`, [ids]);
 }
 
-/** Rows are sent as one list a column. Such a list cannot nest, so a list of ids goes as text. */
-function listItem({ type, isArray }: Column, value: unknown): unknown {
-  if (value === undefined || value === null) return null;
-  if (isArray) return `{${(value as string[]).join()}}`;
-  return type === 'jsonb' ? JSON.stringify(value) : value;
+/** A column's values as one parameter. */
+function listOf({ type, isArray, propertyName }: Column, rows: readonly ObjectLiteral[]): unknown {
+  const values = rows.map((row): unknown => row[propertyName] ?? null);
+  if (type === 'text') return values;
+  if (type === 'jsonb') return values.map((one) => (one === null ? one : JSON.stringify(one)));
+  // A parameter's lists cannot differ in length, so each list of ids goes as text.
+  if (isArray) return values.map((ids) => ids && `{${(ids as string[]).join()}}`);
+  // Nothing else needs escaping, and this is several times quicker than the driver.
+  return `{${JSON.stringify(values).slice(1, -1)}}`;
 }
 
 async function writeRows<T extends ObjectLiteral>(
@@ -110,7 +114,7 @@ async function writeRows<T extends ObjectLiteral>(
   await manager.query(
     `INSERT INTO "${metadata.tableName}" (${names.join()})
      SELECT ${lists.join()} ${onConflict(names)}`,
-    columns.map((column) => rows.map((row) => listItem(column, row[column.propertyName]))),
+    columns.map((column) => listOf(column, rows)),
   );
 }
 

@@ -42,11 +42,8 @@ type Target = { type: KnownType; id: string };
 const CHECK_CONSTRAINTS = 'SET CONSTRAINTS ALL IMMEDIATE; SET CONSTRAINTS ALL DEFERRED';
 const OWN_NOTES = 'FROM change_note WHERE "transactionId" = txid_current()';
 
-/**
- * After this many ops, PostgreSQL starts on their rows while the next are judged. It is the slower
- * of the two, so each helping can be larger.
- */
-const WRITE_AFTER = [120, 420];
+/** PostgreSQL writes the rows of this many ops while the next are judged. */
+const OPS_PER_WRITE = 170;
 
 const logger = new Logger('Push');
 
@@ -95,7 +92,7 @@ export class OpRunner {
     try {
       for (const [job, target] of targets) {
         verdicts.set(job, target instanceof Refusal ? target : await this.judge(job, target));
-        if (WRITE_AFTER.includes(verdicts.size)) this.rows.startWriting();
+        if (verdicts.size % OPS_PER_WRITE === 0) this.rows.startWriting();
       }
       this.rows.startWriting();
     } finally {
