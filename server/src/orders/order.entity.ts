@@ -12,7 +12,7 @@ import { HandoverColumns } from '../deliveries/handover-columns.ts';
 
 @Entity('order')
 @Index(['orderedAt'], { where: `flags <> '[]'` })
-@Index(['orderedAt'])
+@Index(['orderedAt', 'userId'])
 @Index(['customerId', 'updatedAt'])
 @Index(['customerId'], { where: `status IN ('submitted', 'confirmed')` })
 @Index(['customerId', 'orderedAt'], { where: '"vanId" IS NOT NULL' })

@@ -12,6 +12,7 @@ import { UserEntity } from '../users/user.entity.ts';
 @Entity('visit')
 @Index(['updatedAt'], { where: `flags <> '[]'` })
 @Index(['userId'], { where: `status = 'in_progress'` })
+@Index('visit_time', { synchronize: false })
 export class VisitEntity extends RecordEntity implements Visit {
   @Index() @LastingReferenceColumn(() => CustomerEntity) customerId!: string;
   @LastingReferenceColumn(() => UserEntity) userId!: string;
