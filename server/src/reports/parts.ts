@@ -23,6 +23,11 @@ export function territoryParts(ids: string[]): { territoryIds: string[] }[] {
   return chunks([...ids].sort(), size).map((territoryIds) => ({ territoryIds }));
 }
 
+/** A few territories' sums take longer to add up from parts than to work out whole. */
+export function isRegional({ territoryIds }: Report): boolean {
+  return territoryIds !== null && territoryIds.length <= LEAST_TERRITORIES;
+}
+
 export function timeParts({ start, end }: Report['period']): Report['period'][] {
   const step = (Date.parse(end) - Date.parse(start)) / MAX_PARTS;
   const edge = (index: number): string => new Date(Date.parse(start) + index * step).toISOString();

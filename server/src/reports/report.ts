@@ -26,6 +26,8 @@ export type Report = {
   company: Company;
   today: string;
   filter: ReportFilter & DayRange;
+  /** Null is the whole company. */
+  territoryIds: string[] | null;
   /** The first instant of the days asked for, and the first after them. */
   period: { start: string; end: string };
   /** The query may name any filter, `:territoryIds`, `:teamIds`, `:start`, `:end`, `:today` and those of `more`. */
@@ -106,6 +108,7 @@ export async function openReport(
     company,
     today,
     filter,
+    territoryIds: territories.territoryIds,
     period,
     rows: (query, more) => readRows(database, query, { ...parameters, ...more }),
   };

@@ -6,9 +6,11 @@ import {
   type ProductSales,
   type SaleDocument,
 } from '@shelfround/domain';
+import { In } from 'typeorm';
+import { ProductEntity } from '../products/product.entity.ts';
 import { daysAsked } from './days.ts';
 import { listing, named, PAGE, whereAsked } from './fragments.ts';
-import { pageOf, rowsInParts, timeParts } from './parts.ts';
+import { isRegional, pageOf, rowsInParts, THROUGH_PAGE, timeParts } from './parts.ts';
 import type { Report } from './report.ts';
 
 export async function salesByDay(report: Report): Promise<DaySales[]> {
@@ -24,29 +26,34 @@ export async function salesByDay(report: Report): Promise<DaySales[]> {
 
 /** As ordered: short deliveries and returns are not taken off. */
 export async function salesByProduct(report: Report): Promise<ProductSales[]> {
-  const { company, filter, period } = report;
-  const sums = await rowsInParts<ProductSales>(
+  const { database, company, filter, period } = report;
+  const parts = isRegional(report) ? [period] : timeParts(period);
+  // Only a lone part can tell which products lead.
+  const leading = parts.length === 1 ? `ORDER BY amount DESC, 1 ${THROUGH_PAGE}` : '';
+  const sums = await rowsInParts<Omit<ProductSales, 'name'>>(
     report,
-    `SELECT p.id, p.name, sum(qty::int * times) AS qty, sum(round(qty::int * sold.price::numeric, :digits) * times) AS amount
+    `SELECT id::uuid, sum(qty::int * times) AS qty, sum(round(qty::int * price::numeric, :digits) * times) AS amount
      FROM (
        SELECT line->>'productId' AS id, line->>'qty' AS qty, line->>'price' AS price, count(*) AS times
        FROM (SELECT lines -> generate_series(0, jsonb_array_length(lines) - 1) AS line
          FROM "order" o ${whereAsked('o', 'o."orderedAt"')} AND o.status <> 'cancelled') ordered
        GROUP BY 1, 2, 3) sold
-     JOIN product p ON p.id = sold.id::uuid GROUP BY p.id`,
+     GROUP BY 1 ${leading}`,
     { digits: company.digits },
-    timeParts(period),
+    parts,
   );
   const products = [...groupBy(sums, ({ id }) => id)].map(([id, parts]) => ({
     id,
-    name: parts[0]?.name ?? '',
     qty: parts.reduce((sum, { qty }) => sum + qty, 0),
     amount: sumMoney(parts.map(({ amount }) => amount)),
   }));
-  return pageOf(
+  const page = pageOf(
     products.sort((a, b) => b.amount - a.amount || (a.id < b.id ? -1 : 1)),
     filter,
   );
+  const listed = await database.manager.findBy(ProductEntity, { id: In(page.map(({ id }) => id)) });
+  const names = new Map(listed.map(({ id, name }) => [id, name]));
+  return page.map((product) => ({ ...product, name: names.get(product.id) ?? '' }));
 }
 
 /** The orders and returns behind a sales figure or, for a product, the orders that list it. */
