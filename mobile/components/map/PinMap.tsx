@@ -1,4 +1,4 @@
-import { boundsAround, centreOf, withoutStrays, type Point } from '@shelfround/domain';
+import { boundsAround, centreOf, withoutStrays, type Bounds, type Point } from '@shelfround/domain';
 import {
   useCallback,
   useEffect,
@@ -9,7 +9,8 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type LayoutRectangle } from 'react-native';
+import { fittedTo } from '@/hooks/map/fittedTo';
 import { CLOSEST_SPAN, PinIndex } from '@/hooks/map/PinIndex';
 import { useHasPosition } from '@/hooks/map/usePosition';
 import { lastFix } from '@/services/core/position';
@@ -72,7 +73,7 @@ function OpenedMap({
 }: Props & { hasPosition: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [size, setSize] = useState<LayoutRectangle>();
   const camera = useRef<MapCamera>(null);
   const isFramed = framing !== undefined && marked.length > 0;
   const [initialBounds] = useState(() => {
@@ -83,7 +84,7 @@ function OpenedMap({
     if (isFramed) camera.current?.show(boundsAround(marked, FRAMED_SPAN));
   });
   useEffect(() => frame(), [framing]);
-  const [bounds, setBounds] = useState(initialBounds);
+  const [bounds, setBounds] = useState<Bounds>();
   const index = useMemo(() => new PinIndex(pins), [pins]);
   const { Marker, Area } = MapView;
 
@@ -110,13 +111,14 @@ function OpenedMap({
   );
 
   const markedIds = new Set(marked.map(({ id }) => id));
-  const spots = index
-    .spotsIn(bounds, width)
-    .flatMap((spot) => index.without(spot, ({ id }) => markedIds.has(id), marked.length));
+  const inView = size ? index.spotsIn(bounds ?? fittedTo(size, initialBounds), size.width) : [];
+  const spots = inView.flatMap((spot) =>
+    index.without(spot, ({ id }) => markedIds.has(id), marked.length),
+  );
   return (
     <View
       style={styles.map}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
     >
       <MapView
         ref={camera}
