@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { countUnsent } from '@/services/core/outbox/status';
+import { listPins } from '@/services/entities/pins';
 import {
   listPlannedStops,
   listScheduled,
@@ -140,6 +141,23 @@ test('due stores are proposed with the most overdue first, and a missed or skipp
   expect(
     namesOf(proposeStops(await listScheduled(phone.store, planDay, day), { day, today: day })),
   ).toBe('CBA');
+});
+
+test('a store has the same text and place as a stop, a pin and a proposal', async () => {
+  const A = { address: '["1 \\ Café"]', lat: 41.123456789012344, lng: -0.000012345678901234568 };
+  const { phone, plan, planDay } = await setUp({
+    A: { ...A, visitWeekdays: [1, 4] },
+    B: { lat: null, lng: null, visitEveryWeeks: 2 },
+  });
+  await savePlans(phone.store, [plan('AB')]);
+
+  const [a, b] = await listPlannedStops(phone.store, planDay);
+  expect(a.address).toBe(A.address);
+  expect(await listPins(phone.store)).toContainEqual(a);
+  expect(await listScheduled(phone.store, planDay, planDay.day)).toMatchObject([
+    { ...a, visitWeekdays: [1, 4], lastDay: planDay.day },
+    { ...b, visitWeekdays: [], visitEveryWeeks: 2 },
+  ]);
 });
 
 test('optimising puts stops with no pin last, and says what it saved', async () => {

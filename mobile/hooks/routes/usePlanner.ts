@@ -5,20 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import {
-  listPlannedStops,
-  listScheduled,
+  getPlanning,
   proposeStops,
   savePlans,
   type DueStop,
   type Plan,
   type PlanDay,
+  type Planning,
   type RouteStop,
 } from '@/services/entities/plans';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useToday } from '../core/useToday';
 
 type Planner = {
-  query: UseQueryResult<RouteStop[]>;
+  query: UseQueryResult<Planning>;
   stops: RouteStop[];
   due: DueStop[];
   unsavedDays: number;
@@ -35,14 +35,14 @@ export function usePlanner({ userId, day }: PlanDay): Planner {
   const { notifyError } = useNotices();
   const today = useToday();
   const [plans, setPlans] = useState<Plan[]>([]);
-  const query = useLocalQuery(listPlannedStops, { userId, day });
-  const scheduled = useLocalQuery(listScheduled, { userId, day }, today).data;
+  const query = useLocalQuery(getPlanning, { userId, day }, today);
+  const scheduled = query.data?.scheduled;
   const proposed = useMemo(() => {
     const own = plans.filter((plan) => plan.userId === userId);
     return day < today ? [] : proposeStops(scheduled ?? [], { day, today }, own);
   }, [scheduled, plans, userId, day, today]);
 
-  const saved = query.data ?? [];
+  const saved = query.data?.saved ?? [];
   const planIn = (all: Plan[]): Plan =>
     all.find((plan) => plan.userId === userId && plan.day === day) ?? {
       userId,

@@ -10,6 +10,7 @@ import { matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
 import { visits } from '../tables/visits';
+import { packedRows } from './packedRows';
 import { servedBy } from './territories';
 
 export type Pin = Pick<Customer, 'id' | 'name' | 'address'> & Point;
@@ -22,7 +23,11 @@ const isPinned = and(eq(customers.deleted, false), sql`abs(${lat}) + abs(${lng})
 
 export async function listPins(store: Store, userId = store.userId): Promise<Pin[]> {
   const isServed = await servedBy(store, userId);
-  return store.db.select(pinFields).from(customers).where(and(isPinned, isServed)).orderBy(id);
+  const [found] = await store.db
+    .select({ pins: packedRows({ id, name, address, lat, lng }, id) })
+    .from(customers)
+    .where(and(isPinned, isServed));
+  return found?.pins as Pin[];
 }
 
 /** A customer that is on the day's route twice has the status of its later visit. */

@@ -15,6 +15,7 @@ import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
 import { visits, visitType } from '../tables/visits';
 import { workLabel } from './customers';
+import { packedRows } from './packedRows';
 import { servedBy } from './territories';
 import { listDayStops, nextOrder, removeVisit } from './visits';
 
@@ -28,6 +29,7 @@ export type Plan = PlanDay & {
   startedWith: string[];
 };
 type Scheduled = RouteStop & Schedule & { lastDay: string | null };
+export type Planning = { saved: RouteStop[]; scheduled: Scheduled[] };
 
 const { id, name, address, lat, lng, visitWeekdays, visitEveryWeeks } = customers;
 const stopFields = { id, name, address, lat, lng };
@@ -90,8 +92,9 @@ export async function listScheduled(
     )
     .orderBy(desc(visitedAt))
     .limit(1);
-  const rows = await store.db
-    .select({ ...stopFields, visitWeekdays, visitEveryWeeks, at: sql<string | null>`${lastVisit}` })
+  const schedule = { visitWeekdays, visitEveryWeeks, at: sql<string | null>`${lastVisit}` };
+  const [found] = await store.db
+    .select({ rows: packedRows({ ...stopFields, ...schedule }, customers.search) })
     .from(customers)
     .where(
       and(
@@ -99,9 +102,20 @@ export async function listScheduled(
         or(isNotNull(visitEveryWeeks), sql`${visitWeekdays} != '[]'`),
         await servedBy(store, userId),
       ),
-    )
-    .orderBy(customers.search);
-  return rows.map(({ at, ...row }) => ({ ...row, lastDay: at && dayOf(at) }));
+    );
+  return (found?.rows ?? []).map(({ at, ...row }) => ({ ...row, lastDay: at && dayOf(at) }));
+}
+
+/** In one read, so that the planner is drawn once. */
+export async function getPlanning(
+  store: Store,
+  planDay: PlanDay,
+  today: string,
+): Promise<Planning> {
+  return {
+    saved: await listPlannedStops(store, planDay),
+    scheduled: await listScheduled(store, planDay, today),
+  };
 }
 
 /** The stores to propose for a day, the most overdue first. Unsaved plans for earlier days count as visits. */
