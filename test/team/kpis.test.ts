@@ -90,9 +90,11 @@ test('sales are orders less cancellations, short deliveries and approved returns
   expect((await report(driver, 'kpis', { month })).sales_value).toBe(-20);
   const behind = await report(supervisor, 'sales', { ...monthRange(month), userId: rep.id });
   expect(behind.map(({ amount }) => amount)).toEqual([15, -5, -10, 40]);
-  expect(await report(supervisor, 'sales/products', monthRange(month))).toMatchObject([
-    { name: 'Cola', qty: 13, amount: 65 },
-  ]);
+  const products = await report(supervisor, 'sales/products', monthRange(month));
+  expect(products).toMatchObject([{ name: 'Cola', qty: 13, amount: 65 }]);
+  expect(await report(server.admin, 'sales/products', monthRange(month))).toContainEqual(
+    products[0],
+  );
 });
 
 test('visits count once a store and local day; strike rate and adherence count each', async () => {
