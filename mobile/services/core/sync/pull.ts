@@ -19,8 +19,8 @@ import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
 
 /** A tap waits behind at most one page being applied. */
 const PAGE_SIZE = 500;
-/** Nobody can tap during the first sync, and fewer commits make it quicker. */
-const FIRST_PAGE_SIZE = 2000;
+/** Nobody can tap during the first sync, and fewer commits make it quicker. Memory sets the limit. */
+const FIRST_PAGE_SIZE = 1600;
 
 async function confirm(db: Db, { tables, more }: PullPage): Promise<void> {
   if (!(await db.select().from(unconfirmed).limit(1).get())) return;
