@@ -5,8 +5,12 @@ import type { Kpi } from './kpis.ts';
 
 // Each KPI is defined here alone.
 
-/** When the visit `v` was made or, failing that, was to be. */
-export const VISIT_TIME_SQL = `coalesce(v."checkInAt", v."checkOutAt", v."plannedAt")`;
+/** When a visit was made or, failing that, was to be. Both databases index these very words. */
+export function visitTimeSql(alias: string): string {
+  return `coalesce(${alias}."checkInAt", ${alias}."checkOutAt", ${alias}."plannedAt")`;
+}
+
+export const VISIT_TIME_SQL = visitTimeSql('v');
 
 /** All that adds to sales or takes from them. A short delivery lowers its order, on the order's day. */
 export const SALES_SQL = `

@@ -1,5 +1,6 @@
 import {
   lineTotal,
+  visitTimeSql,
   type Company,
   type ExportKind,
   type Fields,
@@ -43,7 +44,7 @@ const PRODUCT = { productId: lookUp('product', 'sku'), productName: lookUp('prod
 const USER = { userName: lookUp('user', 'name') };
 const INVOICE = { invoiceNumber: lookUp('invoice', 'number') };
 const INVOICE_DAY = `coalesce(r."issueDate", r."dueDate")`;
-const VISIT_TIME = 'coalesce(r."checkInAt", r."checkOutAt", r."plannedAt")';
+const VISIT_TIME = visitTimeSql('r');
 
 export const LAYOUTS: Record<ExportKind, Layout> = {
   customers: {
