@@ -1,6 +1,6 @@
 import { latitude, longitude, RADIANS_PER_DEGREE } from '@shelfround/domain';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { formatPoint } from '@/utils/format';
 import { SIGNALS, useConditions } from './conditions';
 

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { t } from '.';
 
 /** Words a schema's complaint about one field. A rule that has its own message keeps it. */

@@ -8,7 +8,7 @@ import type {
   TableRow,
 } from '@shelfround/domain';
 import * as domain from '@shelfround/domain';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 type Entry = { entity: string; key: string; record: Fields | null; stamp: number };
 

@@ -16,7 +16,7 @@ import {
   type PushReply,
   type PushRequest,
 } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { TEST_TERRITORY } from '../testLogins.ts';
 import { FAKE_USERS, FakeAccounts } from './accounts.ts';
 import { FakeMedia } from './media.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { requiredText } from './fields.ts';
 import { credentialsSchema } from './session.ts';
 import { password } from './user.ts';

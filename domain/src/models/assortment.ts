@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { derivedId } from '../rules/ids.ts';
 import { id, recordFields, requiredText } from './fields.ts';
 

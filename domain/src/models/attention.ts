@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, maybe, money, recordFields, text } from './fields.ts';
 
 export const ATTENTION_KINDS = [

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, money, recordFields } from './fields.ts';
 
 /** A customer's unused credit. Only the server writes it. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, maybe, money, placeFields, recordFields, requiredText, text } from './fields.ts';
 
 export const MAX_CONTACTS = 20;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, instant, maybe, money, placeFields, recordFields, text } from './fields.ts';
 import { stockFigure } from './stock.ts';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, instant, maybe, placeFields, recordFields, text } from './fields.ts';
 import { handoverSchema } from './handover.ts';
 import { MAX_LINES, orderLineSchema } from './order.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, maybe, money, placeFields, recordFields, requiredText, text } from './fields.ts';
 
 const odometer = z.int().min(0).max(9_999_999);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, requiredText } from './fields.ts';
 
 /** These are exported as they stand now. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { decimalPlaces } from '../rules/money.ts';
 
 export const id = z.guid().toLowerCase();

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, maybe, requiredText } from './fields.ts';
 
 /** What a delivery or a van sale carries so that the server makes the same moves and invoice as the phone showed. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The fields that a file's columns can be matched to, in the order that they are shown. */
 export const IMPORT_FIELDS = {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, maybe, money, recordFields, requiredText } from './fields.ts';
 import { MAX_LINES, orderLineSchema } from './order.ts';
 

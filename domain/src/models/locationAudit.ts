@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, maybe } from './fields.ts';
 import { visitWorkFields } from './visitWork.ts';
 

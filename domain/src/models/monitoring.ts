@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { hasDistinct } from '../rules/collections.ts';
 import { id, instant, maybe, recordFields, requiredText, text } from './fields.ts';
 import { visitWorkFields } from './visitWork.ts';

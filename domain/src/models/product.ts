@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { maybe, money, recordFields, requiredText, text } from './fields.ts';
 
 export const productSchema = z.object({

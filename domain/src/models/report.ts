@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Attachment } from './attachment.ts';
 import { day, id, text } from './fields.ts';
 import type { LocationAudit } from './locationAudit.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, maybe, money, placeFields, quantity, recordFields, text } from './fields.ts';
 
 export const RETURN_REASONS = ['damaged', 'expired', 'wrong_item', 'other'] as const;

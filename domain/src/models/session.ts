@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { requiredText, text } from './fields.ts';
 import { loginName, type Role } from './user.ts';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, maybe, recordFields, requiredText, text } from './fields.ts';
 
 /** In the order in which a visit with no template offers them. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, maybe, placeFields, recordFields, requiredText, text } from './fields.ts';
 
 export const MAX_STOCK = 9_999_999;

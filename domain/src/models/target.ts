@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, money, recordFields } from './fields.ts';
 
 export const TARGET_METRICS = [

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { day, id, maybe, recordFields, requiredText } from './fields.ts';
 
 export const taskSchema = z.object({

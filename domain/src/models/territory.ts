@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, latitude, longitude, maybe, recordFields, requiredText } from './fields.ts';
 
 const position = z.tuple([longitude, latitude], z.number());

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, recordFields, requiredText } from './fields.ts';
 
 export const ROLES = ['rep', 'driver', 'warehouse', 'supervisor', 'admin'] as const;

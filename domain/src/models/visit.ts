@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, instant, latitude, longitude, maybe, recordFields, text } from './fields.ts';
 
 export const VISIT_FLAGS = [

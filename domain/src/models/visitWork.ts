@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { id, instant, placeFields, recordFields } from './fields.ts';
 
 /** The fields of everything that is recorded during a visit. The server fills in the last three. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MAX_NESTING } from '../models/sync.ts';
 import { polygonSchema, type Polygon } from '../models/territory.ts';
 import { joinPolygons, piecesOf } from './borders.ts';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { Fields } from '../models/sync.ts';
 
 /** A rule said no. The message is for the user; the code is for programs and translations. */

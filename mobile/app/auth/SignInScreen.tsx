@@ -1,7 +1,7 @@
 import { credentialsSchema } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button } from '@/components/buttons/Button';
 import { PasswordField, TextField } from '@/components/form/TextField';
 import { Doorway } from '@/components/layout/Doorway';

@@ -3,7 +3,7 @@ import { planogramSchema, type Planogram, type Slot } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { CUSTOMERS } from '@/components/dialogs/pickerSources';
 import { FormScreen } from '@/components/form/FormScreen';
 import { PickerField } from '@/components/form/PickerField';

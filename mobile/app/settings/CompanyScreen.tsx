@@ -1,7 +1,7 @@
 import { companySettingsSchema } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { NumberField } from '@/components/form/NumberField';

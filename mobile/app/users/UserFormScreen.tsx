@@ -3,7 +3,7 @@ import { newUserSchema, ROLES, type UserAccount, type UserChange } from '@shelfr
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { TERRITORIES } from '@/components/dialogs/pickerSources';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { FormScreen } from '@/components/form/FormScreen';

@@ -2,7 +2,7 @@ import { hasPin, latitude, longitude, Refusal, type Point } from '@shelfround/do
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as z from 'zod';
 import { useDevice } from '@/context/device';
 import type { CustomerForm } from '@/hooks/customers/useCustomerForm';
 import { askForFix } from '@/services/core/position';

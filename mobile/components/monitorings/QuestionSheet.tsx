@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { Button } from '../buttons/Button';
 import { Sheet } from '../dialogs/Sheet';

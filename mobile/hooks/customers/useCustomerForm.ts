@@ -1,6 +1,6 @@
 import { customerSchema, text, type Customer } from '@shelfround/domain';
 import type { UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useProfile } from '@/context/session';
 import { t } from '@/locales';
 import { useSchemaForm } from '../core/useSchemaForm';

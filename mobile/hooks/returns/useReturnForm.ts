@@ -1,6 +1,6 @@
 import { quantity, returnableQty, returnSchema, returnValue } from '@shelfround/domain';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { useProfile, useSession } from '@/context/session';
 import { findProduct } from '@/services/entities/products';
 import { findSale, listReturnInvoices, type ReturnValues } from '@/services/entities/returns';

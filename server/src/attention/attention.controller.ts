@@ -11,7 +11,7 @@ import {
   type Ruling,
   type Seals,
 } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { AttentionService } from './attention.service.ts';

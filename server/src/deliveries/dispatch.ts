@@ -7,7 +7,7 @@ import {
   type Fields,
 } from '@shelfround/domain';
 import { Not, type EntityManager } from 'typeorm';
-import { z } from 'zod';
+import * as z from 'zod';
 import { coversTerritory, loadCaller } from '../auth/caller.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import { OrderEntity } from '../orders/order.entity.ts';

@@ -8,7 +8,7 @@ import {
   type ExportKind,
 } from '@shelfround/domain';
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { ExportsService } from './exports.service.ts';

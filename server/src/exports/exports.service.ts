@@ -9,7 +9,7 @@ import {
 } from '@shelfround/domain';
 import { Semaphore } from 'async-mutex';
 import { DataSource } from 'typeorm';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { Caller } from '../auth/caller.ts';
 import { CUSTOMER_SCOPE } from '../customers/customer-access.ts';
 import { Directory } from '../imports/kinds/references.ts';

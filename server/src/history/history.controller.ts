@@ -1,7 +1,7 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { text, type HistoryEntry } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Allow } from '../auth/access.decorators.ts';
 import { HistoryEntryEntity } from './history-entry.entity.ts';
 

@@ -8,7 +8,7 @@ import {
   type ImportResult,
 } from '@shelfround/domain';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { csvFile } from '../exports/csv-file.ts';

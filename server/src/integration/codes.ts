@@ -1,5 +1,5 @@
 import { orderLineSchema } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { lookUp } from '../database/look-up.ts';
 import { QUESTION_LABEL } from '../monitorings/question-label.ts';
 

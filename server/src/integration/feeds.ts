@@ -12,7 +12,7 @@ import {
   stockMoveSchema,
   visitSchema,
 } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const FEEDS = {
   customers: { recordType: 'customer', schema: customerSchema },

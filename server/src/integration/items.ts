@@ -1,5 +1,5 @@
 import { Refusal } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { quote, type RefusedRow } from '../imports/faults.ts';
 import { fieldOf, type Entry, type Kind, type Values } from '../imports/kinds/kind.ts';
 import { readJsonValue } from '../imports/reading/cells.ts';

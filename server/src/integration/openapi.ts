@@ -1,6 +1,6 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiBody, ApiOkResponse, ApiOperation, ApiParam, type SchemaObject } from '@nestjs/swagger';
-import { z } from 'zod';
+import * as z from 'zod';
 import { KINDS } from '../imports/kinds/index.ts';
 import type { FieldRule } from '../imports/kinds/kind.ts';
 import { codesOf } from './codes.ts';

@@ -1,7 +1,7 @@
 import { Body, Controller, HttpCode, Param, Post } from '@nestjs/common';
 import { ApiTags } from '@nestjs/swagger';
 import { id, type Fields, type OpResult } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { AllowKey } from '../auth/access.decorators.ts';
 import { FeedsService } from './feeds.service.ts';
 import { ApiReply, feedItemSchema } from './openapi.ts';

@@ -7,7 +7,7 @@ import {
   type ImportResult,
   type PullRequest,
 } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { AllowKey, KeyMakerId } from '../auth/access.decorators.ts';
 import { toErrors, type RefusedRow } from '../imports/faults.ts';
 import { KINDS } from '../imports/kinds/index.ts';

@@ -1,6 +1,6 @@
 import { id, maybe, parseOrRefuse, sumMoney, type Invoice } from '@shelfround/domain';
 import type { EntityManager } from 'typeorm';
-import { z } from 'zod';
+import * as z from 'zod';
 import { loadRows } from '../database/bulk.ts';
 import { missingRecord } from '../sync/push/waiting.ts';
 import type { OpContext } from '../sync/record-type.ts';

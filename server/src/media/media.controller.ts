@@ -11,7 +11,7 @@ import {
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import { fileTooLarge, id, MAX_FILE_BYTES, parseOrRefuse, ROLES } from '@shelfround/domain';
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { readForm } from '../http/multipart.ts';

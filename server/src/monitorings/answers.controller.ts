@@ -1,7 +1,7 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { answerSchema, forbidden, OFFICE, type Answer } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import { coversTerritory, type Caller } from '../auth/caller.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';

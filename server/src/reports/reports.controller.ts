@@ -30,7 +30,7 @@ import {
   type VisitReview,
 } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Allow, CurrentCaller } from '../auth/access.decorators.ts';
 import type { Caller } from '../auth/caller.ts';
 import { listAnswers, summariseAnswers } from './answers.ts';

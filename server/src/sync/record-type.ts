@@ -1,6 +1,6 @@
 import type { Fields, Op, OpKind, Role, StatusTable } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral, ObjectType } from 'typeorm';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { Caller } from '../auth/caller.ts';
 import type { Scope } from './scopes.ts';
 

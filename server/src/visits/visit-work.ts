@@ -8,7 +8,7 @@ import {
   isVisitOpen,
 } from '@shelfround/domain';
 import { Index } from 'typeorm';
-import { z } from 'zod';
+import * as z from 'zod';
 import { requireCustomer, requireOwner } from '../customers/customer-access.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import {

@@ -6,7 +6,7 @@ import {
   type AssortmentItem,
   type ImportField,
 } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { AssortmentItemEntity } from '../../assortments/assortment-item.entity.ts';
 import { AssortmentEntity } from '../../assortments/assortment.entity.ts';
 import { upsertRows } from '../../database/bulk.ts';

@@ -1,5 +1,5 @@
 import { invoiceSchema, money, type Fields, type ImportField } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import { InvoiceEntity } from '../../invoices/invoice.entity.ts';
 import { RowFault } from '../faults.ts';
 import type { Kind, Values } from './kind.ts';

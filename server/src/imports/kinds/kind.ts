@@ -1,6 +1,6 @@
 import { Refusal, type Fields } from '@shelfround/domain';
 import type { EntityManager, ObjectType } from 'typeorm';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { RecordEntity } from '../../database/columns.ts';
 import { quote, RowFault, type RefusedRow } from '../faults.ts';
 import type { RowList } from '../row-list.ts';

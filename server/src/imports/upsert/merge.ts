@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Fields } from '@shelfround/domain';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { RecordEntity } from '../../database/columns.ts';
 import { quote, RowFault } from '../faults.ts';
 import type { Identified, Kind, Value, Values } from '../kinds/kind.ts';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The ids that a batch names, by field. Those of one field are likely to be wanted together. */
 export class NamedIds {

@@ -9,7 +9,7 @@ import {
   type PushRequest,
 } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Caller } from '../../auth/caller.ts';
 import { SyncClockEntity } from '../log/sync-clock.entity.ts';
 import { RecordTypes } from '../record-types.ts';
