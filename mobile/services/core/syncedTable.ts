@@ -1,7 +1,7 @@
 import { chunks, foldText, type Fields } from '@shelfround/domain';
 import { getTableColumns, getTableName, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { SqlValue } from '../device/sqlite';
 import type { Db } from './database';
 import { isIn } from './queries';
@@ -48,23 +48,31 @@ export async function readRows<T extends Fields>(
   return (await db.select(fields).from(type.table).where(isIn(type.key, ids))) as T[];
 }
 
+function namesOf(columns: SQLiteColumn[], prefix = ''): string {
+  return `(${columns.map(({ name }) => `${prefix}"${name}"`).join()})`;
+}
+
 /** Bypasses drizzle's builder, which takes longer than SQLite does on thousands of rows. */
 export async function replaceRows<Row>(
   db: Db,
-  { table }: SyncedTable,
+  { table, key }: SyncedTable,
   rows: readonly Row[],
   readerOf: (column: SQLiteColumn) => (row: Row) => SqlValue,
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.values(getTableColumns(table));
   const readers = columns.map(readerOf);
-  const insert = `insert or replace into "${getTableName(table)}" (${columns.map(({ name }) => `"${name}"`).join()}) values `;
+  const insert = `insert or replace into "${getTableName(table)}" ${namesOf(columns)} values `;
   const placeholders = `(${columns.map(() => '?').join()})`;
+  const others = columns.filter((column) => column !== key);
+  const [held, sent] = [namesOf(others), namesOf(others, 'excluded.')];
+  // A phone's own work comes back in the reply and again in the next pull, mostly unchanged.
+  const orUpdate = ` on conflict do update set ${held} = ${sent} where ${held} is not ${sent}`;
 
   for (const chunk of chunks(rows, ROWS_PER_INSERT)) {
     const params: SqlValue[] = [];
     for (const row of chunk) for (const read of readers) params.push(read(row));
-    await db.raw(insert + chunk.map(() => placeholders).join(), params);
+    await db.raw(insert + chunk.map(() => placeholders).join() + orUpdate, params);
   }
 }
 

@@ -1,5 +1,5 @@
 import { groupBy, type Fields, type RecordSet, type RecordTable } from '@shelfround/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, ne, notExists, sql } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
 import { localChanges, outbox, serverCopies } from '../../tables/sync';
 import type { Db } from '../database';
@@ -24,6 +24,7 @@ function withChanges(record: Fields | null, changes: Change[]): Fields | null {
 }
 
 async function storedCopies(db: Db, type: SyncedTable, ids: string[]): Promise<Copies> {
+  if (ids.length === 0) return new Map();
   const rows = await db
     .select()
     .from(serverCopies)
@@ -32,12 +33,8 @@ async function storedCopies(db: Db, type: SyncedTable, ids: string[]): Promise<C
 }
 
 /** Keeps the copies that are still needed, and turns each of `rows` into what the phone shows. */
-async function overlayUnsent(
-  db: Db,
-  type: SyncedTable,
-  ids: string[],
-  rows: Copies,
-): Promise<void> {
+async function overlayUnsent(db: Db, type: SyncedTable, rows: Copies): Promise<void> {
+  const ids = [...rows.keys()];
   const changes = await db
     .select({ recordId: localChanges.recordId, patch: localChanges.patch, status: outbox.status })
     .from(localChanges)
@@ -64,6 +61,28 @@ async function overlayUnsent(
   }
 }
 
+type Touched = [entity: string, recordId: string, isAcceptedOwn: 0 | 1 | null];
+
+/** Gives the rows that these ops changed, and forgets the changes of those that are done with. */
+async function takeChanges(db: Db, opIds: string[]): Promise<Touched[]> {
+  if (opIds.length === 0) return [];
+  const { opId, entity, recordId } = localChanges;
+  const [isTheirs, isItsOp] = [isIn(opId, opIds), eq(outbox.id, opId)];
+  const isAcceptedOwn = sql`${and(eq(outbox.status, 'accepted'), eq(outbox.recordId, recordId))}`;
+  const touched = await db
+    .select({ entity, recordId, isAcceptedOwn })
+    .from(localChanges)
+    .leftJoin(outbox, isItsOp)
+    .where(isTheirs)
+    .values();
+  const unsent = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(isItsOp, ne(outbox.status, 'accepted')));
+  await db.delete(localChanges).where(and(isTheirs, notExists(unsent)));
+  return touched as Touched[];
+}
+
 type News = {
   records?: RecordSet;
   tables?: Record<string, RecordTable>;
@@ -77,29 +96,7 @@ export async function reconcile(
   db: Db,
   { records = {}, tables = {}, removed = {}, touchedBy = [] }: News,
 ): Promise<void> {
-  const { opId, entity, recordId } = localChanges;
-  const touched =
-    touchedBy.length === 0
-      ? []
-      : await db
-          .select({
-            change: { opId, entity, recordId },
-            status: outbox.status,
-            ownId: outbox.recordId,
-          })
-          .from(localChanges)
-          .leftJoin(outbox, eq(outbox.id, localChanges.opId))
-          .where(isIn(localChanges.opId, touchedBy))
-          .orderBy(outbox.position);
-  const done = touched.filter(({ status }) => status === 'accepted' || status === null);
-  if (done.length > 0)
-    await db.delete(localChanges).where(
-      isIn(
-        localChanges.opId,
-        done.map(({ change }) => change.opId),
-      ),
-    );
-  const touchedByEntity = groupBy(touched, ({ change }) => change.entity);
+  const touched = groupBy(await takeChanges(db, touchedBy), ([entity]) => entity);
   const withCopies = new Set(
     (await db.selectDistinct({ entity: serverCopies.entity }).from(serverCopies)).map(
       (copy) => copy.entity,
@@ -107,26 +104,22 @@ export async function reconcile(
   );
 
   for (const type of SYNCED_TABLES) {
-    const sent: Copies = new Map(removed[type.name]?.map((id) => [id, null]));
-    const add = (record: Fields): unknown => sent.set(keyOf(type, record), record);
+    const rows: Copies = new Map(removed[type.name]?.map((id) => [id, null]));
+    const add = (record: Fields): unknown => rows.set(keyOf(type, record), record);
     records[type.name]?.forEach(add);
     const table = tables[type.name];
     if (table && !withCopies.has(type.name)) await writeTable(db, type, table);
     else table?.rows.forEach((row) => add(recordOf(type, table, row)));
-    const changes = touchedByEntity.get(type.name) ?? [];
+    const changes = touched.get(type.name) ?? [];
+    if (rows.size + changes.length === 0) continue;
 
-    let rows = sent;
-    if (withCopies.has(type.name) && sent.size + changes.length > 0) {
-      const copies = await storedCopies(db, type, [
-        ...sent.keys(),
-        ...changes.map(({ change }) => change.recordId),
-      ]);
+    if (withCopies.has(type.name)) {
       // The server sends back an accepted op's record unless it is gone, or no longer this user's to see.
-      for (const { change, status, ownId } of changes) {
-        if (status === 'accepted' && ownId === change.recordId) copies.set(ownId, null);
-      }
-      rows = new Map([...copies, ...sent]);
-      await overlayUnsent(db, type, [...copies.keys()], rows);
+      for (const [, id, isAcceptedOwn] of changes)
+        if (isAcceptedOwn && !rows.has(id)) rows.set(id, null);
+      const unnamed = changes.map(([, id]) => id).filter((id) => !rows.has(id));
+      (await storedCopies(db, type, unnamed)).forEach((copy, id) => rows.set(id, copy));
+      await overlayUnsent(db, type, rows);
     }
     await deleteRows(
       db,

@@ -1,4 +1,11 @@
-import { chunks, parseOrRefuse, Refusal, type Fields, type OpKind } from '@shelfround/domain';
+import {
+  chunks,
+  parseOrRefuse,
+  Refusal,
+  timedId,
+  type Fields,
+  type OpKind,
+} from '@shelfround/domain';
 import { eq, sql } from 'drizzle-orm';
 import { localChanges, outbox, serverCopies } from '../../tables/sync';
 import type { Store } from '../store';
@@ -80,7 +87,7 @@ async function enqueue(tx: Store, type: SyncedTable, op: OpKind, writes: Write[]
   for (const chunk of chunks(writes, OPS_PER_INSERT)) {
     const ops = chunk.map((write) => ({
       ...write,
-      opId: tx.newId(),
+      opId: timedId(tx.newId()),
       recordId: keyOf(type, write.payload),
     }));
     await tx.db.insert(outbox).values(
@@ -146,7 +153,7 @@ async function correctRefusedCreate(
   const refused = (await listFailuresOf(tx, recordId)).find(({ op }) => op === 'create');
   if (!refused) return false;
 
-  const id = tx.newId();
+  const id = timedId(tx.newId());
   await tx.db
     .update(outbox)
     .set({ id, payload: record, status: 'queued', attempts: 0 })

@@ -1,4 +1,4 @@
-import { awaitsOffice, Refusal } from '@shelfround/domain';
+import { awaitsOffice, Refusal, timedId } from '@shelfround/domain';
 import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 import { heldFiles } from '../../tables/attachments';
 import { localChanges, outbox, refusedOpType, type OutboxOp } from '../../tables/sync';
@@ -63,7 +63,7 @@ export async function withdraw(tx: Store, { id, label }: OutboxOp): Promise<void
   await tx.db.insert(outbox).values({
     // Ahead of the whole queue, since any op in it could wake the refused one.
     position: sql`(select coalesce(min(position), 0) - 1 from ${outbox})`,
-    id: tx.newId(),
+    id: timedId(tx.newId()),
     entity: refusedOpType.name,
     op: 'update',
     recordId: id,
