@@ -7,7 +7,7 @@ import { DataSource, LessThan, Not, type EntityManager } from 'typeorm';
 import { loadCaller } from '../auth/caller.ts';
 import { asRefusal } from '../database/errors.ts';
 import { standingVerdicts } from '../sync/push/verdicts.ts';
-import type { Job } from '../sync/push/op-runner.ts';
+import type { Job } from '../sync/push/op-context.ts';
 import { OpsService } from '../sync/push/ops.service.ts';
 import { Waiting } from '../sync/push/waiting.ts';
 import { DecisionEntity } from './decision.entity.ts';

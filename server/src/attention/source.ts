@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { AttentionItem, Fields, OpKind, Ruling } from '@shelfround/domain';
 import type { EntityManager, ObjectLiteral, ObjectType, SelectQueryBuilder } from 'typeorm';
 import type { Caller } from '../auth/caller.ts';
-import type { Job } from '../sync/push/op-runner.ts';
+import type { Job } from '../sync/push/op-context.ts';
 import type { RecordTypes } from '../sync/record-types.ts';
 
 const MAX_ITEMS_OF_A_KIND = 500;

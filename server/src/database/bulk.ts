@@ -1,34 +1,7 @@
 import type { EntityManager, EntityMetadata, EntityTarget, ObjectLiteral } from 'typeorm';
+import { wireColumns, type Column } from './wire-sql.ts';
 
 // Many rows in one statement: several times quicker than building entities.
-
-type Column = EntityMetadata['columns'][number];
-
-function wireValue({ databaseName, type }: Column): string {
-  return type === 'timestamptz'
-    ? `to_char(r."${databaseName}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : `r."${databaseName}"`;
-}
-
-/** A select list over the alias `r` that gives each field as it is on the wire. */
-export function wireColumns(metadata: EntityMetadata, fields?: readonly string[]): string {
-  return metadata.columns
-    .filter(({ propertyName, isSelect }) => fields?.includes(propertyName) ?? isSelect)
-    .map((column) => `${wireValue(column)} AS "${column.propertyName}"`)
-    .join(', ');
-}
-
-/** SQL over `r` that gives these fields as a `TableRow`. */
-export function tableRow(metadata: EntityMetadata, fields: readonly string[]): string {
-  const values = fields.map((field) => {
-    const column = metadata.findColumnWithPropertyName(field) as Column;
-    const value = wireValue(column);
-    if (column.isArray) return `to_json(${value})::text`;
-    if (column.type === 'jsonb') return `${value}::text`;
-    return column.type === 'boolean' ? `${value}::int` : value;
-  });
-  return `json_build_array(${values.join()})`;
-}
 
 /**
  * SQL over `r`: the column is one of the JSON list in $1. Given a plain array, the planner would
@@ -86,11 +59,11 @@ export async function deleteRows(
 function listOf({ type, isArray, propertyName }: Column, rows: readonly ObjectLiteral[]): unknown {
   const values = rows.map((row): unknown => row[propertyName] ?? null);
   if (type === 'text') return values;
-  if (type === 'jsonb') return values.map((one) => (one === null ? one : JSON.stringify(one)));
+  if (type === 'jsonb') return JSON.stringify(values);
   // A parameter's lists cannot differ in length, so each list of ids goes as text.
-  if (isArray) return values.map((ids) => ids && `{${(ids as string[]).join()}}`);
+  const items = isArray ? values.map((ids) => ids && `{${(ids as string[]).join()}}`) : values;
   // Nothing else needs escaping, and this is several times quicker than the driver.
-  return `{${JSON.stringify(values).slice(1, -1)}}`;
+  return `{${JSON.stringify(items).slice(1, -1)}}`;
 }
 
 async function writeRows<T extends ObjectLiteral>(
@@ -107,6 +80,7 @@ async function writeRows<T extends ObjectLiteral>(
   const names = columns.map(({ databaseName }) => `"${databaseName}"`);
   const lists = columns.map((column, at) => {
     const type = driver.normalizeType(column);
+    if (type === 'jsonb') return `nullif(jsonb_array_elements($${at + 1}), 'null')`;
     return column.isArray
       ? `unnest($${at + 1}::text[])::${type}[]`
       : `unnest($${at + 1}::${type}[])`;

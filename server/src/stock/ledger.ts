@@ -9,7 +9,8 @@ import {
   type StockMove,
 } from '@shelfround/domain';
 import type { EntityManager } from 'typeorm';
-import { insertRows, upsertRows, wireColumns } from '../database/bulk.ts';
+import { insertRows, upsertRows } from '../database/bulk.ts';
+import { wireColumns } from '../database/wire-sql.ts';
 import { ProductEntity } from '../products/product.entity.ts';
 import { LocationEntity } from './location.entity.ts';
 import { StockItemEntity } from './stock-item.entity.ts';

@@ -1,7 +1,8 @@
 import { Injectable, type Provider } from '@nestjs/common';
 import { DataSource, type ObjectLiteral, type ObjectType } from 'typeorm';
-import { isGiven, tableRow, wireColumns } from '../database/bulk.ts';
+import { isGiven } from '../database/bulk.ts';
 import { referenceOf } from '../database/columns.ts';
+import { tableRow, wireColumns } from '../database/wire-sql.ts';
 import type { RecordType, SyncedRecord } from './record-type.ts';
 
 /** A record type with what its entity's metadata tells. */

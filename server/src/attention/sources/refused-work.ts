@@ -11,7 +11,7 @@ import { Any, In, Not } from 'typeorm';
 import { InvoiceEntity } from '../../invoices/invoice.entity.ts';
 import { SettingEntity } from '../../settings/setting.entity.ts';
 import { openRefusals } from '../../sync/push/verdicts.ts';
-import type { Job } from '../../sync/push/op-runner.ts';
+import type { Job } from '../../sync/push/op-context.ts';
 import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
 import { ownJob, type AttentionSource, type Desk, type Found } from '../source.ts';
 import { goodsLabels } from './goods-labels.ts';

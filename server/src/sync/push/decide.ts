@@ -10,7 +10,7 @@ import {
   type Op,
   type OpKind,
 } from '@shelfround/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { OpContext, SyncedRecord, WriteRules } from '../record-type.ts';
 import type { KnownType } from '../record-types.ts';
 import { missingRecord } from './waiting.ts';
@@ -91,7 +91,7 @@ export async function decide(
   if (stored) await rules.authorize?.(stored, op);
   if (isRepeat) return stored;
 
-  const merged = { ...stored, ...sentFields(rules, op), ...(await rules.serverFields?.(op)) };
+  const merged = Object.assign({}, stored, sentFields(rules, op), await rules.serverFields?.(op));
   const parsed = parseOrRefuse(type.schema, merged);
   const record = stored ? { ...stored, ...parsed } : parsed;
   for (const { field, entity } of type.references) {

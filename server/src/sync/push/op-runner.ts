@@ -1,5 +1,5 @@
 import { Logger } from '@nestjs/common';
-import { groupBy, Refusal, type Op } from '@shelfround/domain';
+import { groupBy, Refusal } from '@shelfround/domain';
 import {
   ILike,
   IsNull,
@@ -8,26 +8,17 @@ import {
   TypeORMError,
   type EntityManager,
   type ObjectLiteral,
-  type ObjectType,
 } from 'typeorm';
-import type { Caller } from '../../auth/caller.ts';
 import { asRefusal } from '../../database/errors.ts';
-import type { Condition, JustRefused, OpContext, SyncedRecord } from '../record-type.ts';
-import type { KnownType, RecordTypes } from '../record-types.ts';
+import type { JustRefused, SyncedRecord } from '../record-type.ts';
+import type { RecordTypes } from '../record-types.ts';
 import type { RecordRef } from './applied-op.entity.ts';
-import { cappedTime, decide, kindOf, targetOf } from './decide.ts';
+import { decide, targetOf } from './decide.ts';
+import { JobContext, type Batch, type Job, type Target } from './op-context.ts';
 import { RefusedOpEntity } from './refused-op.entity.ts';
 import { RowBuffer } from './row-buffer.ts';
 import { missingRecord, Waiting } from './waiting.ts';
 
-/** An op with the user in whose name it is judged. */
-export type Job = {
-  op: Op;
-  caller: Caller;
-  overriddenBy?: Caller;
-  /** Its refusal undoes the whole transaction. */
-  isVital?: boolean;
-};
 export type Taken = {
   /** The op's own record, then the others that it wrote. */
   touched: RecordRef[];
@@ -37,13 +28,11 @@ export type Taken = {
 };
 export type Verdict = Taken | Refusal;
 
-type Target = { type: KnownType; id: string };
-
 const CHECK_CONSTRAINTS = 'SET CONSTRAINTS ALL IMMEDIATE; SET CONSTRAINTS ALL DEFERRED';
 const OWN_NOTES = 'FROM change_note WHERE "transactionId" = txid_current()';
 
-/** PostgreSQL writes the rows of this many ops while the next are judged. */
-const OPS_PER_WRITE = 170;
+/** PostgreSQL writes this many rows of a table while the next ops are judged. */
+const ROWS_PER_WRITE = 100;
 
 const logger = new Logger('Push');
 
@@ -58,12 +47,10 @@ function refusalFor(error: unknown): Refusal | undefined {
  * Applies ops in order, inside a transaction. Their rows are written in bulk; only an op that
  * asks for the database, or every op if `oneByOne`, gets a savepoint.
  */
-export class OpRunner {
-  private readonly rows: RowBuffer;
-  /** The other records that the op being judged changes. */
-  private changed: (Target & { row: ObjectLiteral })[] = [];
-  private readonly takenOpIds = new Set<string>();
-  private readonly refusedOps: JustRefused[] = [];
+export class OpRunner implements Batch {
+  readonly rows: RowBuffer;
+  readonly takenOpIds = new Set<string>();
+  readonly refusedOps: JustRefused[] = [];
   /** While an op has a savepoint: the last change note written before it. */
   private noteMark: string | undefined;
   /** The records whose create was left waiting in this run. */
@@ -71,14 +58,15 @@ export class OpRunner {
 
   constructor(
     private readonly manager: EntityManager,
-    private readonly types: RecordTypes,
+    readonly types: RecordTypes,
     private readonly oneByOne: boolean,
   ) {
     this.rows = new RowBuffer(manager, types);
   }
 
+  /** The last rows are still being written when it returns: await `rows.written` too. */
   async run(jobs: readonly Job[]): Promise<Map<Job, Verdict>> {
-    const targets = new Map(jobs.map((job) => [job, this.locate(job.op)]));
+    const targets = new Map(jobs.map((job) => [job, this.locate(job)]));
     const found = [...targets.values()].filter(
       (target): target is Target => !(target instanceof Refusal),
     );
@@ -92,13 +80,14 @@ export class OpRunner {
     try {
       for (const [job, target] of targets) {
         verdicts.set(job, target instanceof Refusal ? target : await this.judge(job, target));
-        if (verdicts.size % OPS_PER_WRITE === 0) this.rows.startWriting();
+        this.rows.startWriting(ROWS_PER_WRITE);
       }
-      this.rows.startWriting();
-    } finally {
+    } catch (error) {
       // A failed write fails every statement after it, so its error is the one to throw.
       await this.rows.written;
+      throw error;
     }
+    this.rows.startWriting();
     for (const [job, target] of targets) {
       const verdict = verdicts.get(job) as Verdict;
       if (!(verdict instanceof Refusal || target instanceof Refusal))
@@ -107,7 +96,16 @@ export class OpRunner {
     return verdicts;
   }
 
-  private locate(op: Op): Target | Refusal {
+  async read(): Promise<EntityManager> {
+    await this.rows.flush();
+    return this.manager;
+  }
+
+  database(): Promise<EntityManager> {
+    return this.openSavepoint();
+  }
+
+  private locate({ op }: Job): Target | Refusal {
     const type = this.types.find('name', op.entity);
     if (!type) return new Refusal('unknown_entity', `There is no entity "${op.entity}".`, 400);
     try {
@@ -120,7 +118,6 @@ export class OpRunner {
 
   private async judge(job: Job, { type, id }: Target): Promise<Verdict> {
     const stored = (await this.rows.find(type, id)) as SyncedRecord | undefined;
-    const provided = stored ? [] : [id];
     try {
       // Taken now, such an op would be undone when the create is woken.
       const { op, payload } = job.op;
@@ -129,22 +126,21 @@ export class OpRunner {
       if (!stored && needsNoRecord && (await this.isAwaited(job, id)))
         throw missingRecord(type.table, id);
       if (this.oneByOne) await this.openSavepoint();
-      const row = await decide(
-        type,
-        this.contextOf(job, { type, id }, stored, provided),
-        job.op.op,
-      );
+      const context = new JobContext(this, job, { type, id }, stored);
+      const row = await decide(type, context, op);
       if (row !== stored) this.rows.set(type, id, row);
-      const others = (await this.closeSavepoint()).filter(
-        (ref) => ref[0] !== type.name || ref[1] !== id,
-      );
-      provided.push(...others.map(([, otherId]) => otherId));
-      for (const change of this.changed) {
+      const touched: RecordRef[] = [[type.name, id]];
+      for (const [name, otherId] of await this.closeSavepoint()) {
+        if (name === type.name && otherId === id) continue;
+        touched.push([name, otherId]);
+        context.provides(otherId);
+      }
+      for (const change of context.changed) {
         this.rows.set(change.type, change.id, change.row);
-        others.push([change.type.name, change.id]);
+        touched.push([change.type.name, change.id]);
       }
       this.takenOpIds.add(job.op.id);
-      return { touched: [[type.name, id], ...others], provided };
+      return { touched, provided: context.provided };
     } catch (error) {
       const refusal = refusalFor(error);
       // Outside a savepoint a database error has spoilt the transaction, and may be another op's.
@@ -160,7 +156,6 @@ export class OpRunner {
       return refusal;
     } finally {
       this.noteMark = undefined;
-      this.changed = [];
     }
   }
 
@@ -175,54 +170,6 @@ export class OpRunner {
       withdrawn: false,
       waitsFor: Not(IsNull()),
     });
-  }
-
-  private contextOf(
-    { op, caller, overriddenBy }: Job,
-    { type, id }: Target,
-    stored: SyncedRecord | undefined,
-    provided: string[],
-  ): OpContext<SyncedRecord> {
-    return {
-      caller,
-      overridden: Boolean(overriddenBy),
-      overriddenBy,
-      stored,
-      kind: kindOf(type, op, stored),
-      payload: { ...op.payload, [type.keyField]: id, updatedAt: cappedTime(op.payload) },
-      find: <R>(entity: ObjectType<R>, wanted: string) =>
-        this.rows.find(this.types.get('entity', entity), wanted) as Promise<R | undefined>,
-      need: async <R>(entity: ObjectType<R>, wanted: string) => {
-        const other = this.types.get('entity', entity);
-        const row = this.rows.peek(other, wanted) ?? (await this.rows.find(other, wanted));
-        if (!row) throw missingRecord(other.table, wanted);
-        return row as R;
-      },
-      all: <R>(entity: ObjectType<R>) =>
-        this.rows.all(this.types.get('entity', entity)) as Promise<R[]>,
-      lock: async <R extends ObjectLiteral>(entity: ObjectType<R>, wanted: string) => {
-        const other = this.types.get('entity', entity);
-        const row = await this.rows.lock(other, wanted);
-        if (!row) throw missingRecord(other.table, wanted);
-        return row as R;
-      },
-      change: (entity, row) =>
-        this.changed.push({ type: this.types.get('entity', entity), id: row.id as string, row }),
-      findBy: <R extends ObjectLiteral>(
-        entity: ObjectType<R>,
-        field: string,
-        wanted: string,
-        condition: Condition<R>,
-      ) =>
-        this.rows.findBy(this.types.get('entity', entity), field, wanted, condition) as Promise<
-          R[]
-        >,
-      read: () => this.rows.flush().then(() => this.manager),
-      takenOpIds: this.takenOpIds,
-      refusedOps: this.refusedOps,
-      database: () => this.openSavepoint(),
-      provides: (key) => provided.push(key),
-    };
   }
 
   private async openSavepoint(): Promise<EntityManager> {

@@ -5,9 +5,11 @@ import { Semaphore } from 'async-mutex';
 import { DataSource, type EntityManager } from 'typeorm';
 import type { Caller } from '../../auth/caller.ts';
 import { asRefusal, databaseError } from '../../database/errors.ts';
+import { pipelined } from '../../database/pipeline.ts';
 import { RecordTypes } from '../record-types.ts';
 import { openRefusals, recordVerdicts, standingVerdicts } from './verdicts.ts';
-import { OpRunner, type Job, type Verdict } from './op-runner.ts';
+import type { Job } from './op-context.ts';
+import { OpRunner, type Verdict } from './op-runner.ts';
 import { Waiting } from './waiting.ts';
 
 const DEADLOCK = '40P01';
@@ -117,13 +119,14 @@ export class OpsService {
     const verdicts: Verdicts = new Map();
     let jobs = await agenda(manager, verdicts);
     while (jobs.length > 0) {
-      const round = await new OpRunner(manager, this.types, oneByOne).run(jobs);
+      const runner = new OpRunner(manager, this.types, oneByOne);
+      const round = await runner.run(jobs);
       for (const [{ isVital }, verdict] of round)
         if (isVital && verdict instanceof Refusal) throw new Undone(verdict);
       // Another push may be committing what an op lacks, and could not yet see that op to wake it.
       const waiting = [...round.values()].find((verdict) => verdict instanceof Waiting);
       if (waiting && !alone) throw waiting;
-      await recordVerdicts(manager, round);
+      const recorded = recordVerdicts(manager, round);
       // These ops may have changed the rows that those before them left.
       for (const verdict of verdicts.values())
         if (!(verdict instanceof Refusal)) verdict.row = undefined;
@@ -133,8 +136,9 @@ export class OpsService {
         verdict instanceof Refusal ? [] : verdict.provided,
       );
       const overriddenBy = jobs[0]?.overriddenBy;
-      const woken = await waitingFor(manager, provided);
-      jobs = woken.map((job) => ({ ...job, overriddenBy }));
+      const woken = waitingFor(manager, provided);
+      await pipelined([runner.rows.written, recorded, woken]);
+      jobs = (await woken).map((job) => ({ ...job, overriddenBy }));
     }
     return verdicts;
   }

@@ -74,12 +74,11 @@ export class RowBuffer {
     return known.get(id);
   }
 
-  async lock(type: KnownType, id: string): Promise<ObjectLiteral | undefined> {
+  lock(type: KnownType, id: string): Promise<void> {
     const ids = this.notYetAsked(type, 'lock', id).filter(
       (other) => !this.unwritten.get(type)?.has(other),
     );
-    await this.load(type, ids, true);
-    return this.find(type, id);
+    return this.load(type, ids, true);
   }
 
   async findBy(
@@ -133,10 +132,11 @@ export class RowBuffer {
     this.written = Promise.resolve();
   }
 
-  /** Sends the unwritten rows without waiting. A failure shows when `written` is awaited. */
-  startWriting(): void {
-    const writes = [this.written];
+  /** Sends each table's unwritten rows, if it has `least` of them. A failure shows in `written`. */
+  startWriting(least = 1): void {
     for (const [type, rows] of this.unwritten) {
+      if (rows.size < least) continue;
+      const writes = [this.written];
       const goneIds = [...rows.keys()].filter((id) => !rows.get(id));
       if (goneIds.length) writes.push(deleteRows(this.manager, type.entity, goneIds));
       // A new row lacks the server's own columns, and one statement writes one set of them.
@@ -147,10 +147,10 @@ export class RowBuffer {
         const write = added.length === group.length ? insertRows : upsertRows;
         writes.push(write<ObjectLiteral>(this.manager, type.entity, group));
       }
+      this.unwritten.delete(type);
+      this.written = pipelined(writes);
+      this.written.catch(() => undefined);
     }
-    this.unwritten.clear();
-    this.written = pipelined(writes);
-    this.written.catch(() => undefined);
   }
 
   /** Before a handler uses the database itself, where it may write any row. */

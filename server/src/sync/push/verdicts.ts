@@ -4,7 +4,8 @@ import { loadCaller } from '../../auth/caller.ts';
 import { insertRows, isGiven, loadRows, upsertRows } from '../../database/bulk.ts';
 import { pipelined } from '../../database/pipeline.ts';
 import { AppliedOpEntity } from './applied-op.entity.ts';
-import type { Job, Verdict } from './op-runner.ts';
+import type { Job } from './op-context.ts';
+import type { Verdict } from './op-runner.ts';
 import { RefusedOpEntity } from './refused-op.entity.ts';
 import { Waiting } from './waiting.ts';
 
