@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { id, maybe, recordFields } from './fields.ts';
 
 export const MAX_OPS_PER_PUSH = 1000;
@@ -52,9 +52,21 @@ export type OpResult = {
 };
 export type PushReply = { results: OpResult[] };
 
+export const MAX_PAGES_AHEAD = 100;
+
+const cursor = z.iso.datetime({ offset: true }).optional();
+
 export const pullSchema = z.object({
-  since: z.iso.datetime({ offset: true }).optional(),
+  since: cursor,
+  until: cursor.describe('The page ends here at the latest.'),
   limit: z.coerce.number().min(1).optional(),
+  ahead: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_PAGES_AHEAD)
+    .optional()
+    .describe('For how many further pages to give the cursors.'),
   format: z.enum(['records', 'tables']).optional().describe('Tables take the place of `changes`.'),
 });
 export type PullRequest = z.infer<typeof pullSchema>;
@@ -75,8 +87,8 @@ export type PullPage = {
   serverTime: string;
   /** On the first page only: the most pages that the whole pull will take. */
   pages?: number;
-  /** The cursor that the next page is expected to give, so that the one after can be fetched too. */
-  nextCursor?: string;
+  /** Where the following pages end, so that they can be fetched side by side. */
+  ahead?: string[];
 };
 
 /** What an author's phone learns about an op of theirs that the server refused and kept. */

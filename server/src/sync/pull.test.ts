@@ -131,12 +131,47 @@ describe('pages', () => {
     expect((await admin.pull(paged.cursor)).changes).toEqual({});
   });
 
-  test('foretell the cursor of the next one, while that is full', async () => {
-    const first = await admin.call('GET', '/sync?limit=3');
-    const second = await admin.call('GET', `/sync?limit=3&since=${first.cursor}`);
+  test.each(['rep', 'driver'])(
+    'of a %s can be fetched side by side, though a record changes meanwhile',
+    async (role) => {
+      const { rep, territory, customer } = await server.addTeam();
+      const user = await server.addUser(role, [territory]);
+      const { cursor: since } = await user.pull();
+      const invoices = [];
+      for (let count = 0; count < 9; count++) {
+        invoices.push(await admin.create('invoice', { customerId: customer.id }));
+        // Drivers do not pull these.
+        await rep.create('visit', { customerId: customer.id });
+        await rep.pull(since);
+      }
+      const ask = (query) => user.call('GET', `/sync?limit=2&${query}`);
 
-    expect(first.nextCursor).toBe(second.cursor);
-    expect((await admin.pull()).nextCursor).toBeUndefined();
+      const first = await ask(`since=${since}&ahead=5`);
+      await server.sql(`UPDATE invoice SET "dueDate" = '2040-01-01' WHERE id = $1`, [
+        invoices[3].id,
+      ]);
+      const starts = [first.cursor, ...first.ahead];
+      const pages = await Promise.all(
+        first.ahead.map((until, at) => ask(`since=${starts[at]}&until=${until}`)),
+      );
+      const rest = await user.pull(starts.at(-1));
+
+      expect(first.ahead).toHaveLength(5);
+      expect(pages).toMatchObject(first.ahead.map((cursor) => ({ cursor, more: true })));
+      const sent = [first, ...pages, rest].flatMap(({ changes }) => changes.invoice ?? []);
+      expect(idsOf(sent)).toEqual(idsOf(invoices));
+      expect(rest.changes.invoice).toContainEqual(
+        expect.objectContaining({ dueDate: '2040-01-01' }),
+      );
+    },
+  );
+
+  test('never give a cursor beyond the log, whatever `until` says', async () => {
+    const { cursor } = await admin.pull();
+
+    const page = await admin.call('GET', `/sync?since=${cursor}&until=2999-01-01T00:00:00Z`);
+
+    expect(page).toMatchObject({ cursor, more: false });
   });
 
   test('hold every row of a statement that wrote thousands', async () => {
@@ -151,9 +186,12 @@ describe('pages', () => {
     expect((await admin.pull(added.cursor, 700)).removed.setting).toHaveLength(2345);
   });
 
-  test.each(['since=yesterday', 'limit=0', 'limit=many'])('are refused for %s', async (query) => {
-    expect(await admin.send('GET', `/sync?${query}`)).toMatchObject({ status: 400 });
-  });
+  test.each(['since=yesterday', 'until=soon', 'limit=0', 'limit=many', 'ahead=101'])(
+    'are refused for %s',
+    async (query) => {
+      expect(await admin.send('GET', `/sync?${query}`)).toMatchObject({ status: 400 });
+    },
+  );
 
   test('miss nothing while twelve writers commit', async () => {
     const { rep, territory } = await server.addTeam();

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import { outbox } from '../../tables/sync';
 import type { Api } from '../api';
 import { transferFiles } from '../media/transfer';
 import type { Store } from '../store';
+import { PageFetcher } from './PageFetcher';
 import { pruneHistory } from './prune';
-import { pullPage, type ComingPages } from './pull';
-import { isDue, pushQueue } from './push';
+import { pullPages } from './pull';
+import { hasDueOps, pushQueue } from './push';
 
 const RETRY_DELAYS_MS = [5_000, 30_000];
 const LONGEST_DELAY_MS = 300_000;
@@ -96,15 +96,12 @@ export class SyncEngine {
   }
 
   private async exchange(): Promise<void> {
-    let [pagesDone, pagesInAll] = [0, 0];
-    const coming: ComingPages = new Map();
+    const fetcher = new PageFetcher(this.store, this.api);
     for (let more = true; more;) {
       // Before each page, so that an order made during a long pull does not wait for its end.
-      if (await pushQueue(this.store, this.api)) coming.clear();
-      const page = await pullPage(this.store, this.api, coming);
-      if (page.pages) [pagesDone, pagesInAll] = [0, page.pages];
-      if (pagesInAll) this.state.setState({ progress: Math.min(1, ++pagesDone / pagesInAll) });
-      more = page.more || (await this.store.db.$count(outbox, isDue(this.store.db))) > 0;
+      if (await pushQueue(this.store, this.api)) fetcher.forget();
+      more = (await pullPages(this.store, fetcher)) || (await hasDueOps(this.store));
+      if (fetcher.progress) this.state.setState({ progress: fetcher.progress });
     }
     await pruneHistory(this.store);
     if (!this.isWantedAgain) await this.exchangeFiles();

@@ -9,12 +9,15 @@ const deferred = stateValue<string[]>('deferredIndexes', []);
 
 /** For the first sync, when no screen reads yet. What is dropped is noted in the same transaction. */
 export async function deferIndexes(db: Db): Promise<void> {
+  if ((await deferred.get(db)).length > 0) return;
   const indexes = (await db.raw(
     `select name, sql from sqlite_master where sql like 'CREATE INDEX%' and tbl_name in (select value from json_each(?))`,
     [JSON.stringify(SYNCED_TABLES.map(({ table }) => getTableName(table)))],
   )) as [name: string, sql: string][];
-  if (indexes.length === 0) return;
-  await deferred.set(db, [...(await deferred.get(db)), ...indexes.map(([, sql]) => sql)]);
+  await deferred.set(
+    db,
+    indexes.map(([, sql]) => sql),
+  );
   for (const [name] of indexes) await db.raw(`drop index "${name}"`, []);
 }
 

@@ -23,12 +23,16 @@ type Batch = { ids: string[]; body: string };
  * Queued ops, and failed ones that the server has since applied or settled, to hear the outcome.
  * Those stay failed meanwhile: queued, their effect would count on top of the server's.
  */
-export function isDue(db: Db): SQL | undefined {
+function isDue(db: Db): SQL | undefined {
   const decided = db
     .select({ id: refusedOps.id })
     .from(refusedOps)
     .where(ne(refusedOps.status, 'open'));
   return and(IS_UNSENT, or(eq(outbox.status, 'queued'), inArray(outbox.id, decided)));
+}
+
+export async function hasDueOps({ db }: Store): Promise<boolean> {
+  return (await db.select({ id: outbox.id }).from(outbox).where(isDue(db)).limit(1)).length > 0;
 }
 
 async function nextBatch({ db }: Store, underWay: string[] = []): Promise<Batch> {
@@ -100,7 +104,7 @@ async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
         [batch, reply] = [next, send(store, api, next)];
         await letLeave(reply);
       }
-      await store.transaction((tx) => saveVerdicts(tx, verdicts));
+      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true });
       if (!isWhole) throw new Unreachable('busy');
       if (!goesOn) return;
     }

@@ -1,0 +1,93 @@
+import { MAX_PAGES_AHEAD, type PullPage } from '@shelfround/domain';
+import { withQuery, type Api } from '../api';
+import { TIMEOUT_MS, Unreachable } from '../http';
+import type { Store } from '../store';
+import { letLeave } from './letLeave';
+import { lastSyncedAt } from './pullPosition';
+
+type Pace = { limit: number; pagesAtOnce: number; pagesPerCommit: number };
+
+/** A tap waits behind at most one small page being applied. */
+const USUAL: Pace = { limit: 500, pagesAtOnce: 2, pagesPerCommit: 1 };
+/** Nobody can tap during the first sync, and fewer commits make it quicker. Memory sets the limit. */
+const FIRST: Pace = { limit: 1500, pagesAtOnce: 4, pagesPerCommit: 4 };
+
+type Request = { since: string | undefined; reply: Promise<PullPage>; arrived?: PullPage };
+
+export type Pages = [PullPage, ...PullPage[]];
+
+/** Gives the pages of one pull in order, while it fetches those that follow. */
+export class PageFetcher {
+  private coming: Request[] = [];
+  /** The cursors from which the pages after those start. */
+  private starts: string[] = [];
+  private pace = USUAL;
+  private pagesGiven = 0;
+  private pagesInAll = 0;
+
+  constructor(
+    private readonly store: Store,
+    private readonly api: Api,
+  ) {}
+
+  /** From 0 to 1 in a pull from the start. */
+  get progress(): number | null {
+    return this.pagesInAll ? Math.min(1, this.pagesGiven / this.pagesInAll) : null;
+  }
+
+  /** A push makes the pages that are on their way stale. */
+  forget(): void {
+    this.coming = [];
+  }
+
+  /** The page after a cursor, and those after it that are here in time to be saved with it. */
+  async after(since: string | undefined): Promise<Pages> {
+    if (this.coming.length === 0 || this.coming[0]?.since !== since) {
+      this.pace = (await lastSyncedAt.get(this.store.db)) ? USUAL : FIRST;
+      [this.coming, this.starts] = [[], []];
+      this.request(since);
+    }
+    let last = await (this.coming.shift() as Request).reply;
+    if (last.pages) [this.pagesGiven, this.pagesInAll] = [0, last.pages];
+    const pages: Pages = [last];
+    while (pages.length < this.pace.pagesPerCommit && this.hasSequel(last)) {
+      last = this.coming.shift()?.arrived as PullPage;
+      pages.push(last);
+    }
+    this.pagesGiven += pages.length;
+
+    if (last.more && this.coming.length + this.starts.length === 0)
+      this.starts = [last.cursor, ...(last.ahead ?? [])];
+    while (this.coming.length < this.pace.pagesAtOnce && this.starts.length > 0)
+      this.request(this.starts.shift(), this.starts[0]);
+    await letLeave(Promise.all(this.coming.map(({ reply }) => reply)));
+    return pages;
+  }
+
+  private hasSequel({ cursor, view, epoch }: PullPage): boolean {
+    const { since, arrived } = this.coming[0] ?? {};
+    return since === cursor && arrived?.view === view && arrived.epoch === epoch;
+  }
+
+  private request(since: string | undefined, until?: string): void {
+    const request: Request = { since, reply: this.fetch(since, until) };
+    // A failure shows when the page's turn comes.
+    request.reply.then((page) => (request.arrived = page)).catch(() => undefined);
+    this.coming.push(request);
+  }
+
+  private async fetch(since: string | undefined, until: string | undefined): Promise<PullPage> {
+    const { limit } = this.pace;
+    const ahead = until ? undefined : MAX_PAGES_AHEAD;
+    const sharesSignal = until !== undefined || this.coming.length > 0;
+    const sentAt = Date.now();
+    const page = await this.api.request<PullPage>({
+      method: 'GET',
+      path: withQuery('/sync', { since, until, limit, ahead, format: 'tables' }),
+      timeoutMs: sharesSignal ? 2 * TIMEOUT_MS : TIMEOUT_MS,
+    });
+    if (typeof page.cursor !== 'string' || !page.tables) throw new Unreachable('foreign');
+    this.store.clock.measure(page.serverTime, sentAt);
+    return page;
+  }
+}
