@@ -9,6 +9,7 @@ import { assignOrders } from '@/services/entities/dispatch';
 import { collect } from '@/services/entities/payments';
 import { loadVan } from '@/services/entities/pickLists';
 import { takeReturn } from '@/services/entities/returns';
+import { visitNow } from '@/services/entities/visits';
 import { dayOf } from '@/utils/days';
 import { dropDatabase, ensureDatabase } from '../../dev/scripts/postgres.ts';
 import { decide, needsAttention } from '../support/attention.ts';
@@ -240,4 +241,22 @@ test('a seal that was altered does nothing, and a true one works once', async ()
   });
 
   expect([reply, await rep.records('credit')]).toMatchObject([{ seals: [] }, [{ amount: 120 }]]);
+});
+
+test('an acknowledged visit does not need attention again, though its seal comes back first', async () => {
+  const { rep, supervisor, customer } = await server.addTeam();
+  const [field, office] = [await phoneOf(rep), await phoneOf(supervisor)];
+  const restore = backUp();
+  const visit = await visitNow(field.store, customer.id, null);
+  await field.sync();
+  const [item] = await needsAttention(supervisor);
+  expect(item).toMatchObject({ recordId: visit.id });
+  await decide(supervisor, item, 'acknowledge');
+  await office.sync();
+
+  await restore();
+  for (const phone of [office, field, office]) await phone.sync();
+
+  expect(await supervisor.record('visit', visit.id)).toMatchObject({ flags: ['no_location'] });
+  expect(await needsAttention(supervisor)).toEqual([]);
 });

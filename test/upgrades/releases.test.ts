@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { updateCustomer } from '@/services/entities/customers';
 import { submitDraft } from '@/services/entities/orderDrafts';
 import { SYNCED_TABLES } from '@/services/tables';
+import { needsAttention } from '../support/attention.ts';
 import { runScript } from '../support/command.ts';
 import { download } from '../support/media.ts';
 import { newPhone } from '../support/phone.ts';
@@ -24,6 +25,11 @@ function phoneRows(file) {
   ]);
   sqlite.close();
   return Object.fromEntries(rows);
+}
+
+function loadServer(release) {
+  const dump = readFileSync(join(RELEASES, release, 'server.sql'), 'utf8');
+  return sql(`DROP SCHEMA public CASCADE; CREATE SCHEMA public; ${dump}; RESET ALL`);
 }
 
 async function serverRows() {
@@ -54,9 +60,7 @@ test.each(readdirSync(RELEASES))(
     const files = JSON.parse(read('files.json'));
 
     await server.restart(async () => {
-      await sql(
-        `DROP SCHEMA public CASCADE; CREATE SCHEMA public; ${read('server.sql')}; RESET ALL`,
-      );
+      await loadServer(release);
       loadFiles(env.MEDIA_DIR, files.media);
       const before = await serverRows();
       // This migrates too and, unlike a server, tidies nothing away for its age.
@@ -110,3 +114,23 @@ test.each(readdirSync(RELEASES))(
   },
   180_000,
 );
+
+test('flags that the office acknowledged under 0.2.0 stay acknowledged', async () => {
+  let unseen;
+  await server.restart(async () => {
+    await loadServer('0.2.0');
+    const [seen, grown] = await sql(`SELECT id FROM visit ORDER BY id`);
+    unseen = grown.id;
+    await sql(`UPDATE visit SET flags = '["no_location"]' WHERE id = $1`, [seen.id]);
+    await sql(`UPDATE visit SET flags = '["no_location", "overlapping"]' WHERE id = $1`, [unseen]);
+    await sql(
+      `INSERT INTO decision (id, "updatedAt", "deciderId", entity, "recordId", label, action, note, reasons)
+       SELECT id, now(), "userId", 'visit', id, '', 'acknowledge', '', '["no_location"]' FROM visit WHERE flags <> '[]'`,
+    );
+  });
+  await admin.signIn('admin', PASSWORD);
+
+  const items = await needsAttention(admin);
+
+  expect(items.filter(({ kind }) => kind === 'visit')).toMatchObject([{ id: unseen }]);
+}, 180_000);

@@ -13,6 +13,7 @@ import { OpsService } from '../sync/push/ops.service.ts';
 import { RecordTypes } from '../sync/record-types.ts';
 import { DecisionEntity } from './decision.entity.ts';
 import { SealsService } from './seals.service.ts';
+import { markSeen } from './seen-flags.ts';
 import type { Found } from './source.ts';
 import { SOURCES } from './sources/index.ts';
 
@@ -96,6 +97,7 @@ export class AttentionService {
       const isRepeatable = jobs.length > 0 || ruling.action === 'acknowledge';
       const seal = isRepeatable ? await this.seals.seal(decision, jobs) : '';
       await manager.insert(DecisionEntity, { ...decision, seal });
+      await markSeen(manager, decision);
       return jobs;
     });
   }

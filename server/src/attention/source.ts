@@ -7,9 +7,6 @@ import type { RecordTypes } from '../sync/record-types.ts';
 
 const MAX_ITEMS_OF_A_KIND = 500;
 
-export const HAS_UNSEEN_FLAGS = `r.flags <> '[]'
-  AND NOT EXISTS (SELECT FROM decision d WHERE d."recordId" = r.id AND d.reasons @> r.flags)`;
-
 /** Who is asking, and through which transaction. */
 export type Desk = { manager: EntityManager; caller: Caller; types: RecordTypes };
 

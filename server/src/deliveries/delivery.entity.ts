@@ -1,5 +1,6 @@
 import type { Delivery, DeliveryStatus, OrderLine, Quantity } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
+import { HAS_UNSEEN_FLAGS, SeenFlagsColumn } from '../attention/seen-flags.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import { CoordinateColumn, InstantColumn, ReferenceColumn } from '../database/columns.ts';
 import { OrderEntity } from '../orders/order.entity.ts';
@@ -8,7 +9,7 @@ import { HandoverColumns } from './handover-columns.ts';
 
 @Entity('delivery')
 @Index(['driverId', 'date'])
-@Index(['updatedAt'], { where: `flags <> '[]'` })
+@Index(['updatedAt'], { where: HAS_UNSEEN_FLAGS })
 @Index(['customerId', 'deliveredAt'])
 export class DeliveryEntity extends HandoverColumns implements Delivery {
   @Index() @ReferenceColumn(() => OrderEntity) orderId!: string;
@@ -26,6 +27,7 @@ export class DeliveryEntity extends HandoverColumns implements Delivery {
   @Column('text') reason!: string;
   @Column('boolean') calledOff!: boolean;
   @Column('jsonb') flags!: Delivery['flags'];
+  @SeenFlagsColumn() seenFlags?: Delivery['flags'];
   @CoordinateColumn() lat!: number | null;
   @CoordinateColumn() lng!: number | null;
 

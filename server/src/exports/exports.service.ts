@@ -15,7 +15,7 @@ import { CUSTOMER_SCOPE } from '../customers/customer-access.ts';
 import { Directory } from '../imports/kinds/references.ts';
 import { SettingEntity } from '../settings/setting.entity.ts';
 import { RecordTypes } from '../sync/record-types.ts';
-import { territoryScope, type Scope } from '../sync/scopes.ts';
+import { territoriesAmong, type Scope } from '../sync/scopes.ts';
 import { askableScopes } from '../sync/visibility.ts';
 import { csvFile } from './csv-file.ts';
 import { LAYOUTS, type Layout } from './layouts.ts';
@@ -44,10 +44,10 @@ function isBefore(when: NonNullable<Layout['when']>, day: string): string {
     : `${when.instant} < (${day})::timestamp AT TIME ZONE $1`;
 }
 
-/** Whether the scope is among those in $2. The customers are found once, not once a record. */
+/** Whether the scope is among those in $2. For many records, the customers are found once. */
 function isHeld(scope: Scope): string {
   return scope === CUSTOMER_SCOPE
-    ? `r."customerId" IN (SELECT id FROM customer r WHERE ${territoryScope().sql} = ANY($2))`
+    ? `EXISTS (SELECT FROM customer WHERE id = r."customerId" AND "territoryId" = ANY(${territoriesAmong('$2')}))`
     : `(ARRAY[]::text[] || (${scope.sql})) && $2`;
 }
 

@@ -31,7 +31,7 @@ export class RecordsController {
   @ApiFeed()
   feed(
     @Param('kind', { schema: feedSchema }) feed: Feed,
-    @Query({ schema: pullSchema }) request: PullRequest,
+    @Query({ schema: pullSchema.pick({ since: true, limit: true }) }) request: PullRequest,
   ): Promise<FeedPage> {
     return this.feeds.page(feed, request);
   }

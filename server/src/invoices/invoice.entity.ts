@@ -9,6 +9,7 @@ import { UserEntity } from '../users/user.entity.ts';
 @Check('paid BETWEEN 0 AND amount')
 @Index(['dueDate'], { where: 'paid < amount' })
 @Index(['customerId'], { where: 'paid < amount' })
+@Index('invoice_day', { synchronize: false })
 export class InvoiceEntity extends RecordEntity implements Invoice {
   @Index() @ReferenceColumn(() => CustomerEntity) customerId!: string;
   @Column('text', { unique: true }) number!: string;

@@ -1,5 +1,6 @@
 import type { Order, OrderEvent, OrderFlag, OrderLine, OrderStatus } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
+import { HAS_UNSEEN_FLAGS, SeenFlagsColumn } from '../attention/seen-flags.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import {
   CoordinateColumn,
@@ -10,8 +11,11 @@ import {
 import { UserEntity } from '../users/user.entity.ts';
 import { HandoverColumns } from '../deliveries/handover-columns.ts';
 
+/** Confirming an order, wherever it is done, is the answer to its flags. */
+export const NEEDS_ATTENTION = `${HAS_UNSEEN_FLAGS} AND status NOT IN ('confirmed', 'cancelled') AND NOT history @> '[{"status": "confirmed"}]'`;
+
 @Entity('order')
-@Index(['orderedAt'], { where: `flags <> '[]'` })
+@Index(['updatedAt'], { where: NEEDS_ATTENTION })
 @Index(['orderedAt', 'userId'])
 @Index(['customerId', 'updatedAt'])
 @Index(['customerId'], { where: `status IN ('submitted', 'confirmed')` })
@@ -29,6 +33,7 @@ export class OrderEntity extends HandoverColumns implements Order {
   @Column('text') note!: string;
   @Column('text') status!: OrderStatus;
   @Column('jsonb', { default: [] }) flags!: OrderFlag[];
+  @SeenFlagsColumn() seenFlags?: OrderFlag[];
   @Column('jsonb', { default: [] }) history!: OrderEvent[];
   @CoordinateColumn() lat!: number | null;
   @CoordinateColumn() lng!: number | null;

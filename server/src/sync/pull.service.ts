@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { chunks, HISTORY_DAYS, type PullPage, type PullRequest } from '@shelfround/domain';
+import { chunks, type PullPage, type PullRequest } from '@shelfround/domain';
 import { DataSource } from 'typeorm';
 import type { Caller } from '../auth/caller.ts';
 import { noteSync } from '../auth/note-sync.ts';
@@ -76,8 +76,7 @@ export class PullService {
     asTable: boolean,
   ): Promise<Loaded> {
     const type = this.types.get('name', entity);
-    const { table, columnsSql, closedWhen = 'false', outdatedWhen = 'false' } = type;
-    const isOld = `(${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${type.keptDays ?? HISTORY_DAYS} days'`;
+    const { table, columnsSql, isOldSql: isOld } = type;
     const row = asTable ? type.tableRowSql : 'row_to_json(record)';
     const parts = await Promise.all(
       chunks([...new Set(ids)], IDS_PER_QUERY).map((part) =>

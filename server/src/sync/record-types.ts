@@ -1,4 +1,5 @@
 import { Injectable, type Provider } from '@nestjs/common';
+import { HISTORY_DAYS } from '@shelfround/domain';
 import { DataSource, type ObjectLiteral, type ObjectType } from 'typeorm';
 import { isGiven } from '../database/bulk.ts';
 import { referenceOf } from '../database/columns.ts';
@@ -15,6 +16,8 @@ export type KnownType = RecordType & {
   scopesSql: string;
   /** SQL over `r`: it is one of the JSON list of ids in $1. */
   isGivenSql: string;
+  /** SQL over `r`: phones no longer hold it. */
+  isOldSql: string;
   /** SQL over `r`: the wire's fields as a `TableRow`. */
   tableRowSql: string;
   references: { field: string; entity: ObjectType<ObjectLiteral> }[];
@@ -41,6 +44,7 @@ export class RecordTypes {
     const fields = metadata.columns
       .filter(({ isSelect }) => isSelect)
       .map((one) => one.propertyName);
+    const { outdatedWhen = 'false', closedWhen = 'false', keptDays = HISTORY_DAYS } = type;
     const known: KnownType = {
       ...type,
       table: metadata.tableName,
@@ -48,6 +52,7 @@ export class RecordTypes {
       columnsSql: wireColumns(metadata, Object.keys(type.schema.shape)),
       scopesSql: `(${['ARRAY[]::text[]', ...type.scopes.map(({ sql }) => `(${sql})`)].join(' || ')})`,
       isGivenSql: isGiven(metadata),
+      isOldSql: `((${outdatedWhen}) OR (${closedWhen}) AND r."updatedAt" < now() - interval '${keptDays} days')`,
       tableRowSql: tableRow(metadata, Object.keys(type.schema.shape)),
       references: fields.flatMap((field) => {
         const entity = referenceOf(type.entity, field);

@@ -10,6 +10,13 @@ import { RefusedOpEntity } from './push/refused-op.entity.ts';
 
 const MARGIN_DAYS = 30;
 
+/** Every phone has heard of what came before this, or will pull from the start. */
+export function retentionStart(): string {
+  return dayjs()
+    .subtract(LONGEST_ABSENCE_DAYS + MARGIN_DAYS, 'day')
+    .toISOString();
+}
+
 async function forgetRefusals(manager: EntityManager, before: string): Promise<void> {
   const refusals = manager.getRepository(RefusedOpEntity);
   const updatedAt = LessThan(before);
@@ -36,9 +43,7 @@ export class RetentionService implements OnApplicationBootstrap {
   @Cron(CronExpression.EVERY_DAY_AT_3AM)
   async forgetOld(): Promise<void> {
     const { manager } = this.database;
-    const before = dayjs()
-      .subtract(LONGEST_ABSENCE_DAYS + MARGIN_DAYS, 'day')
-      .toISOString();
+    const before = retentionStart();
     await manager.delete(AppliedOpEntity, { appliedAt: LessThan(before) });
     await forgetRefusals(manager, before);
     await manager.delete(ChangeLogEntity, {

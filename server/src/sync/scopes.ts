@@ -26,6 +26,11 @@ export function territoryScope(column = 'territoryId'): Scope {
   return { sql: `'territory:' || r."${column}"` };
 }
 
+/** SQL for the ids of the territories in an array of scopes. */
+export function territoriesAmong(scopes: string): string {
+  return `ARRAY(SELECT substring(held FROM '^territory:(.+)')::uuid FROM unnest(${scopes}) held)`;
+}
+
 export function ownScope(caller: Caller): string {
   return `user:${caller.id}`;
 }

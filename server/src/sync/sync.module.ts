@@ -1,4 +1,5 @@
 import { Global, Module } from '@nestjs/common';
+import { ArchiveService } from './log/archive.service.ts';
 import { PublisherService } from './log/publisher.service.ts';
 import { PullService } from './pull.service.ts';
 import { OpsService } from './push/ops.service.ts';
@@ -12,6 +13,7 @@ import { SyncController } from './sync.controller.ts';
 @Module({
   controllers: [SyncController],
   providers: [
+    ArchiveService,
     RecordTypes,
     PublisherService,
     PullService,

@@ -1,5 +1,6 @@
 import type { Visit, VisitFlag, VisitStatus } from '@shelfround/domain';
 import { Column, Entity, Index } from 'typeorm';
+import { HAS_UNSEEN_FLAGS, SeenFlagsColumn } from '../attention/seen-flags.ts';
 import { CustomerEntity } from '../customers/customer.entity.ts';
 import {
   CoordinateColumn,
@@ -10,7 +11,7 @@ import {
 import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('visit')
-@Index(['updatedAt'], { where: `flags <> '[]'` })
+@Index(['updatedAt'], { where: HAS_UNSEEN_FLAGS })
 @Index(['userId'], { where: `status = 'in_progress'` })
 @Index('visit_time', { synchronize: false })
 export class VisitEntity extends RecordEntity implements Visit {
@@ -30,4 +31,5 @@ export class VisitEntity extends RecordEntity implements Visit {
   @Column('text', { nullable: true }) skipReason!: string | null;
   @Column('double precision', { nullable: true }) storeScore!: number | null;
   @Column('jsonb', { default: [] }) flags!: VisitFlag[];
+  @SeenFlagsColumn() seenFlags?: VisitFlag[];
 }

@@ -1,5 +1,6 @@
 import { DeliveryEntity } from '../../deliveries/delivery.entity.ts';
-import { HAS_UNSEEN_FLAGS, selectWaiting, type AttentionSource } from '../source.ts';
+import { HAS_UNSEEN_FLAGS } from '../seen-flags.ts';
+import { selectWaiting, type AttentionSource } from '../source.ts';
 
 export const flaggedDeliveries: AttentionSource = {
   async list(desk, id) {

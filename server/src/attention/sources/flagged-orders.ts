@@ -1,14 +1,9 @@
-import { OrderEntity } from '../../orders/order.entity.ts';
+import { NEEDS_ATTENTION, OrderEntity } from '../../orders/order.entity.ts';
 import { ownJob, selectWaiting, type AttentionSource } from '../source.ts';
-
-/** Confirming an order, wherever it is done, is the answer to its flags. */
-const IS_UNSEEN = `r.flags <> '[]' AND r.status NOT IN ('confirmed', 'cancelled')
-  AND NOT r.history @> '[{"status": "confirmed"}]'
-  AND NOT EXISTS (SELECT FROM decision d WHERE d."recordId" = r.id AND d.reasons @> r.flags)`;
 
 export const flaggedOrders: AttentionSource = {
   async list(desk, id) {
-    const orders = await selectWaiting(desk, OrderEntity, IS_UNSEEN, id).getMany();
+    const orders = await selectWaiting(desk, OrderEntity, NEEDS_ATTENTION, id).getMany();
     return orders.map((order) => ({
       id: order.id,
       entity: 'order',

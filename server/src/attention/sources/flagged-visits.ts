@@ -1,5 +1,6 @@
 import { VisitEntity } from '../../visits/visit.entity.ts';
-import { HAS_UNSEEN_FLAGS, selectWaiting, type AttentionSource } from '../source.ts';
+import { HAS_UNSEEN_FLAGS } from '../seen-flags.ts';
+import { selectWaiting, type AttentionSource } from '../source.ts';
 
 export const flaggedVisits: AttentionSource = {
   async list(desk, id) {

@@ -1,7 +1,7 @@
 import { awaitsOffice, groupBy, id as idSchema, type Fields } from '@shelfround/domain';
 import { coversTerritory } from '../../auth/caller.ts';
 import { loadRows } from '../../database/bulk.ts';
-import { RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
+import { MAY_AWAIT_OFFICE, RefusedOpEntity } from '../../sync/push/refused-op.entity.ts';
 import { UserEntity } from '../../users/user.entity.ts';
 import type { Desk } from '../source.ts';
 import { REFUSED_DOCUMENTS } from './refused-documents.ts';
@@ -13,9 +13,6 @@ export type OpenRefusal = Omit<RefusedOpEntity, 'payload'> & {
 };
 
 type Home = { id: string; customerId: string; territoryId: string };
-
-/** Spares reading most of the discarded ops that `awaitsOffice` would then drop. */
-const MAY_AWAIT_OFFICE = `entity IN ('payment', 'delivery', 'return') OR strpos(payload, '"vanId":"') > 0`;
 
 type Link = { entity: unknown; id: string };
 
@@ -62,8 +59,7 @@ export async function listOpenRefusals(desk: Desk, opId?: string): Promise<OpenR
   const { manager, caller } = desk;
   const query = manager
     .createQueryBuilder(RefusedOpEntity, 'r')
-    .where({ status: 'open' })
-    .andWhere(`(NOT withdrawn OR ${MAY_AWAIT_OFFICE})`)
+    .where(MAY_AWAIT_OFFICE)
     .orderBy('r.position');
   if (opId)
     query.andWhere('r."userId" = (SELECT "userId" FROM refused_op WHERE id = :opId)', { opId });

@@ -2,9 +2,12 @@ import type { OpKind, RefusedOp } from '@shelfround/domain';
 import { Column, Entity, Generated, Index } from 'typeorm';
 import { InstantColumn, RecordEntity } from '../../database/columns.ts';
 
+/** Open ops, without most of the discarded ones that `awaitsOffice` would drop. */
+export const MAY_AWAIT_OFFICE = `status = 'open' AND (NOT withdrawn OR entity IN ('payment', 'delivery', 'return') OR strpos(payload, '"vanId":"') > 0)`;
+
 /** An op that the server refused, kept whole for the office. Its id is the op's. */
 @Entity('refused_op')
-@Index(['position'], { where: `status = 'open'` })
+@Index(['position'], { where: MAY_AWAIT_OFFICE })
 export class RefusedOpEntity extends RecordEntity implements RefusedOp {
   @Index() @Column('uuid') userId!: string;
   @Column('bigint') @Generated('increment') position!: string;
