@@ -1,6 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { countUnsent } from '@/services/core/outbox/status';
-import { listPins } from '@/services/entities/pins';
+import { isSamePlace, listPins, listPlaces } from '@/services/entities/pins';
 import {
   listPlannedStops,
   listScheduled,
@@ -153,7 +153,10 @@ test('a store has the same text and place as a stop, a pin and a proposal', asyn
 
   const [a, b] = await listPlannedStops(phone.store, planDay);
   expect(a.address).toBe(A.address);
-  expect(await listPins(phone.store)).toContainEqual(a);
+  expect(await listPins(phone.store, [a.id, b.id])).toEqual([a]);
+  const places = await listPlaces(phone.store);
+  expect(places.filter((place) => isSamePlace(place, a))).toMatchObject([{ id: a.id }]);
+  expect(places.map(({ id }) => id)).not.toContain(b.id);
   expect(await listScheduled(phone.store, planDay, planDay.day)).toMatchObject([
     { ...a, visitWeekdays: [1, 4], lastDay: planDay.day },
     { ...b, visitWeekdays: [], visitEveryWeeks: 2 },

@@ -10,14 +10,14 @@ import { Banner } from '@/components/ui/Banner';
 import { useDevice } from '@/context/device';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { usePositionWatch } from '@/hooks/map/usePosition';
-import { listPins } from '@/services/entities/pins';
+import { listPlaces } from '@/services/entities/pins';
 import { column, space } from '@/styles/theme';
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const { isDenied } = usePositionWatch();
-  const query = useLocalQuery(listPins);
+  const query = useLocalQuery(listPlaces);
   const pins = query.data;
   return (
     <Screen title={t(MapView ? 'map.title' : 'map.nearest')} fill>

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useLocalQuery, useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { useToday } from '@/hooks/core/useToday';
 import { useTodayPins } from '@/hooks/map/useTodayPins';
 import type { MapComponent } from '@/services/device/MapView';
 import { listRound } from '@/services/entities/deliveries';
-import type { Pin } from '@/services/entities/pins';
+import { listPins, type Place } from '@/services/entities/pins';
 import { space } from '@/styles/theme';
 import { DELIVERY_LOOKS } from '../deliveries/DeliveryCard';
 import { Banner } from '../ui/Banner';
@@ -16,7 +16,13 @@ import { PinCard } from './PinCard';
 import { PinMap } from './PinMap';
 
 /** Every customer's pin, with today's coloured by status. Tapping one shows its card. */
-export function CustomerMap({ MapView, pins }: { MapView: MapComponent; pins: Pin[] }): ReactNode {
+export function CustomerMap({
+  MapView,
+  pins,
+}: {
+  MapView: MapComponent;
+  pins: Place[];
+}): ReactNode {
   const { t } = useTranslation();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const visited = useTodayPins().map((pin) => ({
@@ -25,15 +31,19 @@ export function CustomerMap({ MapView, pins }: { MapView: MapComponent; pins: Pi
     status: t(`visits.statuses.${pin.status}`),
   }));
   const round = useLocalQuery(listRound, useToday()).data ?? [];
+  const onRound = useSteadyQuery(
+    listPins,
+    round.map(({ customerId }) => customerId),
+  ).data;
   const served = round.flatMap(({ customerId, status }) => {
-    const pin = pins.find(({ id }) => id === customerId);
+    const pin = onRound?.find(({ id }) => id === customerId);
     return pin
       ? [{ ...pin, ...DELIVERY_LOOKS[status], status: t(`deliveries.statuses.${status}`) }]
       : [];
   });
   const marked = [...new Map([...visited, ...served].map((pin) => [pin.id, pin])).values()];
-  const select = (chosen: Pin[]): void => setSelectedIds(chosen.map(({ id }) => id));
-  const selected = selectedIds.flatMap((id) => pins.find((pin) => pin.id === id) ?? []);
+  const select = (chosen: Place[]): void => setSelectedIds(chosen.map(({ id }) => id));
+  const selected = useSteadyQuery(listPins, selectedIds).data ?? [];
 
   return (
     <PinMap

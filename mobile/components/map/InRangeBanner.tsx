@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '@/context/session';
+import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { usePosition } from '@/hooks/map/usePosition';
 import { useTodayPins } from '@/hooks/map/useTodayPins';
 import { currentPlace } from '@/services/core/position';
-import type { Pin } from '@/services/entities/pins';
+import { listPins, type Place } from '@/services/entities/pins';
 import { radius, space, themedStyles, TOUCH_SIZE } from '@/styles/theme';
 import { formatDistance } from '@/utils/distance';
 import { Touchable } from '../buttons/Touchable';
@@ -14,7 +15,10 @@ import { Row } from '../layout/Stack';
 import { Text } from '../ui/Text';
 import { CheckInButton } from '../visits/CheckInButton';
 
-type Props = { pins: Pin[]; /** Shows the other customers in range. */ onShow?(pins: Pin[]): void };
+type Props = {
+  pins: Place[];
+  /** Shows the other customers in range. */ onShow?(pins: Place[]): void;
+};
 
 /** Names the nearest customer within the radius, preferring one that is still to be visited today. */
 export function InRangeBanner({ pins, onShow }: Props): ReactNode {
@@ -23,12 +27,14 @@ export function InRangeBanner({ pins, onShow }: Props): ReactNode {
   const { company, user } = useProfile();
   const position = usePosition();
   const awaited = useTodayPins().filter((pin) => !isVisitClosed(pin));
+  const isAwaited = (pin: Place): boolean => awaited.some(({ id }) => id === pin.id);
   // An old fix may place the dot, but says nothing of where the user is now.
-  if (!position || !hasPin(currentPlace())) return null;
-  const [first, ...others] = pinsInRange(pins, position, company.proximityRadiusM, (pin) =>
-    awaited.some(({ id }) => id === pin.id),
-  );
-  if (!first) return null;
+  const [nearest, ...others] =
+    position && hasPin(currentPlace())
+      ? pinsInRange(pins, position, company.proximityRadiusM, isAwaited)
+      : [];
+  const [first] = useSteadyQuery(listPins, nearest ? [nearest.id] : []).data ?? [];
+  if (!position || !first) return null;
 
   return (
     <View style={styles.banner}>

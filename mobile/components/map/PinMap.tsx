@@ -10,13 +10,14 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
+import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { fittedTo } from '@/hooks/map/fittedTo';
 import { CLOSEST_SPAN, PinIndex } from '@/hooks/map/PinIndex';
 import { useHasPosition } from '@/hooks/map/usePosition';
 import { lastFix } from '@/services/core/position';
 import type { Fix } from '@/services/device/location';
 import type { MapCamera, MapComponent } from '@/services/device/MapView';
-import type { Pin } from '@/services/entities/pins';
+import { isSamePlace, listPins, type Place } from '@/services/entities/pins';
 import { column, radius, space, themedStyles } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Borders } from './Borders';
@@ -27,14 +28,14 @@ const FRAMED_SPAN = 0.05;
 
 type Props = {
   MapView: MapComponent;
-  pins: Pin[];
+  pins: Place[];
   /** Those of the pins that stand out, such as a day's stops. They are never hidden in a cluster. */
   marked: MarkedPin[];
   /** If given, the view opens on the marked pins, and returns to them whenever this changes. */
   framing?: string;
   selectedIds?: string[];
   /** One pin, all those at one address, or none. */
-  onSelect(pins: Pin[]): void;
+  onSelect(pins: Place[]): void;
   /** These float over the map's head and foot. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -88,7 +89,7 @@ function OpenedMap({
   const index = useMemo(() => new PinIndex(pins), [pins]);
   const { Marker, Area } = MapView;
 
-  function report(chosen: Pin[]): void {
+  function report(chosen: Place[]): void {
     onSelect(chosen);
     // Keeps them clear of their cards.
     if (selectedIds) camera.current?.centreOn(centreOf(boundsAround(chosen)));
@@ -97,8 +98,7 @@ function OpenedMap({
   const select = useRef(report);
   useEffect(() => void (select.current = report));
   const selectAt = useCallback(
-    ({ lat, lng }: Point) =>
-      select.current(pins.filter((pin) => pin.lat === lat && pin.lng === lng)),
+    (point: Point) => select.current(pins.filter((pin) => isSamePlace(pin, point))),
     [pins],
   );
   const openCluster = useCallback(
@@ -115,6 +115,8 @@ function OpenedMap({
   const spots = inView.flatMap((spot) =>
     index.without(spot, ({ id }) => markedIds.has(id), marked.length),
   );
+  const loneIds = spots.flatMap((spot) => ('pin' in spot ? spot.pin.id : []));
+  const lone = useSteadyQuery(listPins, loneIds).data?.filter(({ id }) => loneIds.includes(id));
   return (
     <View
       style={styles.map}
@@ -128,23 +130,25 @@ function OpenedMap({
       >
         <Borders Area={Area} />
         {children}
-        {[...spots, ...marked.map((pin) => ({ pin }))].map((spot) =>
-          'pin' in spot ? (
-            <PinMarker
-              key={spot.pin.id}
-              Marker={Marker}
-              {...spot.pin}
-              isSelected={selectedIds?.includes(spot.pin.id) ?? false}
-              onSelect={selectAt}
-            />
-          ) : (
-            <ClusterMarker
-              key={`${spot.clusterId} ${spot.count}`}
-              Marker={Marker}
-              {...spot}
-              onOpen={openCluster}
-            />
-          ),
+        {[...(lone ?? []), ...marked].map((pin) => (
+          <PinMarker
+            key={pin.id}
+            Marker={Marker}
+            {...pin}
+            isSelected={selectedIds?.includes(pin.id) ?? false}
+            onSelect={selectAt}
+          />
+        ))}
+        {spots.map(
+          (spot) =>
+            'clusterId' in spot && (
+              <ClusterMarker
+                key={`${spot.clusterId} ${spot.count}`}
+                Marker={Marker}
+                {...spot}
+                onOpen={openCluster}
+              />
+            ),
         )}
         <PositionMarker Marker={Marker} />
       </MapView>

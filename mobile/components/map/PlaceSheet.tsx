@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { usePosition } from '@/hooks/map/usePosition';
 import type { MapComponent } from '@/services/device/MapView';
-import { listPins } from '@/services/entities/pins';
+import { listPlaces } from '@/services/entities/pins';
 import { space } from '@/styles/theme';
 import { Button } from '../buttons/Button';
 import { Sheet } from '../dialogs/Sheet';
@@ -24,7 +24,7 @@ export function PlaceSheet({ MapView, place, onPick, onClose }: Props): ReactNod
   const { t } = useTranslation();
   const [chosen, setChosen] = useState(place);
   const position = usePosition();
-  const pins = useLocalQuery(listPins).data;
+  const pins = useLocalQuery(listPlaces).data;
   const centre = place ?? position;
   const { Area, Marker } = MapView;
 

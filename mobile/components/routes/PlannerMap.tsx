@@ -1,9 +1,10 @@
 import type { Point } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import type { MapComponent } from '@/services/device/MapView';
-import { listPins, type Pin } from '@/services/entities/pins';
+import { listPins, listPlaces, type Pin, type Place } from '@/services/entities/pins';
 import type { RouteStop } from '@/services/entities/plans';
 import { usePalette } from '@/styles/theme';
 import { Item } from '../data/Item';
@@ -25,13 +26,14 @@ type Props = {
 export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = usePalette();
-  const pins = useLocalQuery(listPins, userId).data;
+  const { store } = useSession();
+  const pins = useLocalQuery(listPlaces, userId).data;
   const [choices, setChoices] = useState<Pin[]>([]);
   const [tappedIds, setTappedIds] = useState<string[]>([]);
   if (!pins) return null;
 
   function add(tapped: Pin[]): void {
-    setTappedIds([...tappedIds, ...tapped.map(({ id }) => id)]);
+    setTappedIds((ids) => [...ids, ...tapped.map(({ id }) => id)]);
     onAdd(tapped);
   }
   // The map follows stops that come from the list, and holds still under a finger.
@@ -41,6 +43,15 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
     .join();
 
   const isStop = (pin: Pin): boolean => stops.some(({ id }) => id === pin.id);
+  async function select(places: Place[]): Promise<void> {
+    const chosen = await listPins(
+      store,
+      places.map(({ id }) => id),
+    );
+    if (chosen.length === 1 && !chosen.some(isStop)) add(chosen);
+    else setChoices(chosen);
+  }
+
   const marked = numberedPins(stops);
   return (
     <>
@@ -49,9 +60,7 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
         pins={pins}
         marked={marked}
         framing={framing}
-        onSelect={(chosen) =>
-          chosen.length === 1 && !chosen.some(isStop) ? add(chosen) : setChoices(chosen)
-        }
+        onSelect={(places) => void select(places)}
       >
         {marked.length > 0 && (
           <MapView.Line points={start ? [start, ...marked] : marked} color={colors.accent} />

@@ -11,33 +11,44 @@ export const CLOSEST_SPAN = 0.002;
 /** What one marker stands for. */
 export type Spot<T> = { pin: T } | (Point & { clusterId: number; count: number });
 
+type Level<T> = Supercluster<{ pin: T }>;
+
+function clusterAt<T extends Point>(zoom: number, pins: readonly T[]): Level<T> {
+  return new Supercluster<{ pin: T }>({
+    extent: TILE_SIZE,
+    radius: CLUSTER_RADIUS,
+    minZoom: zoom,
+    // Clusters made of smaller ones come out more even.
+    maxZoom: Math.min(zoom + 2, CLOSEST_ZOOM),
+  }).load(
+    pins.map((pin) => ({
+      type: 'Feature',
+      properties: { pin },
+      geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
+    })),
+  );
+}
+
 /** Groups pins so that the number of markers depends on the screen's size, not on the data's. */
 export class PinIndex<T extends Point> {
-  private readonly clusters: Supercluster<{ pin: T }>;
+  /** Each zoom is worked out when it is first shown: all at once take several times as long. */
+  private readonly byZoom: Level<T>[] = [];
+  private readonly byClusterId = new Map<number, Level<T>>();
 
-  constructor(pins: readonly T[]) {
-    this.clusters = new Supercluster<{ pin: T }>({
-      extent: TILE_SIZE,
-      radius: CLUSTER_RADIUS,
-      maxZoom: CLOSEST_ZOOM,
-    }).load(
-      pins.map((pin) => ({
-        type: 'Feature',
-        properties: { pin },
-        geometry: { type: 'Point', coordinates: [pin.lng, pin.lat] },
-      })),
-    );
-  }
+  constructor(private readonly pins: readonly T[]) {}
 
   /** For a view `width` points wide. It reaches past the edges, so a short drag meets no blank. */
   spotsIn({ south, west, north, east }: Bounds, width: number): Spot<T>[] {
-    const zoom = Math.round(Math.log2((360 * width) / (TILE_SIZE * (east - west))));
+    const scale = (360 * width) / (TILE_SIZE * (east - west));
+    const zoom = Math.min(Math.round(Math.log2(Math.max(1, scale))), CLOSEST_ZOOM);
+    const level = (this.byZoom[zoom] ??= clusterAt(zoom, this.pins));
     const [x, y] = [(east - west) / 8, (north - south) / 8];
-    return this.clusters
-      .getClusters([west - x, south - y, east + x, north + y], Math.min(zoom, CLOSEST_ZOOM))
+    return level
+      .getClusters([west - x, south - y, east + x, north + y], zoom)
       .map(({ properties, geometry }) => {
         if (!('cluster' in properties)) return properties;
         const [lng, lat] = geometry.coordinates as [number, number];
+        this.byClusterId.set(properties.cluster_id, level);
         return { lat, lng, clusterId: properties.cluster_id, count: properties.point_count };
       });
   }
@@ -54,10 +65,12 @@ export class PinIndex<T extends Point> {
   }
 
   pinsOf(clusterId: number): T[] {
-    return this.clusters.getLeaves(clusterId, Infinity).map(({ properties }) => properties.pin);
+    const leaves = this.byClusterId.get(clusterId)?.getLeaves(clusterId, Infinity) ?? [];
+    return leaves.map(({ properties }) => properties.pin);
   }
 
   canSpread(clusterId: number): boolean {
-    return this.clusters.getClusterExpansionZoom(clusterId) <= CLOSEST_ZOOM;
+    const closest = clusterAt(CLOSEST_ZOOM, this.pinsOf(clusterId));
+    return closest.getClusters([-180, -90, 180, 90], CLOSEST_ZOOM).length > 1;
   }
 }

@@ -6,28 +6,46 @@ import {
 } from '@shelfround/domain';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { dayBounds } from '@/utils/days';
-import { matches, type ListRequest } from '../core/queries';
+import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
-import { customers } from '../tables/customers';
+import { customers, IS_PINNED } from '../tables/customers';
 import { visits } from '../tables/visits';
-import { packedRows } from './packedRows';
 import { servedBy } from './territories';
 
-export type Pin = Pick<Customer, 'id' | 'name' | 'address'> & Point;
+/** Where a customer is. */
+export type Place = Pick<Customer, 'id'> & Point;
+export type Pin = Place & Pick<Customer, 'name' | 'address'>;
 export type DayPin = Pin & { status: VisitStatus };
 
 const { id, name, address, lat, lng } = customers;
 const pinFields = { id, name, address, lat: sql<number>`${lat}`, lng: sql<number>`${lng}` };
-/** The sum is null if either coordinate is missing, and 0 at 0,0. */
-const isPinned = and(eq(customers.deleted, false), sql`abs(${lat}) + abs(${lng}) > 0`);
+/** A step is about a centimetre. SQLite writes whole numbers several times quicker than decimals. */
+const STEPS_PER_DEGREE = 1e7;
 
-export async function listPins(store: Store, userId = store.userId): Promise<Pin[]> {
-  const isServed = await servedBy(store, userId);
+export function isSamePlace(a: Point, b: Point): boolean {
+  return Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) < 2 / STEPS_PER_DEGREE;
+}
+
+/** As one value and without names, since an admin has tens of thousands. */
+export async function listPlaces(store: Store, userId = store.userId): Promise<Place[]> {
+  const steps = [lat, lng].map((degrees) => sql`cast(${degrees} * ${STEPS_PER_DEGREE} as integer)`);
   const [found] = await store.db
-    .select({ pins: packedRows({ id, name, address, lat, lng }, id) })
+    .select({ json: sql<string>`json_group_array(json_array(${id}, ${steps[0]}, ${steps[1]}))` })
     .from(customers)
-    .where(and(isPinned, isServed));
-  return found?.pins as Pin[];
+    .where(and(IS_PINNED, await servedBy(store, userId)));
+  return (JSON.parse(found?.json ?? '[]') as [string, number, number][]).map((place) => ({
+    id: place[0],
+    lat: place[1] / STEPS_PER_DEGREE,
+    lng: place[2] / STEPS_PER_DEGREE,
+  }));
+}
+
+export function listPins({ db }: Store, ids: string[]): Promise<Pin[]> {
+  return db
+    .select(pinFields)
+    .from(customers)
+    .where(and(isIn(id, ids), IS_PINNED))
+    .orderBy(customers.search);
 }
 
 /** A customer that is on the day's route twice has the status of its later visit. */
@@ -36,7 +54,7 @@ export async function listDayPins({ db, userId }: Store, day: string): Promise<D
     .select({ ...pinFields, status: visits.status })
     .from(visits)
     .innerJoin(customers, eq(id, visits.customerId))
-    .where(and(eq(visits.userId, userId), between(visits.plannedAt, ...dayBounds(day)), isPinned))
+    .where(and(eq(visits.userId, userId), between(visits.plannedAt, ...dayBounds(day)), IS_PINNED))
     .orderBy(visits.order);
   return [...new Map(rows.map((pin) => [pin.id, pin])).values()];
 }
@@ -54,7 +72,7 @@ export function listNearestPins(
   return db
     .select(pinFields)
     .from(customers)
-    .where(and(isPinned, matches(customers.search, search)))
+    .where(and(IS_PINNED, matches(customers.search, search)))
     .orderBy(distance ?? customers.search)
     .limit(limit);
 }

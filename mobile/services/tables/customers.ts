@@ -1,7 +1,11 @@
 import { customerSchema, type Contact } from '@shelfround/domain';
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { deletedColumn, placeColumns, recordColumns, searchColumn } from './columns';
+
+/** The sum is null if either coordinate is missing, and 0 at 0,0. A query must say it in the same words to use `customer_place`. */
+export const IS_PINNED = sql`deleted = 0 and abs(lat) + abs(lng) > 0`;
 
 export const customers = sqliteTable(
   'customer',
@@ -24,6 +28,8 @@ export const customers = sqliteTable(
   (table) => [
     index('customer_search').on(table.search),
     index('customer_territory').on(table.territoryId, table.deleted),
+    // A map is drawn from this without reading a row.
+    index('customer_place').on(table.id, table.lat, table.lng, table.deleted).where(IS_PINNED),
   ],
 );
 

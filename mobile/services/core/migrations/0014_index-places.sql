@@ -1,0 +1,1 @@
+CREATE INDEX `customer_place` ON `customer` (`id`,`lat`,`lng`,`deleted`) WHERE deleted = 0 and abs(lat) + abs(lng) > 0;
