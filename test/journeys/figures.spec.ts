@@ -39,6 +39,8 @@ test('a figure opens documents that have left the phone', async ({ server, openP
   await office.picture('archived-return');
   await office.back();
   await office.back();
+  // Reaching the total took a scroll, which asks for the last section.
+  await office.sees('Ordered by product', '4 units');
   await office.tap(/Stops done/, /Visit · /, /^Collection/);
   await office.sees('Refunded');
   await office.doesNotSee(/Reversed/);

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/buttons/IconButton';
@@ -23,6 +23,7 @@ import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { space } from '@/styles/theme';
 
 const TWO_COLUMNS_FROM = 720;
+const TALLEST_PHONE = 1000;
 
 /** How things stand now, then how a period went. A tablet has them side by side. */
 export function TeamBoardScreen(): ReactNode {
@@ -31,7 +32,11 @@ export function TeamBoardScreen(): ReactNode {
   const { sync } = useSession();
   const client = useQueryClient();
   const filtering = useReportFilter();
-  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const { width, height } = useWindowDimensions();
+  const isWide = width >= TWO_COLUMNS_FROM;
+  const [hasScrolled, setHasScrolled] = useState(false);
+  // The last section is by far the server's longest sum, so a glance at the top does not ask for it.
+  const mayShowEnd = hasScrolled || isWide || height > TALLEST_PHONE;
   const isOffline = useIsOffline();
   const { filter } = filtering;
   const { territoryId } = filter;
@@ -62,7 +67,12 @@ export function TeamBoardScreen(): ReactNode {
       }
       fill
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        scrollEventThrottle={100}
+        onScroll={() => setHasScrolled(true)}
+      >
         <View style={[styles.columns, isWide && styles.sideBySide]}>
           <Stack gap="lg" flex={flex}>
             <Stack gap="xs">
@@ -79,7 +89,7 @@ export function TeamBoardScreen(): ReactNode {
               <SalesOverTime filter={filter} />
             </Stack>
             <PerfectStores filter={filter} />
-            <SalesByProduct filter={filter} />
+            {mayShowEnd && <SalesByProduct filter={filter} />}
           </Stack>
         </View>
       </ScrollView>

@@ -19,6 +19,7 @@ export const NEEDS_ATTENTION = `${HAS_UNSEEN_FLAGS} AND status NOT IN ('confirme
 @Index(['orderedAt', 'userId'])
 @Index(['customerId', 'updatedAt'])
 @Index(['customerId'], { where: `status IN ('submitted', 'confirmed')` })
+@Index(['customerId', 'orderedAt'])
 @Index(['customerId', 'orderedAt'], { where: '"vanId" IS NOT NULL' })
 export class OrderEntity extends HandoverColumns implements Order {
   @Column('text', { nullable: true }) number!: string | null;

@@ -20,11 +20,9 @@ async function measure<K extends Kpi>(
   report: Report,
   kpis: readonly K[],
   members: Member[],
+  parameters: object,
 ): Promise<(member: Member) => Pick<Kpis, K>> {
-  const shared = {
-    ...(await dialectParameters(report)),
-    userId: members.length === 1 ? members[0]?.id : null,
-  };
+  const shared = { ...parameters, userId: members.length === 1 ? members[0]?.id : null };
   const covered = territoryParts([...new Set(members.flatMap((member) => member.territoryIds))]);
   const measured = await Promise.all(
     kpis.map(async (kpi) => {
@@ -49,13 +47,13 @@ async function measure<K extends Kpi>(
 }
 
 export async function userKpis(report: Report): Promise<Kpis> {
-  const member = await memberAsked(report);
-  return (await measure(report, KPIS, [member]))(member);
+  const [member, parameters] = await Promise.all([memberAsked(report), dialectParameters(report)]);
+  return (await measure(report, KPIS, [member], parameters))(member);
 }
 
 /** The territory asked for chooses the people. Their figures are the same as when asked for singly. */
 export async function teamKpis(report: Report): Promise<MemberKpis[]> {
-  const team = await listMembers(report);
-  const figuresOf = await measure(report, TARGET_METRICS, team);
+  const [team, parameters] = await Promise.all([listMembers(report), dialectParameters(report)]);
+  const figuresOf = await measure(report, TARGET_METRICS, team, parameters);
   return team.map((member) => ({ userId: member.id, ...figuresOf(member) }));
 }

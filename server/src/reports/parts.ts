@@ -28,9 +28,11 @@ export function isRegional({ territoryIds }: Report): boolean {
   return territoryIds !== null && territoryIds.length <= LEAST_TERRITORIES;
 }
 
+/** Equal parts of the time that has passed. The last also takes what is still to come. */
 export function timeParts({ start, end }: Report['period']): Report['period'][] {
-  const step = (Date.parse(end) - Date.parse(start)) / MAX_PARTS;
-  const edge = (index: number): string => new Date(Date.parse(start) + index * step).toISOString();
+  const step = Math.max(0, Math.min(Date.parse(end), Date.now()) - Date.parse(start)) / MAX_PARTS;
+  const edge = (index: number): string =>
+    index === MAX_PARTS ? end : new Date(Date.parse(start) + index * step).toISOString();
   return Array.from({ length: MAX_PARTS }, (_, index) => ({
     start: edge(index),
     end: edge(index + 1),

@@ -74,8 +74,10 @@ function readRows<T>(database: DataSource, query: string, parameters: object): P
     parameters,
   );
   return database.transaction(async (manager) => {
-    await manager.query(PLANNING);
-    const [{ rows }] = await manager.query<[{ rows: T[] }]>(text, values);
+    const [, [{ rows }]] = await Promise.all([
+      manager.query(PLANNING),
+      manager.query<[{ rows: T[] }]>(text, values),
+    ]);
     return rows;
   });
 }

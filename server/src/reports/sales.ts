@@ -42,18 +42,24 @@ export async function salesByProduct(report: Report): Promise<ProductSales[]> {
     { digits: company.digits },
     parts,
   );
-  const products = [...groupBy(sums, ({ id }) => id)].map(([id, parts]) => ({
+  // Exact sums are slow, so only the page's products get one.
+  const products = [...groupBy(sums, ({ id }) => id)].map(([id, shares]) => ({
     id,
-    qty: parts.reduce((sum, { qty }) => sum + qty, 0),
-    amount: sumMoney(parts.map(({ amount }) => amount)),
+    shares,
+    rank: shares.reduce((sum, { amount }) => sum + Math.round(amount * 10 ** company.digits), 0),
   }));
   const page = pageOf(
-    products.sort((a, b) => b.amount - a.amount || (a.id < b.id ? -1 : 1)),
+    products.sort((a, b) => b.rank - a.rank || (a.id < b.id ? -1 : 1)),
     filter,
   );
   const listed = await database.manager.findBy(ProductEntity, { id: In(page.map(({ id }) => id)) });
   const names = new Map(listed.map(({ id, name }) => [id, name]));
-  return page.map((product) => ({ ...product, name: names.get(product.id) ?? '' }));
+  return page.map(({ id, shares }) => ({
+    id,
+    qty: shares.reduce((sum, { qty }) => sum + qty, 0),
+    amount: sumMoney(shares.map(({ amount }) => amount)),
+    name: names.get(id) ?? '',
+  }));
 }
 
 /** The orders and returns behind a sales figure or, for a product, the orders that list it. */
