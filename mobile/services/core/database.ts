@@ -46,8 +46,8 @@ export class LocalDatabase {
     // Holds for a new file only. A pull then makes half as many writes.
     await connection.query('PRAGMA page_size = 8192', []);
     await connection.query('PRAGMA journal_mode = WAL', []);
-    // A pull touches every index page, so a small cache or log would write each many times over.
-    await connection.query('PRAGMA cache_size = -4000', []);
+    await connection.query('PRAGMA cache_size = -2000', []);
+    // A pull touches every index page, so a short log would write each many times over.
     await limitLog(connection.query, 'long');
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);

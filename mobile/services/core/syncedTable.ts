@@ -6,7 +6,7 @@ import type { SqlValue } from '../device/sqlite';
 import type { Db } from './database';
 import { isIn } from './queries';
 
-const ROWS_PER_INSERT = 250;
+const ROWS_PER_INSERT = 125;
 
 /** All that sync knows about one kind of record. */
 export type SyncedTable<T extends Fields = Fields, Input = unknown> = {
@@ -70,8 +70,9 @@ export async function replaceRows<Row>(
   const orUpdate = ` on conflict do update set ${held} = ${sent} where ${held} is not ${sent}`;
 
   for (const chunk of chunks(rows, ROWS_PER_INSERT)) {
-    const params: SqlValue[] = [];
-    for (const row of chunk) for (const read of readers) params.push(read(row));
+    const values = chunk.map((row) => readers.map((read) => read(row)));
+    // Several times quicker than `flat`.
+    const params = ([] as SqlValue[]).concat(...values);
     await db.raw(insert + chunk.map(() => placeholders).join() + orUpdate, params);
   }
 }

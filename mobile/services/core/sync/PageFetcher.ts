@@ -10,7 +10,7 @@ type Pace = { limit: number; pagesAtOnce: number; pagesPerCommit: number };
 /** A tap waits behind at most one small page being applied. */
 const USUAL: Pace = { limit: 500, pagesAtOnce: 2, pagesPerCommit: 1 };
 /** Nobody can tap during the first sync, and fewer commits make it quicker. Memory sets the limit. */
-const FIRST: Pace = { limit: 1500, pagesAtOnce: 4, pagesPerCommit: 4 };
+const FIRST: Pace = { limit: 1250, pagesAtOnce: 4, pagesPerCommit: 4 };
 
 type Request = { since: string | undefined; reply: Promise<PullPage>; arrived?: PullPage };
 
