@@ -25,7 +25,7 @@ export function sqliteIn(folder: string): Sqlite {
           return {
             async run(params) {
               if (statement.reader) return statement.raw().all(params);
-              statement.run(...params);
+              statement.run(params);
               return [];
             },
             release: async () => undefined,
