@@ -58,8 +58,10 @@ export class PageFetcher {
 
     if (last.more && this.coming.length + this.starts.length === 0)
       this.starts = [last.cursor, ...(last.ahead ?? [])];
-    while (this.coming.length < this.pace.pagesAtOnce && this.starts.length > 0)
+    while (this.coming.length < this.pace.pagesAtOnce && this.starts.length > 1)
       this.request(this.starts.shift(), this.starts[0]);
+    // The page with no end is asked for last: a record that changes meanwhile moves into it.
+    if (this.coming.length === 0 && this.starts.length > 0) this.request(this.starts.shift());
     await letLeave(Promise.all(this.coming.map(({ reply }) => reply)));
     return pages;
   }
@@ -79,12 +81,12 @@ export class PageFetcher {
   private async fetch(since: string | undefined, until: string | undefined): Promise<PullPage> {
     const { limit } = this.pace;
     const ahead = until ? undefined : MAX_PAGES_AHEAD;
-    const sharesSignal = until !== undefined || this.coming.length > 0;
     const sentAt = Date.now();
     const page = await this.api.request<PullPage>({
       method: 'GET',
       path: withQuery('/sync', { since, until, limit, ahead, format: 'tables' }),
-      timeoutMs: sharesSignal ? 2 * TIMEOUT_MS : TIMEOUT_MS,
+      // These share the signal with others.
+      timeoutMs: until ? 2 * TIMEOUT_MS : TIMEOUT_MS,
     });
     if (typeof page.cursor !== 'string' || !page.tables) throw new Unreachable('foreign');
     this.store.clock.measure(page.serverTime, sentAt);
