@@ -1,6 +1,7 @@
 import type { Point } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import type { MapComponent } from '@/services/device/MapView';
@@ -27,6 +28,7 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
   const { t } = useTranslation();
   const colors = usePalette();
   const { store } = useSession();
+  const { notifyError } = useNotices();
   const pins = useLocalQuery(listPlaces, userId).data;
   const [choices, setChoices] = useState<Pin[]>([]);
   const [tappedIds, setTappedIds] = useState<string[]>([]);
@@ -60,7 +62,7 @@ export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: P
         pins={pins}
         marked={marked}
         framing={framing}
-        onSelect={(places) => void select(places)}
+        onSelect={(places) => void select(places).catch(notifyError)}
       >
         {marked.length > 0 && (
           <MapView.Line points={start ? [start, ...marked] : marked} color={colors.accent} />

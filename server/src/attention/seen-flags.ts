@@ -18,6 +18,9 @@ export async function markSeen(
   { action, entity, recordId, reasons }: Omit<DecisionEntity, 'seal'>,
 ): Promise<void> {
   if (action !== 'acknowledge' || !FLAGGED_TABLES.includes(entity)) return;
-  const { affected } = await manager.update(entity, { id: recordId }, { seenFlags: reasons });
+  const [, affected] = await manager.query<[unknown, number]>(
+    `UPDATE "${entity}" SET "seenFlags" = "seenFlags" || $2::jsonb WHERE id = $1`,
+    [recordId, JSON.stringify(reasons)],
+  );
   if (!affected) throw missingRecord(entity, recordId as string);
 }

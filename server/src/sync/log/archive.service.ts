@@ -42,7 +42,7 @@ export class ArchiveService {
     await manager.query('SELECT FROM sync_clock FOR UPDATE');
     const groups = await manager.query<Rows[]>(
       `SELECT entity, array_agg("recordId") AS ids, max(max(stamp)) OVER () AS last FROM (
-         SELECT * FROM change_log WHERE ${IS_FOR_PHONES} AND stamp > $1 AND stamp < $2
+         SELECT * FROM change_log WHERE ${IS_FOR_PHONES} AND NOT evicted AND stamp > $1 AND stamp < $2
          ORDER BY stamp LIMIT ${ROWS_PER_ROUND}) oldest
        GROUP BY entity`,
       stamps,
