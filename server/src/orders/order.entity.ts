@@ -16,10 +16,10 @@ export const NEEDS_ATTENTION = `${HAS_UNSEEN_FLAGS} AND status NOT IN ('confirme
 
 @Entity('order')
 @Index(['updatedAt'], { where: NEEDS_ATTENTION })
-@Index(['orderedAt', 'userId'])
+// Sales are added up from this without reading a row.
+@Index(['orderedAt', 'userId', 'customerId', 'status', 'total', 'deliveredTotal'])
 @Index(['customerId', 'updatedAt'])
 @Index(['customerId'], { where: `status IN ('submitted', 'confirmed')` })
-@Index(['customerId', 'orderedAt'])
 @Index(['customerId', 'orderedAt'], { where: '"vanId" IS NOT NULL' })
 export class OrderEntity extends HandoverColumns implements Order {
   @Column('text', { nullable: true }) number!: string | null;

@@ -14,9 +14,8 @@ import { UserEntity } from '../users/user.entity.ts';
 @Index(['updatedAt'], { where: HAS_UNSEEN_FLAGS })
 @Index(['userId'], { where: `status = 'in_progress'` })
 @Index('visit_time', { synchronize: false })
-@Index('visit_customer', { synchronize: false })
 export class VisitEntity extends RecordEntity implements Visit {
-  @LastingReferenceColumn(() => CustomerEntity) customerId!: string;
+  @Index() @LastingReferenceColumn(() => CustomerEntity) customerId!: string;
   @LastingReferenceColumn(() => UserEntity) userId!: string;
   @InstantColumn() plannedAt!: string;
   @Column('integer') order!: number;
