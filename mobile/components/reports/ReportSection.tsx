@@ -55,7 +55,9 @@ export function ReportSection<T>({ title, action, query, empty, children }: Prop
 
   return (
     <Section title={title} action={action}>
-      <View style={query.isPlaceholderData && styles.stale}>{body()}</View>
+      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.stale}>
+        {body()}
+      </View>
     </Section>
   );
 }
