@@ -19,9 +19,11 @@ test('/openapi.json describes what each request takes', async () => {
   expect(bodyOf(paths['/auth/login'].post).required).toEqual(['login', 'password']);
   expect(bodyOf(paths['/sync/ops'].post).required).toEqual(['ops']);
   expect(paths['/sync'].get.parameters.map(({ name }) => name).sort()).toEqual([
+    'ahead',
     'format',
     'limit',
     'since',
+    'until',
   ]);
 });
 
