@@ -1,8 +1,12 @@
 import { expect, test } from 'vitest';
+import { createRecord } from '@/services/core/outbox/records';
 import { discardOp, retryOp } from '@/services/core/outbox/status';
 import { createCustomer, updateCustomer } from '@/services/entities/customers';
+import { answerType } from '@/services/tables/monitorings';
+import { decide } from '../support/attention.ts';
 import { dropRequest } from '../support/phone.ts';
 import { lineOf } from '../support/records.ts';
+import { question } from '../support/shelf.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
 
 const server = await serverForSuite();
@@ -114,4 +118,29 @@ test("a refused edit gives way to the server's record", async () => {
 
   expect(await phone.record('customer', customer.id)).toMatchObject({ code: customer.code });
   expect(await phone.unsent()).toMatchObject([{ status: 'failed', payload: { code } }]);
+});
+
+test('a refused answer that the office applies after a later one does not stay on the phone', async () => {
+  const { rep, territory, customer, product } = await server.addTeam();
+  const [asked, away] = [question('Facings', 'number'), await server.admin.create('territory')];
+  const monitoring = await server.admin.create('monitoring', { name: 'Shelf', questions: [asked] });
+  const [customerId, userId] = [customer.id, rep.id];
+  const visit = await rep.create('visit', { customerId, status: 'completed' });
+  const phone = await phoneOf(rep);
+  async function answerIn({ id: territoryId }, value) {
+    await server.admin.update('customer', customerId, { territoryId });
+    const topic = { monitoringId: monitoring.id, questionId: asked.id, productId: product.id };
+    const origin = { visitId: visit.id, customerId, userId, createdAt: phone.store.clock.now() };
+    await createRecord(phone.store, answerType, { ...topic, ...origin, value }, { label: '' });
+    await phone.sync();
+  }
+  await answerIn(away, '1');
+  await answerIn(territory, '2');
+  const [refused] = await phone.unsent();
+
+  await decide(server.admin, { kind: 'refused', id: refused.id }, 'apply');
+  await phone.sync();
+
+  expect(await phone.unsent()).toEqual([]);
+  expect(await phone.records('answer')).toMatchObject([{ value: '2' }]);
 });

@@ -33,7 +33,10 @@ export function isOwnRecord(type: KnownType, caller: Caller, record: Fields): bo
   );
 }
 
-/** Those of the records that the caller may see at this moment, as they are on the wire. */
+/**
+ * Those of the records that the caller may see at this moment, as they are on the wire. An outdated
+ * one is left out: a pull may already have removed it, and none would again.
+ */
 export async function loadVisible(
   manager: EntityManager,
   caller: Caller,
@@ -43,7 +46,7 @@ export async function loadVisible(
   const [{ records }] = await manager.query<[{ records: Fields[] | null }]>(
     `SELECT json_agg(found) AS records FROM (
        SELECT ${type.columnsSql} FROM "${type.table}" r
-       WHERE ${isVisibleSql(type, caller)}) found`,
+       WHERE ${isVisibleSql(type, caller)} AND NOT (${type.outdatedWhen ?? 'false'})) found`,
     [JSON.stringify(ids), visibleScopes(type, caller)],
   );
   return records ?? [];
