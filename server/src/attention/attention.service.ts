@@ -11,9 +11,8 @@ import { DataSource, type EntityManager } from 'typeorm';
 import type { Caller } from '../auth/caller.ts';
 import { OpsService } from '../sync/push/ops.service.ts';
 import { RecordTypes } from '../sync/record-types.ts';
-import { DecisionEntity } from './decision.entity.ts';
+import { recordDecision } from './record-decision.ts';
 import { SealsService } from './seals.service.ts';
-import { markSeen } from './seen-flags.ts';
 import type { Found } from './source.ts';
 import { SOURCES } from './sources/index.ts';
 
@@ -96,8 +95,7 @@ export class AttentionService {
       // The other actions write rows of their own, which a seal does not hold.
       const isRepeatable = jobs.length > 0 || ruling.action === 'acknowledge';
       const seal = isRepeatable ? await this.seals.seal(decision, jobs) : '';
-      await manager.insert(DecisionEntity, { ...decision, seal });
-      await markSeen(manager, decision);
+      await recordDecision(manager, { ...decision, seal });
       return jobs;
     });
   }

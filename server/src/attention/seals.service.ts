@@ -11,7 +11,7 @@ import type { Job } from '../sync/push/op-context.ts';
 import { OpsService } from '../sync/push/ops.service.ts';
 import { Waiting } from '../sync/push/waiting.ts';
 import { DecisionEntity } from './decision.entity.ts';
-import { markSeen } from './seen-flags.ts';
+import { recordDecision } from './record-decision.ts';
 
 type Unsealed = Omit<DecisionEntity, 'seal'>;
 type Sealed = { decision: Unsealed; work: { op: Op; userId: string }[] };
@@ -29,8 +29,7 @@ async function recordAgain(
   const lost = work.filter(({ op }) => !standing.has(op.id));
   if (work.length > 0 && lost.length === 0) return [];
   if (await manager.existsBy(DecisionEntity, { id: decision.id })) return [];
-  await manager.insert(DecisionEntity, { ...decision, seal });
-  await markSeen(manager, decision);
+  await recordDecision(manager, { ...decision, seal });
 
   const overriddenBy = await loadCaller(manager, decision.deciderId);
   const jobs: Job[] = [];

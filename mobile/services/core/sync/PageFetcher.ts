@@ -47,6 +47,13 @@ export class PageFetcher {
       [this.coming, this.starts] = [[], []];
       this.request(since);
     }
+    const pages = await this.take();
+    this.requestAfter(pages.at(-1) as PullPage);
+    await letLeave(Promise.all(this.coming.map(({ reply }) => reply)));
+    return pages;
+  }
+
+  private async take(): Promise<Pages> {
     let last = await (this.coming.shift() as Request).reply;
     if (last.pages) [this.pagesGiven, this.pagesInAll] = [0, last.pages];
     const pages: Pages = [last];
@@ -55,15 +62,16 @@ export class PageFetcher {
       pages.push(last);
     }
     this.pagesGiven += pages.length;
+    return pages;
+  }
 
+  private requestAfter(last: PullPage): void {
     if (last.more && this.coming.length + this.starts.length === 0)
       this.starts = [last.cursor, ...(last.ahead ?? [])];
     while (this.coming.length < this.pace.pagesAtOnce && this.starts.length > 1)
       this.request(this.starts.shift(), this.starts[0]);
     // The page with no end is asked for last: a record that changes meanwhile moves into it.
     if (this.coming.length === 0 && this.starts.length > 0) this.request(this.starts.shift());
-    await letLeave(Promise.all(this.coming.map(({ reply }) => reply)));
-    return pages;
   }
 
   private hasSequel({ cursor, view, epoch }: PullPage): boolean {

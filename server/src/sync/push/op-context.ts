@@ -19,9 +19,10 @@ export type Job = {
 export type Target = { type: KnownType; id: string };
 
 /** What the ops of one run share. */
-export type Batch = Pick<OpContext, 'takenOpIds' | 'refusedOps' | 'read' | 'database'> & {
+export type Batch = Pick<OpContext, 'takenOpIds' | 'refusedOps' | 'read'> & {
   types: RecordTypes;
   rows: RowBuffer;
+  openSavepoint(): Promise<EntityManager>;
 };
 
 /** One op's context. It gathers what the handlers ask to have done if the op is taken. */
@@ -92,7 +93,7 @@ export class JobContext implements OpContext<SyncedRecord> {
   }
 
   database(): Promise<EntityManager> {
-    return this.batch.database();
+    return this.batch.openSavepoint();
   }
 
   provides(key: string): void {

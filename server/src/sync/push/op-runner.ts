@@ -101,8 +101,16 @@ export class OpRunner implements Batch {
     return this.manager;
   }
 
-  database(): Promise<EntityManager> {
-    return this.openSavepoint();
+  async openSavepoint(): Promise<EntityManager> {
+    if (this.noteMark === undefined) {
+      await this.rows.flush();
+      const [{ mark }] = await this.manager.query<[{ mark: string }]>(
+        `SELECT coalesce(max(id), 0) AS mark ${OWN_NOTES}`,
+      );
+      await this.manager.query(`${CHECK_CONSTRAINTS}; SAVEPOINT op`);
+      this.noteMark = mark;
+    }
+    return this.manager;
   }
 
   private locate({ op }: Job): Target | Refusal {
@@ -170,18 +178,6 @@ export class OpRunner implements Batch {
       withdrawn: false,
       waitsFor: Not(IsNull()),
     });
-  }
-
-  private async openSavepoint(): Promise<EntityManager> {
-    if (this.noteMark === undefined) {
-      await this.rows.flush();
-      const [{ mark }] = await this.manager.query<[{ mark: string }]>(
-        `SELECT coalesce(max(id), 0) AS mark ${OWN_NOTES}`,
-      );
-      await this.manager.query(`${CHECK_CONSTRAINTS}; SAVEPOINT op`);
-      this.noteMark = mark;
-    }
-    return this.manager;
   }
 
   /** Gives every record written under the savepoint: the triggers have noted them all. */
