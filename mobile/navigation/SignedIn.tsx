@@ -16,22 +16,14 @@ import { findVisitInProgress } from '@/services/entities/visits';
 import { moneyFormatter } from '@/utils/format';
 import { Navigation } from './Navigation';
 
-type Start = Pick<Profile, 'company'> & {
-  user?: Profile['user'];
-  openVisitId?: string;
-};
-
-async function readStart(store: Store): Promise<Start> {
-  return {
-    user: await findUser(store, store.userId),
-    company: await getCompany(store),
-    openVisitId: (await findVisitInProgress(store))?.id,
-  };
+async function readProfile(store: Store): Promise<Partial<Profile>> {
+  return { user: await findUser(store, store.userId), company: await getCompany(store) };
 }
 
-/** Apart from `readStart`, because every sync writes the table that this reads. */
-async function readHasSynced(store: Store): Promise<boolean> {
-  return Boolean(await getLastSync(store));
+/** Null during the first sync, when no index is there yet to find a visit by. */
+async function readStart(store: Store): Promise<{ openVisitId?: string } | null> {
+  if (!(await getLastSync(store))) return null;
+  return { openVisitId: (await findVisitInProgress(store))?.id };
 }
 
 export function SignedIn(): ReactNode {
@@ -50,10 +42,10 @@ export function SignedIn(): ReactNode {
 
 function WithProfile({ reopensVisit }: { reopensVisit: boolean }): ReactNode {
   const { account } = useSession();
-  const query = useLocalQuery(readStart);
-  // Reads run in order, so the start is up to date by the time this turns true.
-  const synced = useLocalQuery(readHasSynced);
-  const { user, company, openVisitId } = query.data ?? {};
+  const query = useLocalQuery(readProfile);
+  // Reads run in order, so the profile is up to date by the time this is.
+  const start = useLocalQuery(readStart);
+  const { user, company } = query.data ?? {};
   const profile = useMemo<Profile | undefined>(
     () =>
       company && {
@@ -70,11 +62,11 @@ function WithProfile({ reopensVisit }: { reopensVisit: boolean }): ReactNode {
   );
 
   if (!profile) return <QueryState query={query} />;
-  if (synced.data === undefined) return <QueryState query={synced} />;
+  if (start.data === undefined) return <QueryState query={start} />;
   return (
     <ProfileContext value={profile}>
-      {synced.data ? (
-        <Navigation openVisitId={reopensVisit ? openVisitId : undefined} />
+      {start.data ? (
+        <Navigation openVisitId={reopensVisit ? start.data.openVisitId : undefined} />
       ) : (
         <FirstSyncScreen />
       )}

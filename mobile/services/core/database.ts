@@ -18,7 +18,7 @@ export type Durability = { isRepeatable?: boolean };
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
 
-/** A long write-ahead log is less work in all, but a tap waits longer while it is emptied. */
+/** A long write-ahead log is less work in all, but a tap waits while it is emptied, and a start reads it whole. */
 export function limitLog(query: Query, length: 'long' | 'short'): Promise<unknown> {
   return query(`PRAGMA wal_autocheckpoint = ${length === 'long' ? 4000 : 250}`, []);
 }
@@ -47,8 +47,9 @@ export class LocalDatabase {
     await connection.query('PRAGMA page_size = 8192', []);
     await connection.query('PRAGMA journal_mode = WAL', []);
     await connection.query('PRAGMA cache_size = -2000', []);
-    // A pull touches every index page, so a short log would write each many times over.
-    await limitLog(connection.query, 'long');
+    await limitLog(connection.query, 'short');
+    // Building indexes makes the log as large as they are, and its file would never shrink.
+    await connection.query('PRAGMA journal_size_limit = 50000000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
     await database.migrate();

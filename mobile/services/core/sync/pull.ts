@@ -26,12 +26,10 @@ async function confirm(db: Db, { tables }: PullPage): Promise<void> {
   }
 }
 
-/** Tells whether more pages follow. */
-async function applyPages({ db, clock }: Store, pages: Pages): Promise<boolean> {
+async function applyPages({ db, clock }: Store, pages: Pages, isFirst: boolean): Promise<void> {
   const { cursor, view, epoch, more } = pages.at(-1) as PullPage;
-  const isFirst = !(await lastSyncedAt.get(db));
   const isConfirming = await db.select().from(unconfirmed).limit(1).get();
-  await limitLog(db.raw, more && !isFirst ? 'short' : 'long');
+  await limitLog(db.raw, isFirst ? 'long' : 'short');
   if (more && isFirst) await deferIndexes(db);
   for (const page of pages) {
     await reconcile(db, { tables: page.tables, removed: page.removed });
@@ -42,15 +40,12 @@ async function applyPages({ db, clock }: Store, pages: Pages): Promise<boolean> 
   if (!more) {
     await restoreIndexes(db);
     if (isConfirming) await dropUnconfirmed(db);
-    // The server sends nothing that is due for pruning.
-    if (isFirst) await prunedAt.set(db, clock.now());
     await lastSyncedAt.set(db, clock.now());
   }
   // An absence ends only with the last page: until then, old evictions may still be unread.
   const behindSince = more ? (await pullPosition.get(db)).pulledAt : undefined;
   await pullPosition.set(db, { cursor, view, epoch, pulledAt: behindSince ?? clock.now() });
   await savedClockOffset.set(db, clock.offsetMs);
-  return more;
 }
 
 /** Saves the next pages together with their cursor, and tells whether more follow. */
@@ -65,5 +60,14 @@ export async function pullPages(store: Store, fetcher: PageFetcher): Promise<boo
     await store.transaction(({ db }) => (isRestored ? startNewEpoch(db) : restartPull(db)));
     return true;
   }
-  return store.transaction((tx) => applyPages(tx, pages), { isRepeatable: true });
+  const { more } = pages.at(-1) as PullPage;
+  const isFirst = !(await lastSyncedAt.get(store.db));
+  await store.transaction((tx) => applyPages(tx, pages, isFirst), { isRepeatable: true });
+  // The server sent nothing that is due for pruning. As a write of its own, this also restarts
+  // the log that the indexes filled, which the next start would otherwise read and copy again.
+  if (isFirst && !more)
+    await store.transaction(({ db, clock }) => prunedAt.set(db, clock.now()), {
+      isRepeatable: true,
+    });
+  return more;
 }

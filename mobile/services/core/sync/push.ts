@@ -2,7 +2,7 @@ import { MAX_OPS_PER_PUSH, Refusal, type OpResult, type PushReply } from '@shelf
 import { and, eq, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { outbox, refusedOps } from '../../tables/sync';
 import type { Api } from '../api';
-import type { Db } from '../database';
+import { limitLog, type Db } from '../database';
 import { isVerdict, TIMEOUT_MS, Unreachable } from '../http';
 import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
@@ -99,6 +99,7 @@ async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
       // A failed op that was discarded, corrected or retried meanwhile must go before that batch.
       const goesOn = isWhole && next.ids.length > 0 && (await countFailed(store)) === failed;
       if (goesOn) {
+        await limitLog(store.db.raw, 'long');
         await store.transaction(({ db }) => keptVerdicts.set(db, verdicts));
         await sendSeals(store, api);
         [batch, reply] = [next, send(store, api, next)];
