@@ -13,13 +13,15 @@ export function visitTimeSql(alias: string): string {
 export const VISIT_TIME_SQL = visitTimeSql('v');
 
 /** All that adds to sales or takes from them. A short delivery lowers its order, on the order's day. */
-export const SALES_SQL = `
-  SELECT 'order' AS kind, id, number, "userId", "customerId", "orderedAt" AS at,
-    coalesce("deliveredTotal", total) AS amount
-  FROM "order" WHERE status NOT IN ('draft', 'cancelled')
-  UNION ALL
-  SELECT 'return', id, number, coalesce("sellerId", "userId"), "customerId", "returnedAt", -amount
-  FROM "return" WHERE status = 'approved'`;
+export function salesSql(where = 'true'): string {
+  return `
+    SELECT 'order' AS kind, id, number, "userId", "customerId", "orderedAt" AS at,
+      coalesce("deliveredTotal", total) AS amount
+    FROM "order" WHERE status NOT IN ('draft', 'cancelled') AND ${where}
+    UNION ALL
+    SELECT 'return', id, number, coalesce("sellerId", "userId"), "customerId", "returnedAt", -amount
+    FROM "return" WHERE status = 'approved' AND ${where}`;
+}
 
 const VISIT = `"userId", "customerId", id AS "visitId", ${VISIT_TIME_SQL} AS at`;
 
@@ -81,7 +83,7 @@ export function kpiQueries(dialect: KpiDialect): Record<Kpi, string> {
     // Whole ten-thousandths add up exactly, also in SQLite's floating point.
     sales_value: `
       SELECT "userId" AS "ownerId", sum(round(amount * 10000)) / 10000 AS part, NULL AS whole
-      FROM (${SALES_SQL}) sale WHERE ${isCounted(dialect)} AND ${inPeriodSql('at')} GROUP BY 1`,
+      FROM (${salesSql(dialect.stands('id'))}) sale WHERE ${dialect.isAsked} AND ${inPeriodSql('at')} GROUP BY 1`,
     visits: `
       SELECT "userId" AS "ownerId", count(*) AS part, NULL AS whole FROM (
         SELECT DISTINCT ${sameCall(dialect)} FROM ${completedVisits(dialect)}) made

@@ -20,7 +20,7 @@ export function pinsInRange<T extends Point>(
 }
 
 function ranked(values: number[], rank: number): number {
-  return Float64Array.from(values).sort()[Math.floor(rank)] as number;
+  return new Float64Array(values).sort()[Math.floor(rank)] as number;
 }
 
 /** Leaves out the few points that lie far from all the rest, such as a mistyped pin. */

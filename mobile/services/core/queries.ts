@@ -10,6 +10,6 @@ export function matches(column: Column | SQL, typed: string): SQL | undefined {
 }
 
 /** `inArray` for a list of any length: it takes one parameter. */
-export function isIn(column: Column, values: readonly string[]): SQL {
+export function isIn(column: Column | SQL, values: readonly (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }

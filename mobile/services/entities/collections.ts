@@ -6,15 +6,16 @@ import {
   type PaymentMethod,
   type Takings,
 } from '@shelfround/domain';
-import { and, between, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import { dayBounds } from '@/utils/days';
 import { unsentState, type UnsentState } from '../core/outbox/status';
-import { matches, type ListRequest } from '../core/queries';
+import type { ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
 import { invoices } from '../tables/invoices';
 import { paymentReversals, payments } from '../tables/payments';
 import { users } from '../tables/users';
+import { matchesDocument } from './documentSearch';
 
 export type ShownPayment = Payment & {
   customerName: string | null;
@@ -67,16 +68,12 @@ export async function listCollections(
   const wanted = store.db
     .selectDistinct({ id: payments.collectionId })
     .from(payments)
-    .leftJoin(customers, eq(customers.id, payments.customerId))
     .where(
       and(
         id ? eq(payments.collectionId, id) : undefined,
         customerId ? eq(payments.customerId, customerId) : undefined,
         invoiceId ? eq(payments.invoiceId, invoiceId) : undefined,
-        matches(
-          sql`concat_ws(' ', lower(${payments.number}), lower(${payments.chequeNumber}), ${customers.search})`,
-          search,
-        ),
+        await matchesDocument(store.db, payments, [payments.number, payments.chequeNumber], search),
       ),
     )
     .orderBy(desc(payments.receivedAt))

@@ -80,10 +80,8 @@ export async function getKpis(
 
   const figures: Partial<Kpis> = {};
   for (const kpi of kpis) {
-    // Orders are indexed by time alone, so each part would go through them all.
-    const parts = kpi === 'sales_value' ? [userIds] : chunks(userIds, USERS_PER_STATEMENT);
     const rows: unknown[][] = [];
-    for (const part of parts)
+    for (const part of chunks(userIds, USERS_PER_STATEMENT))
       rows.push(...(await tally(db, kpi, { ...parameters, userIds: part })));
     figures[kpi] = kpiValue(
       kpi,

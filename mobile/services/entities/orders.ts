@@ -2,7 +2,7 @@ import type { Order, OrderEvent, OrderLine, OrderStatus } from '@shelfround/doma
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { getRecord, updateRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
-import { type ListRequest } from '../core/queries';
+import type { ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { customers } from '../tables/customers';
 import { orders, orderType } from '../tables/orders';
@@ -24,7 +24,7 @@ export type OrderDetail = Omit<OrderSummary, 'lines' | 'history'> & {
   authorName: string | undefined;
 };
 
-export function listOrders(
+export async function listOrders(
   { db }: Store,
   {
     search = '',
@@ -53,7 +53,7 @@ export function listOrders(
         customerId ? eq(orders.customerId, customerId) : undefined,
         visitId ? eq(orders.visitId, visitId) : undefined,
         statuses && inArray(orders.status, statuses),
-        matchesDocument(orders, search),
+        await matchesDocument(db, orders, [orders.number], search),
       ),
     )
     .orderBy(desc(orders.orderedAt))

@@ -85,9 +85,9 @@ export async function listScheduled(
     .where(
       and(
         eq(visits.customerId, id),
-        lte(visits.plannedAt, dayBounds(day)[1]),
+        lte(visitedAt, dayBounds(day)[1]),
         ne(visits.status, 'skipped'),
-        or(ne(visits.status, 'planned'), gte(visits.plannedAt, dayBounds(today)[0])),
+        or(ne(visits.status, 'planned'), gte(visitedAt, dayBounds(today)[0])),
       ),
     )
     .orderBy(desc(visitedAt))

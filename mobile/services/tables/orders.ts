@@ -5,7 +5,7 @@ import {
   type OrderLine,
   type OrderStatus,
 } from '@shelfround/domain';
-import { inArray } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { handoverColumns, placeColumns, recordColumns } from './columns';
@@ -31,9 +31,13 @@ export const orders = sqliteTable(
   },
   (table) => [
     // A search goes through this without reading a row.
-    index('order_time').on(table.orderedAt, table.number, table.customerId),
+    index('order_time').on(table.orderedAt, table.number),
     index('order_status').on(table.status, table.orderedAt),
     index('order_customer').on(table.customerId, table.status),
+    // Adds up the month's sales without reading a row.
+    index('order_sold')
+      .on(table.userId, table.orderedAt, table.total, table.deliveredTotal)
+      .where(sql`status NOT IN ('draft', 'cancelled')`),
   ],
 );
 

@@ -22,7 +22,8 @@ export const payments = sqliteTable(
     visitId: text(),
   },
   (table) => [
-    index('payment_time').on(table.receivedAt),
+    // A search goes through this without reading a row.
+    index('payment_time').on(table.receivedAt, table.number, table.chequeNumber),
     index('payment_customer').on(table.customerId),
     index('payment_collection').on(table.collectionId),
   ],

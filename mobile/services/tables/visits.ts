@@ -39,6 +39,7 @@ export const visits = sqliteTable(
     index('visit_customer').on(
       table.customerId,
       ...expression('coalesce("checkInAt", "plannedAt")'),
+      table.status,
     ),
     // Answers the month's KPIs without reading a row.
     index('visit_made')

@@ -1,5 +1,5 @@
 import {
-  SALES_SQL,
+  salesSql,
   VISIT_TIME_SQL,
   type MemberProgress,
   type ReportedStop,
@@ -37,7 +37,7 @@ export function teamProgress({ rows }: Report): Promise<MemberProgress[]> {
       SELECT "userId", count(*) AS stops, count(*) FILTER (WHERE outcome = 'done') AS done,
         count(*) FILTER (WHERE outcome = 'missed') AS missed, max("nowAt") AS "nowAt"
       FROM (${STOPS}) stop GROUP BY 1),
-    sold AS (SELECT s."userId", sum(amount) AS sales FROM (${SALES_SQL}) s ${whereAsked('s', 's.at')} GROUP BY 1)
+    sold AS (SELECT s."userId", sum(amount) AS sales FROM (${salesSql()}) s ${whereAsked('s', 's.at')} GROUP BY 1)
     SELECT u.id, u.name, u.role, coalesce(stops, 0) AS stops, coalesce(done, 0) AS done,
       coalesce(missed, 0) AS missed, coalesce(sales, 0) AS sales, "nowAt", ${IN_TEAM} AS "inTeam",
       ARRAY(

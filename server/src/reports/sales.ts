@@ -1,6 +1,6 @@
 import {
   groupBy,
-  SALES_SQL,
+  salesSql,
   sumMoney,
   type DaySales,
   type ProductSales,
@@ -17,7 +17,7 @@ export async function salesByDay(report: Report): Promise<DaySales[]> {
   const { days, dayStarts } = daysAsked(report);
   const sums = await report.rows<{ place: number; amount: number }>(
     `SELECT width_bucket(s.at, :dayStarts::timestamptz[]) AS place, sum(amount) AS amount
-     FROM (${SALES_SQL}) s ${whereAsked('s', 's.at')} GROUP BY 1`,
+     FROM (${salesSql()}) s ${whereAsked('s', 's.at')} GROUP BY 1`,
     { dayStarts },
   );
   const amounts = new Map(sums.map(({ place, amount }) => [place, amount]));
@@ -67,7 +67,7 @@ export function saleDocuments({ rows, filter }: Report): Promise<SaleDocument[]>
   const source = filter.productId
     ? `SELECT 'order' AS kind, id, number, "userId", "customerId", "orderedAt" AS at, total AS amount
        FROM "order" WHERE status <> 'cancelled' AND lines @> (SELECT ${listing(':productId::text')})`
-    : SALES_SQL;
+    : salesSql();
   return rows(
     named(
       `SELECT s.* FROM (${source}) s ${whereAsked('s', 's.at')} ORDER BY s.at DESC, s.id ${PAGE}`,
