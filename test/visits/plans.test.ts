@@ -143,6 +143,23 @@ test('due stores are proposed with the most overdue first, and a missed or skipp
   ).toBe('CBA');
 });
 
+test('a visit made ahead of its planned day counts from its check-in', async () => {
+  const weekly = { visitEveryWeeks: 1 };
+  const { rep, phone, planDay, stores } = await setUp({ A: weekly, B: weekly });
+  await rep.create('visit', {
+    customerId: stores.A.id,
+    status: 'completed',
+    plannedAt: minutesAgo(-4 * 1440),
+    checkInAt: minutesAgo(1440),
+  });
+  await phone.sync();
+
+  const { day } = planDay;
+  expect(
+    namesOf(proposeStops(await listScheduled(phone.store, planDay, day), { day, today: day })),
+  ).toBe('B');
+});
+
 test('a store has the same text and place as a stop, a pin and a proposal', async () => {
   const A = { address: '["1 \\ Café"]', lat: 41.123456789012344, lng: -0.000012345678901234568 };
   const { phone, plan, planDay } = await setUp({

@@ -11,6 +11,9 @@ type Pace = { limit: number; pagesAtOnce: number; pagesPerCommit: number };
 const USUAL: Pace = { limit: 500, pagesAtOnce: 2, pagesPerCommit: 1 };
 /** Nobody can tap during the first sync, and fewer commits make it quicker. Memory sets the limit. */
 const FIRST: Pace = { limit: 1250, pagesAtOnce: 4, pagesPerCommit: 4 };
+/** Ids are random, so each commit rewrites most of a table's id index. A large one must commit less often. */
+const FIRST_LONG: Pace = { ...FIRST, limit: 5000 };
+const LONG_AFTER_RECORDS = FIRST.limit * MAX_PAGES_AHEAD;
 
 type Request = { since: string | undefined; reply: Promise<PullPage>; arrived?: PullPage };
 
@@ -22,8 +25,9 @@ export class PageFetcher {
   /** The cursors from which the pages after those start. */
   private starts: string[] = [];
   private pace = USUAL;
-  private pagesGiven = 0;
-  private pagesInAll = 0;
+  /** Both count every page as full. */
+  private recordsGiven = 0;
+  private recordsInAll = 0;
 
   constructor(
     private readonly store: Store,
@@ -32,7 +36,7 @@ export class PageFetcher {
 
   /** From 0 to 1 in a pull from the start. */
   get progress(): number | null {
-    return this.pagesInAll ? Math.min(1, this.pagesGiven / this.pagesInAll) : null;
+    return this.recordsInAll ? Math.min(1, this.recordsGiven / this.recordsInAll) : null;
   }
 
   /** A push makes the pages that are on their way stale. */
@@ -55,13 +59,13 @@ export class PageFetcher {
 
   private async take(): Promise<Pages> {
     let last = await (this.coming.shift() as Request).reply;
-    if (last.pages) [this.pagesGiven, this.pagesInAll] = [0, last.pages];
+    if (last.pages) [this.recordsGiven, this.recordsInAll] = [0, last.pages * this.pace.limit];
     const pages: Pages = [last];
     while (pages.length < this.pace.pagesPerCommit && this.hasSequel(last)) {
       last = this.coming.shift()?.arrived as PullPage;
       pages.push(last);
     }
-    this.pagesGiven += pages.length;
+    this.recordsGiven += pages.length * this.pace.limit;
     return pages;
   }
 
@@ -71,7 +75,9 @@ export class PageFetcher {
     while (this.coming.length < this.pace.pagesAtOnce && this.starts.length > 1)
       this.request(this.starts.shift(), this.starts[0]);
     // The page with no end is asked for last: a record that changes meanwhile moves into it.
-    if (this.coming.length === 0 && this.starts.length > 0) this.request(this.starts.shift());
+    if (this.coming.length > 0 || this.starts.length === 0) return;
+    if (this.pace === FIRST && this.recordsGiven > LONG_AFTER_RECORDS) this.pace = FIRST_LONG;
+    this.request(this.starts.shift());
   }
 
   private hasSequel({ cursor, view, epoch }: PullPage): boolean {
