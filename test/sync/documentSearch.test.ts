@@ -1,3 +1,5 @@
+import { foldText, searchWords } from '@shelfround/domain';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listCollections } from '@/services/entities/collections';
 import { listInvoices } from '@/services/entities/invoices';
@@ -18,63 +20,70 @@ async function addStores(...names) {
 }
 
 test('orders, invoices and collections are found by store, by number, or by both', async () => {
-  const { rep, product, stores } = await addStores('Café Hillside 7', 'Harbour Deli');
-  const numbers = ['AB-100', 'AB-107', 'XY 2027 5%', 'AB_9'];
+  const { rep, product, stores } = await addStores('Café Fairway 107', '7-Eleven');
+  const numbers = ['FA 9', 'FA 107', 'XY 5%', 'AB_3'];
   for (const [place, number] of numbers.entries()) {
     const document = { number, customerId: stores[place % 2].id };
+    const cheque = { amount: 1, method: 'cheque', chequeNumber: `Q4${place}` };
     await rep.create('order', { ...document, lines: [lineOf(product)] });
     await admin.create('invoice', document);
-    await rep.create('payment', {
-      ...document,
-      amount: 1,
-      method: 'cheque',
-      chequeNumber: `Q4${place}`,
-    });
+    await rep.create('payment', { ...document, ...cheque });
   }
   const phone = await phoneOf(rep);
-  const found = async (list, search) =>
-    (await list(phone.store, { search, limit: 10 })).map(({ number }) => number).sort();
+  const found = async (list, search, filter) =>
+    (await list(phone.store, { search, ...filter })).map(({ number }) => number).sort();
 
   for (const list of [listOrders, listInvoices, listCollections]) {
-    expect(await found(list, 'hillside CAFE')).toEqual(['AB-100', 'XY 2027 5%']);
-    expect(await found(list, 'hillside 7')).toEqual(['AB-100', 'XY 2027 5%']);
-    expect(await found(list, '7')).toEqual(['AB-100', 'AB-107', 'XY 2027 5%']);
-    expect(await found(list, 'ab-10')).toEqual(['AB-100', 'AB-107']);
-    expect(await found(list, 'xy 2027')).toEqual(['XY 2027 5%']);
-    expect(await found(list, '10 harbour')).toEqual(['AB-107']);
-    expect(await found(list, '%')).toEqual(['XY 2027 5%']);
-    expect(await found(list, 'b_')).toEqual(['AB_9']);
-    expect(await found(list, 'harbour 100')).toEqual([]);
+    expect(await found(list, 'fairway CAFE')).toEqual(['FA 9', 'XY 5%']);
+    expect(await found(list, 'FA 107')).toEqual(['FA 107', 'FA 9', 'XY 5%']);
+    expect(await found(list, 'FA 107', { customerId: stores[1].id })).toEqual(['FA 107']);
+    expect(await found(list, '7-eleven fa 10')).toEqual(['FA 107']);
+    expect(await found(list, 'ab eleven')).toEqual(['AB_3']);
+    expect(await found(list, '%')).toEqual(['XY 5%']);
+    expect(await found(list, '_')).toEqual(['AB_3']);
+    expect(await found(list, 'eleven 9')).toEqual([]);
     expect(await found(list, '!')).toEqual([]);
   }
-  expect(await found(listCollections, 'q41')).toEqual(['AB-107']);
+  expect(await found(listCollections, 'q41')).toEqual(['FA 107']);
+
+  await admin.update('customer', stores[1].id, {
+    territoryId: (await admin.create('territory')).id,
+  });
+  await phone.sync();
+  expect(await found(listOrders, 'ab 3')).toEqual(['AB_3']);
 });
 
-test('a search gives the latest matches, whether they are few or thousands', async () => {
-  const { rep, stores } = await addStores('Giant', 'Middling', 'Tiny');
-  const counts = [11_000, 800, 3];
-  for (const [place, { id, name }] of stores.entries()) {
-    const first = await admin.create('invoice', {
-      customerId: id,
-      number: `#${name}`,
-      dueDate: '1990-01-01',
-    });
+test('a search gives the same matches whether its words are rare or in thousands of documents', async () => {
+  const counts = {
+    'Giant Mart 12': 11_000,
+    'Middling Mart': 2500,
+    'Middling Deli 7': 400,
+    Tiny: 3,
+  };
+  const { rep, stores } = await addStores(...Object.keys(counts));
+  for (const [place, { id: customerId, name }] of stores.entries()) {
+    const first = await admin.create('invoice', { customerId, dueDate: `199${place}-01-01` });
     await server.sql(
-      `INSERT INTO invoice SELECT copy.* FROM invoice first, generate_series($2::int, $3::int * 3, 3) n,
-         jsonb_populate_record(first, jsonb_build_object(
-           'id', gen_random_uuid(), 'number', 'Y-' || n, 'dueDate', date '2000-01-01' + n)) copy
+      `INSERT INTO invoice SELECT copy.* FROM invoice first, generate_series($2::int, $3::int * 4, 4) n,
+         jsonb_populate_record(first, jsonb_build_object('id', gen_random_uuid(),
+           'number', (ARRAY['Y-', 'ART ', 'K7-I'])[n % 3 + 1] || n, 'dueDate', date '2000-01-01' + n)) copy
        WHERE first.id = $1`,
-      [first.id, place, counts[place]],
+      [first.id, place, counts[name]],
     );
   }
   const phone = await phoneOf(rep);
   const all = await listInvoices(phone.store, {});
+  const texts = all.map(({ number, customerName }) => foldText(`${number} ${customerName}`));
+  const word = fc.constantFrom(
+    ...searchWords('giant mart middling deli tiny art i y- k7 7 12 123 zz'),
+  );
 
-  for (const search of ['giant', 'middling', 'tiny', 'i', 'y', '-12', '-1234']) {
-    const matching = all.filter(({ number, customerName }) =>
-      `${number} ${customerName}`.toLowerCase().includes(search),
-    );
-    expect(matching).not.toEqual([]);
-    expect(await listInvoices(phone.store, { search, limit: 40 })).toEqual(matching.slice(0, 40));
-  }
+  await fc.assert(
+    fc.asyncProperty(fc.array(word, { minLength: 1, maxLength: 3 }), async (words) => {
+      const matching = all.filter((_, at) => words.every((one) => texts[at].includes(one)));
+      const listed = await listInvoices(phone.store, { search: words.join(' '), limit: 40 });
+      expect(listed).toEqual(matching.slice(0, 40));
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });

@@ -22,7 +22,7 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoice_customer').on(table.customerId),
     // A search goes through this without reading a row.
-    index('invoice_due').on(table.dueDate, table.number),
+    index('invoice_due').on(table.dueDate, table.number, table.customerId),
     index('invoice_open')
       .on(table.dueDate)
       .where(sql`paid < amount`),

@@ -31,7 +31,7 @@ export const orders = sqliteTable(
   },
   (table) => [
     // A search goes through this without reading a row.
-    index('order_time').on(table.orderedAt, table.number),
+    index('order_time').on(table.orderedAt, table.number, table.customerId),
     index('order_status').on(table.status, table.orderedAt),
     index('order_customer').on(table.customerId, table.status),
     // Adds up the month's sales without reading a row.

@@ -23,7 +23,7 @@ export const payments = sqliteTable(
   },
   (table) => [
     // A search goes through this without reading a row.
-    index('payment_time').on(table.receivedAt, table.number, table.chequeNumber),
+    index('payment_time').on(table.receivedAt, table.number, table.chequeNumber, table.customerId),
     index('payment_customer').on(table.customerId),
     index('payment_collection').on(table.collectionId),
   ],
