@@ -167,19 +167,29 @@ test('a first sync does not end without the records edited while a page was slow
   await phone.stop();
 });
 
-test('a first sync that is long enough to enlarge its pages arrives whole, with true progress', async () => {
+test('a very long first sync shows true progress, and enlarges its pages until one is lost', async () => {
   const { rep, customer } = await server.addTeam();
   await copyCustomer(server.pool, customer, 145_000);
   await expect.poll(() => server.sql('SELECT FROM change_note'), { timeout: 120_000 }).toEqual([]);
-  const phone = await startPhone(rep);
+  const limits = [];
+  function loseSecondLarge(url, init) {
+    const limit = new URL(url).searchParams.get('limit');
+    if (limit) limits.push(limit);
+    return limits.length - limits.indexOf('5000') === 2 && limit === '5000'
+      ? dropRequest()
+      : fetch(url, init);
+  }
+  const phone = await startPhone(rep, { fetch: loseSecondLarge });
   const errors = [];
   phone.session.sync.state.subscribe(async ({ progress }) => {
     if (progress)
       errors.push(Math.abs(progress - (await phone.store.db.$count(customers)) / 145_000));
   });
 
+  await expect(phone.sync()).rejects.toThrow('noReply');
   await phone.sync();
 
+  expect(limits.filter((limit, at) => limit !== limits[at - 1])).toEqual(['1250', '5000', '1250']);
   expect(await phone.store.db.$count(customers)).toBe(145_001);
   expect(errors.length).toBeGreaterThan(20);
   expect(Math.max(...errors)).toBeLessThan(0.02);

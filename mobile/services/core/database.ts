@@ -12,16 +12,18 @@ export type Db = SqliteRemoteDatabase & { raw: Query };
 /** Is told which tables a commit wrote. */
 export type ChangeListener = (tables: ReadonlySet<string>) => void;
 
-/** Work that would simply be done again after a power cut need not wait for the disk. */
-export type Durability = { isRepeatable?: boolean };
+export type WriteOptions = {
+  /** Work that would simply be done again after a power cut need not wait for the disk. */
+  isRepeatable?: boolean;
+  /**
+   * One of several large writes lets the write-ahead log grow, which is less work in all. Otherwise
+   * it is kept short: a tap waits while it is emptied, and a start reads it whole.
+   */
+  isBulk?: boolean;
+};
 
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
-
-/** A long write-ahead log is less work in all, but a tap waits while it is emptied, and a start reads it whole. */
-export function limitLog(query: Query, length: 'long' | 'short'): Promise<unknown> {
-  return query(`PRAGMA wal_autocheckpoint = ${length === 'long' ? 4000 : 250}`, []);
-}
 
 function drizzleOver(query: Query): Db {
   const db = drizzle(async (sql, params: SqlValue[], method) => {
@@ -47,7 +49,6 @@ export class LocalDatabase {
     await connection.query('PRAGMA page_size = 8192', []);
     await connection.query('PRAGMA journal_mode = WAL', []);
     await connection.query('PRAGMA cache_size = -2000', []);
-    await limitLog(connection.query, 'short');
     // Building indexes makes the log as large as they are, and its file would never shrink.
     await connection.query('PRAGMA journal_size_limit = 50000000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
@@ -85,7 +86,7 @@ export class LocalDatabase {
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */
   async transaction<T>(
     work: (db: Db) => Promise<T>,
-    { isRepeatable = false }: Durability = {},
+    { isRepeatable, isBulk }: WriteOptions = {},
     onCommit?: ChangeListener,
   ): Promise<T> {
     const written = new Set<string>();
@@ -97,6 +98,7 @@ export class LocalDatabase {
     const result = await this.queue.runExclusive(async () => {
       // A submitted order must outlive a flat battery.
       await db.raw(`PRAGMA synchronous = ${isRepeatable ? 'NORMAL' : 'FULL'}`, []);
+      await db.raw(`PRAGMA wal_autocheckpoint = ${isBulk ? 4000 : 250}`, []);
       await db.raw('BEGIN IMMEDIATE', []);
       try {
         const value = await work(db);

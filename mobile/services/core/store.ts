@@ -1,6 +1,6 @@
 import type { Files } from '../device/files';
 import type { Clock } from './clock';
-import type { ChangeListener, Db, Durability, LocalDatabase } from './database';
+import type { ChangeListener, Db, WriteOptions, LocalDatabase } from './database';
 import { stateValue } from './localState';
 
 /** What every entity service takes first: one user's data on this phone. */
@@ -13,7 +13,7 @@ export type Store = {
   files: Files;
   newId(): string;
   /** All or nothing. Use only `tx` inside. On a `tx` it joins the open transaction, so services compose. */
-  transaction<T>(work: (tx: Store) => Promise<T>, durability?: Durability): Promise<T>;
+  transaction<T>(work: (tx: Store) => Promise<T>, options?: WriteOptions): Promise<T>;
 };
 
 type Identity = Omit<Store, 'db' | 'transaction'>;
@@ -32,8 +32,8 @@ export function createStore(
   return {
     ...identity,
     db: database.reader(),
-    transaction: (work, durability) =>
-      database.transaction((db) => work(storeOn(db, identity)), durability, onCommit),
+    transaction: (work, options) =>
+      database.transaction((db) => work(storeOn(db, identity)), options, onCommit),
   };
 }
 

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { SYNCED_TABLES } from '../../tables';
 import { unconfirmed } from '../../tables/sync';
 import { savedClockOffset } from '../clock';
-import { limitLog, type Db } from '../database';
+import type { Db } from '../database';
 import { reconcile } from '../outbox/reconcile';
 import { keysOf } from '../pulledTable';
 import { isIn } from '../queries';
@@ -29,7 +29,6 @@ async function confirm(db: Db, { tables }: PullPage): Promise<void> {
 async function applyPages({ db, clock }: Store, pages: Pages, isFirst: boolean): Promise<void> {
   const { cursor, view, epoch, more } = pages.at(-1) as PullPage;
   const isConfirming = await db.select().from(unconfirmed).limit(1).get();
-  await limitLog(db.raw, isFirst ? 'long' : 'short');
   if (more && isFirst) await deferIndexes(db);
   for (const page of pages) {
     await reconcile(db, { tables: page.tables, removed: page.removed });
@@ -62,12 +61,11 @@ export async function pullPages(store: Store, fetcher: PageFetcher): Promise<boo
   }
   const { more } = pages.at(-1) as PullPage;
   const isFirst = !(await lastSyncedAt.get(store.db));
-  await store.transaction((tx) => applyPages(tx, pages, isFirst), { isRepeatable: true });
+  const options = { isRepeatable: true, isBulk: isFirst };
+  await store.transaction((tx) => applyPages(tx, pages, isFirst), options);
   // The server sent nothing that is due for pruning. As a write of its own, this also restarts
   // the log that the indexes filled, which the next start would otherwise read and copy again.
   if (isFirst && !more)
-    await store.transaction(({ db, clock }) => prunedAt.set(db, clock.now()), {
-      isRepeatable: true,
-    });
+    await store.transaction(({ db, clock }) => prunedAt.set(db, clock.now()), options);
   return more;
 }

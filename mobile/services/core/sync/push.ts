@@ -2,7 +2,7 @@ import { MAX_OPS_PER_PUSH, Refusal, type OpResult, type PushReply } from '@shelf
 import { and, eq, inArray, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { outbox, refusedOps } from '../../tables/sync';
 import type { Api } from '../api';
-import { limitLog, type Db } from '../database';
+import type { Db } from '../database';
 import { isVerdict, TIMEOUT_MS, Unreachable } from '../http';
 import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
@@ -98,14 +98,14 @@ async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
       const isWhole = verdicts.length >= batch.ids.length;
       // A failed op that was discarded, corrected or retried meanwhile must go before that batch.
       const goesOn = isWhole && next.ids.length > 0 && (await countFailed(store)) === failed;
+      const isBulk = goesOn || batch !== first;
       if (goesOn) {
-        await limitLog(store.db.raw, 'long');
-        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts));
+        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts), { isBulk });
         await sendSeals(store, api);
         [batch, reply] = [next, send(store, api, next)];
         await letLeave(reply);
       }
-      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true });
+      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true, isBulk });
       if (!isWhole) throw new Unreachable('busy');
       if (!goesOn) return;
     }
