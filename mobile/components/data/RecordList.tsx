@@ -84,7 +84,7 @@ export function RecordList<T extends { id: string }>({
   }
 
   return (
-    <View style={styles.list}>
+    <View aria-busy={query.isPlaceholderData} style={styles.list}>
       <View style={styles.tools}>
         {searchLabel && list.setSearch ? (
           <SearchBox label={searchLabel} value={search} onChange={list.setSearch} />
