@@ -9,6 +9,7 @@ import {
 import { TerritoryEntity } from '../territories/territory.entity.ts';
 
 @Entity('customer')
+@Index('customer_key', { synchronize: false })
 @Index(['assortmentId'], { where: '"assortmentId" IS NOT NULL' })
 export class CustomerEntity extends RecordEntity implements Customer {
   @Index({ unique: true, where: 'NOT deleted' }) @Column('text') code!: string;

@@ -6,6 +6,7 @@ import { OrderEntity } from '../orders/order.entity.ts';
 import { UserEntity } from '../users/user.entity.ts';
 
 @Entity('invoice')
+@Index('invoice_key', { synchronize: false })
 @Check('paid BETWEEN 0 AND amount')
 @Index(['dueDate'], { where: 'paid < amount' })
 @Index(['customerId'], { where: 'paid < amount' })

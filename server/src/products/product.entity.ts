@@ -3,6 +3,7 @@ import { Column, Entity, Index } from 'typeorm';
 import { MoneyColumn, RecordEntity } from '../database/columns.ts';
 
 @Entity('product')
+@Index('product_key', { synchronize: false })
 export class ProductEntity extends RecordEntity implements Product {
   @Index({ unique: true, where: 'NOT deleted' }) @Column('text') sku!: string;
   @Column('text', { nullable: true }) barcode!: string | null;

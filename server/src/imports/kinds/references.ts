@@ -77,6 +77,23 @@ export class Directory {
     return new Directory(reference, await manager.query<Named[]>(reference.sql));
   }
 
+  /** Enough to find these texts. If all are exact codes, no other record is read. */
+  static async loadFor(
+    manager: EntityManager,
+    reference: Reference,
+    texts: string[],
+  ): Promise<Directory> {
+    const coded = new Directory(
+      reference,
+      await manager.query<Named[]>(
+        `SELECT * FROM (${reference.sql}) r WHERE code IN (SELECT unnest($1::text[]))`,
+        [texts.filter((text) => !text.includes('\0'))],
+      ),
+    );
+    const isEnough = texts.every((text) => coded.byExactCode.has(text));
+    return isEnough ? coded : Directory.load(manager, reference);
+  }
+
   matches(text: string): Named[] {
     return (
       this.byExactCode.get(text) ??

@@ -14,7 +14,7 @@ function withoutNumberMarks(key: string): string | undefined {
   return /^(\d{1,3}(\.\d{3})+|\d+[.,]00?)$/.test(key) ? key.replace(/[.,]00?$|\./g, '') : undefined;
 }
 
-/** Keys match as `plainText` and in any letter case, an exact match first. */
+/** Keys match as `plainText` and in any letter case, an exact match first. Large tables index these very words. */
 async function idFinder(
   manager: EntityManager,
   kind: Kind,

@@ -1,15 +1,22 @@
 import type { EntityManager } from 'typeorm';
-import type { Kind, Values } from '../kinds/kind.ts';
+import type { Entry, Kind, Values } from '../kinds/kind.ts';
 import { Directory } from '../kinds/references.ts';
+import { inTurns } from '../sift.ts';
 
 /** Loads a way to replace the codes and names of other records with their ids, in place. */
 export async function referenceResolver(
   manager: EntityManager,
   kind: Kind,
+  entries: Iterable<Entry>,
+  defaults: Values,
 ): Promise<(values: Values) => void> {
   const directories = new Map<string, Directory>();
   for (const [field, { refersTo }] of Object.entries(kind.fields)) {
-    if (refersTo) directories.set(field, await Directory.load(manager, refersTo));
+    if (!refersTo) continue;
+    const named = new Set([defaults[field]]);
+    await inTurns(entries, ({ values }) => named.add(values[field]));
+    const texts = [...named].filter(Boolean).map(String);
+    directories.set(field, await Directory.loadFor(manager, refersTo, texts));
   }
   return (values) => {
     for (const [field, directory] of directories) {

@@ -65,7 +65,7 @@ export class UpsertService {
     const { manager } = this.database;
     const { defaults } = options;
     const refused: RefusedRow[] = [];
-    const resolve = await referenceResolver(manager, kind);
+    const resolve = await referenceResolver(manager, kind, entries, defaults);
     checkingDefaults(() => resolve(defaults));
     const resolved = await sift(entries, refused, (entry) => {
       resolve(entry.values);
