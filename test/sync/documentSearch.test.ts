@@ -4,6 +4,8 @@ import { expect, test } from 'vitest';
 import { listCollections } from '@/services/entities/collections';
 import { listInvoices } from '@/services/entities/invoices';
 import { listOrders } from '@/services/entities/orders';
+import { listReturns } from '@/services/entities/returns';
+import { copyCustomer } from '../support/copyCustomer.ts';
 import { lineOf } from '../support/records.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
 
@@ -19,8 +21,9 @@ async function addStores(...names) {
   return { ...team, stores };
 }
 
-test('orders, invoices and collections are found by store, by number, or by both', async () => {
-  const { rep, product, stores } = await addStores('Café Fairway 107', '7-Eleven');
+test('documents are found by store, by number, or by both', async () => {
+  const { rep, stores } = await addStores('Café Fairway 107', '7-Eleven');
+  const product = await admin.create('product', { name: 'Pâté', sku: 'P', barcode: null });
   const numbers = ['FA 9', 'FA 107', 'XY 5%', 'AB_3'];
   for (const [place, number] of numbers.entries()) {
     const document = { number, customerId: stores[place % 2].id };
@@ -28,12 +31,13 @@ test('orders, invoices and collections are found by store, by number, or by both
     await rep.create('order', { ...document, lines: [lineOf(product)] });
     await admin.create('invoice', document);
     await rep.create('payment', { ...document, ...cheque });
+    await rep.create('return', { ...document, productId: product.id, qty: 1, reason: 'damaged' });
   }
   const phone = await phoneOf(rep);
   const found = async (list, search, filter) =>
     (await list(phone.store, { search, ...filter })).map(({ number }) => number).sort();
 
-  for (const list of [listOrders, listInvoices, listCollections]) {
+  for (const list of [listOrders, listInvoices, listCollections, listReturns]) {
     expect(await found(list, 'fairway CAFE')).toEqual(['FA 9', 'XY 5%']);
     expect(await found(list, 'FA 107')).toEqual(['FA 107', 'FA 9', 'XY 5%']);
     expect(await found(list, 'FA 107', { customerId: stores[1].id })).toEqual(['FA 107']);
@@ -45,6 +49,7 @@ test('orders, invoices and collections are found by store, by number, or by both
     expect(await found(list, '!')).toEqual([]);
   }
   expect(await found(listCollections, 'q41')).toEqual(['FA 107']);
+  expect(await found(listReturns, 'pate eleven')).toEqual(['AB_3', 'FA 107']);
 
   await admin.update('customer', stores[1].id, {
     territoryId: (await admin.create('territory')).id,
@@ -71,6 +76,7 @@ test('a search gives the same matches whether its words are rare or in thousands
       [first.id, place, counts[name]],
     );
   }
+  await copyCustomer(server.pool, stores[0], 2100);
   const phone = await phoneOf(rep);
   const all = await listInvoices(phone.store, {});
   const texts = all.map(({ number, customerName }) => foldText(`${number} ${customerName}`));

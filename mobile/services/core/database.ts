@@ -15,15 +15,24 @@ export type ChangeListener = (tables: ReadonlySet<string>) => void;
 export type WriteOptions = {
   /** Work that would simply be done again after a power cut need not wait for the disk. */
   isRepeatable?: boolean;
-  /**
-   * One of several large writes lets the write-ahead log grow, which is less work in all. Otherwise
-   * it is kept short: a tap waits while it is emptied, and a start reads it whole.
-   */
+  /** One of several large writes. */
   isBulk?: boolean;
 };
 
+type Tuning = { logPages: number; cacheKb: number };
+
+/** A tap waits while the write-ahead log is emptied, and a start reads it whole. A search rereads its pages at each key. */
+const USUAL: Tuning = { logPages: 250, cacheKb: 32_000 };
+/** A long log is less work in all, and the records on their way need the memory. */
+const BULK: Tuning = { logPages: 4000, cacheKb: 2000 };
+
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
+
+async function tune(connection: SqlConnection, { logPages, cacheKb }: Tuning): Promise<void> {
+  await connection.query(`PRAGMA wal_autocheckpoint = ${logPages}`, []);
+  await connection.query(`PRAGMA cache_size = -${cacheKb}`, []);
+}
 
 function drizzleOver(query: Query): Db {
   const db = drizzle(async (sql, params: SqlValue[], method) => {
@@ -48,7 +57,7 @@ export class LocalDatabase {
     // Holds for a new file only. A pull then makes half as many writes.
     await connection.query('PRAGMA page_size = 8192', []);
     await connection.query('PRAGMA journal_mode = WAL', []);
-    await connection.query('PRAGMA cache_size = -2000', []);
+    await tune(connection, USUAL);
     // Building indexes makes the log as large as they are, and its file would never shrink.
     await connection.query('PRAGMA journal_size_limit = 50000000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
@@ -98,9 +107,9 @@ export class LocalDatabase {
     const result = await this.queue.runExclusive(async () => {
       // A submitted order must outlive a flat battery.
       await db.raw(`PRAGMA synchronous = ${isRepeatable ? 'NORMAL' : 'FULL'}`, []);
-      await db.raw(`PRAGMA wal_autocheckpoint = ${isBulk ? 4000 : 250}`, []);
       await db.raw('BEGIN IMMEDIATE', []);
       try {
+        if (isBulk) await tune(this.connection, BULK);
         const value = await work(db);
         await db.raw('COMMIT', []);
         return value;
@@ -108,6 +117,8 @@ export class LocalDatabase {
         // After some faults, such as a full disk, SQLite has rolled back by itself.
         await db.raw('ROLLBACK', []).catch(() => undefined);
         throw error;
+      } finally {
+        if (isBulk) await tune(this.connection, USUAL);
       }
     });
     this.listeners.forEach((listener) => listener(written));

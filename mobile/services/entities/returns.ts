@@ -5,10 +5,10 @@ import {
   type Return,
   type Sale,
 } from '@shelfround/domain';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { createRecord, findRecord, getRecord } from '../core/outbox/records';
 import { unsentState, type UnsentState } from '../core/outbox/status';
-import { matches, type ListRequest } from '../core/queries';
+import type { ListRequest } from '../core/queries';
 import { nextNumber, type Store } from '../core/store';
 import { customers } from '../tables/customers';
 import { invoices, invoiceType } from '../tables/invoices';
@@ -17,6 +17,7 @@ import { returns, returnType } from '../tables/returns';
 import { users } from '../tables/users';
 import { attachFile, type NewFile } from './attachments';
 import { workLabel } from './customers';
+import { matchesDocument } from './documentSearch';
 import { expectMoves } from './handover';
 import { listInvoices, type InvoiceSummary } from './invoices';
 import { findVan } from './locations';
@@ -38,10 +39,14 @@ export type ReturnSummary = Return & {
 
 type Filter = { id?: string; customerId?: string; invoiceId?: string };
 
-export function listReturns(
+export async function listReturns(
   { db }: Store,
   { search = '', limit = -1, id, customerId, invoiceId }: Partial<ListRequest> & Filter,
 ): Promise<ReturnSummary[]> {
+  const product = db
+    .select({ search: products.search })
+    .from(products)
+    .where(eq(products.id, returns.productId));
   return db
     .select({
       ...getTableColumns(returns),
@@ -61,10 +66,7 @@ export function listReturns(
         id ? eq(returns.id, id) : undefined,
         customerId ? eq(returns.customerId, customerId) : undefined,
         invoiceId ? eq(returns.invoiceId, invoiceId) : undefined,
-        matches(
-          sql`concat_ws(' ', lower(${returns.number}), ${customers.search}, ${products.search})`,
-          search,
-        ),
+        await matchesDocument(db, returns, [returns.number, product], search),
       ),
     )
     .orderBy(desc(returns.returnedAt))
