@@ -12,26 +12,28 @@ export type Db = SqliteRemoteDatabase & { raw: Query };
 /** Is told which tables a commit wrote. */
 export type ChangeListener = (tables: ReadonlySet<string>) => void;
 
+const TUNINGS = {
+  // A tap waits while the write-ahead log is emptied, and a start reads it whole. A search reads
+  // the same pages at each key.
+  usual: ['journal_mode = WAL', 'wal_autocheckpoint = 250', 'cache_size = -32000'],
+  // A long log is less work in all.
+  longPush: ['wal_autocheckpoint = 4000'],
+  // Without the log a new page is written once. The records on their way need the memory.
+  firstSync: ['journal_mode = DELETE', 'cache_size = -2000'],
+};
+type Tuning = keyof typeof TUNINGS;
+
 export type WriteOptions = {
   /** Work that would simply be done again after a power cut need not wait for the disk. */
   isRepeatable?: boolean;
-  /** One of several large writes. */
-  isBulk?: boolean;
+  tuning?: Tuning;
 };
-
-type Tuning = { logPages: number; cacheKb: number };
-
-/** A tap waits while the write-ahead log is emptied, and a start reads it whole. A search rereads its pages at each key. */
-const USUAL: Tuning = { logPages: 250, cacheKb: 32_000 };
-/** A long log is less work in all, and the records on their way need the memory. */
-const BULK: Tuning = { logPages: 4000, cacheKb: 2000 };
 
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
 
-async function tune(connection: SqlConnection, { logPages, cacheKb }: Tuning): Promise<void> {
-  await connection.query(`PRAGMA wal_autocheckpoint = ${logPages}`, []);
-  await connection.query(`PRAGMA cache_size = -${cacheKb}`, []);
+async function tune(connection: SqlConnection, tuning: Tuning): Promise<void> {
+  for (const setting of TUNINGS[tuning]) await connection.query(`PRAGMA ${setting}`, []);
 }
 
 function drizzleOver(query: Query): Db {
@@ -56,9 +58,8 @@ export class LocalDatabase {
     const connection = await sqlite.open(fileName);
     // Holds for a new file only. A pull then makes half as many writes.
     await connection.query('PRAGMA page_size = 8192', []);
-    await connection.query('PRAGMA journal_mode = WAL', []);
-    await tune(connection, USUAL);
-    // Building indexes makes the log as large as they are, and its file would never shrink.
+    await tune(connection, 'usual');
+    // A migration makes the log as large as its indexes, and its file would never shrink.
     await connection.query('PRAGMA journal_size_limit = 50000000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
@@ -95,7 +96,7 @@ export class LocalDatabase {
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */
   async transaction<T>(
     work: (db: Db) => Promise<T>,
-    { isRepeatable, isBulk }: WriteOptions = {},
+    { isRepeatable, tuning }: WriteOptions = {},
     onCommit?: ChangeListener,
   ): Promise<T> {
     const written = new Set<string>();
@@ -107,9 +108,9 @@ export class LocalDatabase {
     const result = await this.queue.runExclusive(async () => {
       // A submitted order must outlive a flat battery.
       await db.raw(`PRAGMA synchronous = ${isRepeatable ? 'NORMAL' : 'FULL'}`, []);
-      await db.raw('BEGIN IMMEDIATE', []);
       try {
-        if (isBulk) await tune(this.connection, BULK);
+        if (tuning) await tune(this.connection, tuning);
+        await db.raw('BEGIN IMMEDIATE', []);
         const value = await work(db);
         await db.raw('COMMIT', []);
         return value;
@@ -118,7 +119,7 @@ export class LocalDatabase {
         await db.raw('ROLLBACK', []).catch(() => undefined);
         throw error;
       } finally {
-        if (isBulk) await tune(this.connection, USUAL);
+        if (tuning) await tune(this.connection, 'usual');
       }
     });
     this.listeners.forEach((listener) => listener(written));

@@ -10,10 +10,13 @@ import { keysOf } from '../pulledTable';
 import { isIn } from '../queries';
 import type { Store } from '../store';
 import { deferIndexes, restoreIndexes } from './deferredIndexes';
-import type { PageFetcher, Pages } from './PageFetcher';
+import type { PageFetcher } from './PageFetcher';
 import { prunedAt } from './prune';
 import { lastSyncedAt, pullPosition } from './pullPosition';
 import { dropUnconfirmed, restartPull, startNewEpoch } from './restart';
+
+/** Ids are random, so each commit rewrites most of a table's id index. */
+const FIRST_COMMITS_APART_MS = 1000;
 
 async function confirm(db: Db, { tables }: PullPage): Promise<void> {
   for (const type of SYNCED_TABLES) {
@@ -26,16 +29,24 @@ async function confirm(db: Db, { tables }: PullPage): Promise<void> {
   }
 }
 
-async function applyPages({ db, clock }: Store, pages: Pages, isFirst: boolean): Promise<void> {
-  const { cursor, view, epoch, more } = pages.at(-1) as PullPage;
+type Sequel = (page: PullPage) => Promise<PullPage | undefined>;
+
+/** Tells whether more pages follow. */
+async function applyPages(
+  { db, clock }: Store,
+  first: PullPage,
+  sequel?: Sequel,
+): Promise<boolean> {
   const isConfirming = await db.select().from(unconfirmed).limit(1).get();
-  if (more && isFirst) await deferIndexes(db);
-  for (const page of pages) {
+  let last = first;
+  for (let page: PullPage | undefined = first; page; page = await sequel?.(page)) {
     await reconcile(db, { tables: page.tables, removed: page.removed });
     if (isConfirming) await confirm(db, page);
     // The finished request lingers until a full collection, and would keep every record with it.
     page.tables = {};
+    last = page;
   }
+  const { cursor, view, epoch, more } = last;
   if (!more) {
     await restoreIndexes(db);
     if (isConfirming) await dropUnconfirmed(db);
@@ -45,6 +56,16 @@ async function applyPages({ db, clock }: Store, pages: Pages, isFirst: boolean):
   const behindSince = more ? (await pullPosition.get(db)).pulledAt : undefined;
   await pullPosition.set(db, { cursor, view, epoch, pulledAt: behindSince ?? clock.now() });
   await savedClockOffset.set(db, clock.offsetMs);
+  return more;
+}
+
+/** No screen reads yet, so indexes can wait, and one commit can take all the pages that come soon. */
+async function applyFirstPages(tx: Store, first: PullPage, fetcher: PageFetcher): Promise<boolean> {
+  if (first.more) await deferIndexes(tx.db);
+  // The server sends nothing that is due for pruning.
+  await prunedAt.set(tx.db, tx.clock.now());
+  const deadline = performance.now() + FIRST_COMMITS_APART_MS;
+  return applyPages(tx, first, (page) => fetcher.sequel(page, deadline));
 }
 
 /** Saves the next pages together with their cursor, and tells whether more follow. */
@@ -52,20 +73,15 @@ export async function pullPages(store: Store, fetcher: PageFetcher): Promise<boo
   const { cursor, view, epoch, pulledAt } = await pullPosition.get(store.db);
   const wasLongAway =
     pulledAt && dayjs(store.clock.now()).diff(pulledAt, 'day') > LONGEST_ABSENCE_DAYS;
-  const pages = await fetcher.after(cursor);
+  const isFirst = !(await lastSyncedAt.get(store.db));
+  const page = await fetcher.after(cursor, isFirst);
 
-  const isRestored = epoch && epoch !== pages[0].epoch;
-  if (isRestored || wasLongAway || (view && view !== pages[0].view)) {
+  const isRestored = epoch && epoch !== page.epoch;
+  if (isRestored || wasLongAway || (view && view !== page.view)) {
     await store.transaction(({ db }) => (isRestored ? startNewEpoch(db) : restartPull(db)));
     return true;
   }
-  const { more } = pages.at(-1) as PullPage;
-  const isFirst = !(await lastSyncedAt.get(store.db));
-  const options = { isRepeatable: true, isBulk: isFirst };
-  await store.transaction((tx) => applyPages(tx, pages, isFirst), options);
-  // The server sent nothing that is due for pruning. As a write of its own, this also restarts
-  // the log that the indexes filled, which the next start would otherwise read and copy again.
-  if (isFirst && !more)
-    await store.transaction(({ db, clock }) => prunedAt.set(db, clock.now()), options);
-  return more;
+  return isFirst
+    ? store.transaction((tx) => applyFirstPages(tx, page, fetcher), { tuning: 'firstSync' })
+    : store.transaction((tx) => applyPages(tx, page), { isRepeatable: true });
 }

@@ -7,11 +7,11 @@ import { isVerdict, TIMEOUT_MS, Unreachable } from '../http';
 import { IS_UNSENT } from '../outbox/status';
 import { isIn } from '../queries';
 import type { Store } from '../store';
-import { letLeave } from './letLeave';
 import { pullPosition } from './pullPosition';
 import { startNewEpoch } from './restart';
 import { sendSeals } from './seals';
 import { countAttempt, keptVerdicts, saveVerdicts } from './verdicts';
+import { letLeave } from './waits';
 
 const MAX_BATCH_CHARACTERS = 800_000;
 /** What a weak signal carries. A large batch is given that long before it times out. */
@@ -98,14 +98,14 @@ async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
       const isWhole = verdicts.length >= batch.ids.length;
       // A failed op that was discarded, corrected or retried meanwhile must go before that batch.
       const goesOn = isWhole && next.ids.length > 0 && (await countFailed(store)) === failed;
-      const isBulk = goesOn || batch !== first;
+      const tuning = goesOn || batch !== first ? 'longPush' : undefined;
       if (goesOn) {
-        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts), { isBulk });
+        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts), { tuning });
         await sendSeals(store, api);
         [batch, reply] = [next, send(store, api, next)];
         await letLeave(reply);
       }
-      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true, isBulk });
+      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true, tuning });
       if (!isWhole) throw new Unreachable('busy');
       if (!goesOn) return;
     }
