@@ -37,7 +37,10 @@ export function ensureDatabase(url: string): Promise<void> {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [
       nameIn(url),
     ]);
-    if (!rowCount) await client.query(`CREATE DATABASE ${pg.escapeIdentifier(nameIn(url))}`);
+    if (!rowCount)
+      await client.query(
+        `CREATE DATABASE ${pg.escapeIdentifier(nameIn(url))} ENCODING 'UTF8' TEMPLATE template0`,
+      );
   });
 }
 
