@@ -73,7 +73,10 @@ export async function listCollections(
         id ? eq(payments.collectionId, id) : undefined,
         customerId ? eq(payments.customerId, customerId) : undefined,
         invoiceId ? eq(payments.invoiceId, invoiceId) : undefined,
-        await matchesDocument(store.db, payments, [payments.number, payments.chequeNumber], search),
+        await matchesDocument(store.db, payments, [payments.number, payments.chequeNumber], {
+          search,
+          customerId,
+        }),
       ),
     )
     .orderBy(desc(payments.receivedAt))

@@ -43,9 +43,9 @@ export async function matchesDocument(
   db: Db,
   table: SQLiteTable & { customerId: SQLiteColumn },
   texts: SQLWrapper[],
-  typed: string,
+  { search, customerId }: { search: string; customerId: string | undefined },
 ): Promise<SQL | undefined> {
-  const words = searchWords(typed);
+  const words = searchWords(search);
   if (words.length === 0) return undefined;
 
   const inText = (word: string): SQL | undefined => or(...texts.map((one) => contains(one, word)));
@@ -61,7 +61,9 @@ export async function matchesDocument(
   );
   const byLists = and(...words.map((word) => or(inText(word), isFor(inCustomer(word)))));
 
-  // One rare word leaves few documents to test.
+  if (customerId) return byLookUp;
+
+  // Like one customer, one rare word leaves few documents to test.
   const fewWhere = (which: SQL | undefined): Promise<number[] | undefined> =>
     fewRows(db, sql`select rowid from ${table} where ${which}`);
   for (const word of words) {

@@ -53,7 +53,7 @@ export async function listOrders(
         customerId ? eq(orders.customerId, customerId) : undefined,
         visitId ? eq(orders.visitId, visitId) : undefined,
         statuses && inArray(orders.status, statuses),
-        await matchesDocument(db, orders, [orders.number], search),
+        await matchesDocument(db, orders, [orders.number], { search, customerId }),
       ),
     )
     .orderBy(desc(orders.orderedAt))

@@ -66,7 +66,7 @@ export async function listReturns(
         id ? eq(returns.id, id) : undefined,
         customerId ? eq(returns.customerId, customerId) : undefined,
         invoiceId ? eq(returns.invoiceId, invoiceId) : undefined,
-        await matchesDocument(db, returns, [returns.number, product], search),
+        await matchesDocument(db, returns, [returns.number, product], { search, customerId }),
       ),
     )
     .orderBy(desc(returns.returnedAt))
