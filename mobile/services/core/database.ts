@@ -17,7 +17,7 @@ const TUNINGS = {
   // the same pages at each key.
   usual: ['journal_mode = WAL', 'wal_autocheckpoint = 250', 'cache_size = -32000'],
   // A long log is less work in all.
-  longPush: ['wal_autocheckpoint = 4000'],
+  longPush: ['journal_mode = WAL', 'wal_autocheckpoint = 4000'],
   // Without the log a new page is written once. The records on their way need the memory.
   firstSync: ['journal_mode = DELETE', 'cache_size = -2000'],
 };
@@ -31,10 +31,6 @@ export type WriteOptions = {
 
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
-
-async function tune(connection: SqlConnection, tuning: Tuning): Promise<void> {
-  for (const setting of TUNINGS[tuning]) await connection.query(`PRAGMA ${setting}`, []);
-}
 
 function drizzleOver(query: Query): Db {
   const db = drizzle(async (sql, params: SqlValue[], method) => {
@@ -51,6 +47,7 @@ function drizzleOver(query: Query): Db {
 export class LocalDatabase {
   private readonly queue = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
+  private tuning: Tuning | undefined;
 
   private constructor(private readonly connection: SqlConnection) {}
 
@@ -58,7 +55,6 @@ export class LocalDatabase {
     const connection = await sqlite.open(fileName);
     // Holds for a new file only. A pull then makes half as many writes.
     await connection.query('PRAGMA page_size = 8192', []);
-    await tune(connection, 'usual');
     // A migration makes the log as large as its indexes, and its file would never shrink.
     await connection.query('PRAGMA journal_size_limit = 50000000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
@@ -96,7 +92,7 @@ export class LocalDatabase {
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */
   async transaction<T>(
     work: (db: Db) => Promise<T>,
-    { isRepeatable, tuning }: WriteOptions = {},
+    { isRepeatable, tuning = 'usual' }: WriteOptions = {},
     onCommit?: ChangeListener,
   ): Promise<T> {
     const written = new Set<string>();
@@ -109,7 +105,7 @@ export class LocalDatabase {
       // A submitted order must outlive a flat battery.
       await db.raw(`PRAGMA synchronous = ${isRepeatable ? 'NORMAL' : 'FULL'}`, []);
       try {
-        if (tuning) await tune(this.connection, tuning);
+        await this.tune(tuning);
         await db.raw('BEGIN IMMEDIATE', []);
         const value = await work(db);
         await db.raw('COMMIT', []);
@@ -119,7 +115,8 @@ export class LocalDatabase {
         await db.raw('ROLLBACK', []).catch(() => undefined);
         throw error;
       } finally {
-        if (tuning) await tune(this.connection, 'usual');
+        // If this fails, the next write tries again.
+        await this.tune('usual').catch(() => undefined);
       }
     });
     this.listeners.forEach((listener) => listener(written));
@@ -135,6 +132,13 @@ export class LocalDatabase {
 
   close(): Promise<void> {
     return this.queue.runExclusive(() => this.connection.close());
+  }
+
+  private async tune(wanted: Tuning): Promise<void> {
+    if (this.tuning === wanted) return;
+    this.tuning = undefined;
+    for (const setting of TUNINGS[wanted]) await this.connection.query(`PRAGMA ${setting}`, []);
+    this.tuning = wanted;
   }
 
   private migrate(): Promise<void> {

@@ -9,7 +9,7 @@ type Pace = { limit: number; pagesAtOnce: number };
 /** A tap waits behind at most one small page being applied. */
 const USUAL: Pace = { limit: 500, pagesAtOnce: 2 };
 /** Nobody can tap during the first sync. Memory sets the limit. */
-const FIRST: Pace = { limit: 1800, pagesAtOnce: 4 };
+const FIRST: Pace = { limit: 1500, pagesAtOnce: 4 };
 
 type Request = { since: string | undefined; reply: Promise<PullPage> };
 
