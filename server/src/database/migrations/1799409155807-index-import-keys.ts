@@ -11,5 +11,7 @@ export class IndexImportKeys1799409155807 extends ForwardMigration {
       ([table, key]) =>
         `CREATE INDEX ${table}_key ON ${table} (lower(normalize(translate(${key}, '\u00a0\u202f\r', '  '))))`,
     ),
+    // Until it has statistics on the expression, PostgreSQL passes such an index by.
+    `ANALYZE ${Object.keys(KEYS).join()}`,
   ];
 }
