@@ -10,11 +10,15 @@ export async function referenceResolver(
   entries: Iterable<Entry>,
   defaults: Values,
 ): Promise<(values: Values) => void> {
+  const references = Object.entries(kind.fields).flatMap(([field, { refersTo }]) =>
+    refersTo ? { field, refersTo, named: new Set([defaults[field]]) } : [],
+  );
+  if (references.length > 0)
+    await inTurns(entries, ({ values }) =>
+      references.forEach(({ field, named }) => named.add(values[field])),
+    );
   const directories = new Map<string, Directory>();
-  for (const [field, { refersTo }] of Object.entries(kind.fields)) {
-    if (!refersTo) continue;
-    const named = new Set([defaults[field]]);
-    await inTurns(entries, ({ values }) => named.add(values[field]));
+  for (const { field, refersTo, named } of references) {
     const texts = [...named].filter(Boolean).map(String);
     directories.set(field, await Directory.loadFor(manager, refersTo, texts));
   }
