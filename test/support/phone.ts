@@ -118,6 +118,11 @@ class Phone {
     return (await this.records(entity)).find((record) => record.id === id);
   }
 
+  /** The statements that make its tables and indexes. */
+  schema() {
+    return this.store.db.raw('select sql from sqlite_master order by 1', []);
+  }
+
   /** Failed ops, then queued ones. */
   unsent() {
     return listUnsent(this.store, { limit: -1 });

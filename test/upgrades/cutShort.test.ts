@@ -9,9 +9,6 @@ const MIGRATIONS_IN_0_3_0 = 15;
 
 const server = await serverForSuite();
 
-const indexesOf = ({ store }) =>
-  store.db.raw(`select name, sql from sqlite_master where type = 'index' order by 1`, []);
-
 test('a phone that is upgraded in the middle of its first sync finishes it', async () => {
   const { rep, customer } = await server.addTeam();
   await copyCustomer(server.pool, customer, 3000);
@@ -25,6 +22,6 @@ test('a phone that is upgraded in the middle of its first sync finishes it', asy
   await phone.sync();
 
   expect(await phone.records('customer')).toHaveLength(3001);
-  expect(await indexesOf(phone)).toEqual(await indexesOf(await phoneOf(rep)));
+  expect(await phone.schema()).toEqual(await (await phoneOf(rep)).schema());
   await phone.stop();
 });
