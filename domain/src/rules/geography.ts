@@ -23,26 +23,23 @@ export function centreOf({ south, west, north, east }: Bounds): Point {
   return { lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
-function paddedRange(values: number[], leastSpan: number, limit: number): [number, number] {
-  const low = values.reduce((a, b) => Math.min(a, b));
-  const high = values.reduce((a, b) => Math.max(a, b));
+function padded(low: number, high: number, leastSpan: number, limit: number): [number, number] {
   const margin = Math.max((high - low) * 0.15, (leastSpan - (high - low)) / 2);
   return [Math.max(low - margin, -limit), Math.min(high + margin, limit)];
 }
 
 /** A view with a margin around the points, at least `leastSpan` degrees each way. With no points, the world. */
 export function boundsAround(points: readonly Point[], leastSpan = 0.01): Bounds {
-  const known = points.filter(hasPin);
-  if (known.length === 0) return { south: -55, west: -130, north: 70, east: 150 };
-  const [south, north] = paddedRange(
-    known.map(({ lat }) => lat),
-    leastSpan,
-    85,
-  );
-  const [west, east] = paddedRange(
-    known.map(({ lng }) => lng),
-    leastSpan,
-    180,
-  );
+  let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
+  points.forEach((point) => {
+    if (!hasPin(point)) return;
+    if (point.lat < south) south = point.lat;
+    if (point.lat > north) north = point.lat;
+    if (point.lng < west) west = point.lng;
+    if (point.lng > east) east = point.lng;
+  });
+  if (south > north) return { south: -55, west: -130, north: 70, east: 150 };
+  [south, north] = padded(south, north, leastSpan, 85);
+  [west, east] = padded(west, east, leastSpan, 180);
   return { south, west, north, east };
 }

@@ -11,10 +11,10 @@ test('of the customers in range, one planned today comes first, then the nearest
   expect(found(({ metres }) => metres > 190)).toEqual([199, 20, 150]);
 });
 
-test('one far-off pin is a stray, and a second town is not', () => {
-  const town = Array.from({ length: 40 }, (_, n) => north(n * 100));
-  const otherTown = Array.from({ length: 8 }, (_, n) => north(300_000 + n * 100));
+test.each([40, 4000])('of %i pins, one far off is a stray, and a second town is not', (length) => {
+  const town = Array.from({ length }, (_, n) => north(n * 10));
+  const otherTown = Array.from({ length: length / 5 }, (_, n) => north(300_000 + n * 10));
   expect(withoutStrays([north(900_000), ...town])).toEqual(town);
   expect(withoutStrays([north(900_000), ...town.slice(0, 2)])).toHaveLength(2);
-  expect(withoutStrays([...town, ...otherTown])).toHaveLength(48);
+  expect(withoutStrays([...town, ...otherTown])).toHaveLength(length * 1.2);
 });

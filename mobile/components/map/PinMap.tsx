@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type LayoutRectangle } from 'react-native';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
 import { fittedTo } from '@/hooks/map/fittedTo';
-import { CLOSEST_SPAN, PinIndex } from '@/hooks/map/PinIndex';
+import { canSpread, CLOSEST_SPAN, PinIndex, spotWithout } from '@/hooks/map/PinIndex';
 import { useHasPosition } from '@/hooks/map/usePosition';
 import { lastFix } from '@/services/core/position';
 import type { Fix } from '@/services/device/location';
@@ -101,20 +101,14 @@ function OpenedMap({
     (point: Point) => select.current(pins.filter((pin) => isSamePlace(pin, point))),
     [pins],
   );
-  const openCluster = useCallback(
-    (clusterId: number) => {
-      const members = index.pinsOf(clusterId);
-      if (index.canSpread(clusterId)) camera.current?.show(boundsAround(members, CLOSEST_SPAN));
-      else select.current(members);
-    },
-    [index],
-  );
+  const openCluster = useCallback((members: Place[]) => {
+    if (canSpread(members)) camera.current?.show(boundsAround(members, CLOSEST_SPAN));
+    else select.current(members);
+  }, []);
 
   const markedIds = new Set(marked.map(({ id }) => id));
   const inView = size ? index.spotsIn(bounds ?? fittedTo(size, initialBounds), size.width) : [];
-  const spots = inView.flatMap((spot) =>
-    index.without(spot, ({ id }) => markedIds.has(id), marked.length),
-  );
+  const spots = inView.flatMap((spot) => spotWithout(spot, markedIds));
   const loneIds = spots.flatMap((spot) => ('pin' in spot ? spot.pin.id : []));
   const lone = useSteadyQuery(listPins, loneIds).data?.filter(({ id }) => loneIds.includes(id));
   return (
@@ -141,9 +135,9 @@ function OpenedMap({
         ))}
         {spots.map(
           (spot) =>
-            'clusterId' in spot && (
+            'pins' in spot && (
               <ClusterMarker
-                key={`${spot.clusterId} ${spot.count}`}
+                key={`${spot.pins[0]?.id} ${spot.count}`}
                 Marker={Marker}
                 {...spot}
                 onOpen={openCluster}

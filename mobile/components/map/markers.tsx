@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePosition } from '@/hooks/map/usePosition';
 import type { MapComponent } from '@/services/device/MapView';
-import type { Pin } from '@/services/entities/pins';
+import type { Pin, Place } from '@/services/entities/pins';
 import { radius, space, themedStyles, TOUCH_SIZE, usePalette, type Tone } from '@/styles/theme';
 import { formatNumber } from '@/utils/format';
 import { Icon, type IconName } from '../ui/Icon';
@@ -18,8 +18,7 @@ type OnMap = Pick<MapComponent, 'Marker'>;
 type PinProps = OnMap &
   Point &
   Partial<Mark> & { name: string; isSelected: boolean; onSelect?(place: Point): void };
-type ClusterProps = OnMap &
-  Point & { clusterId: number; count: number; onOpen(clusterId: number): void };
+type ClusterProps = OnMap & Point & { pins: Place[]; count: number; onOpen(pins: Place[]): void };
 
 export const PinMarker = memo(function PinMarker({
   Marker,
@@ -72,7 +71,7 @@ export const ClusterMarker = memo(function ClusterMarker({
   Marker,
   lat,
   lng,
-  clusterId,
+  pins,
   count,
   onOpen,
 }: ClusterProps): ReactNode {
@@ -84,7 +83,7 @@ export const ClusterMarker = memo(function ClusterMarker({
       lng={lng}
       label={t('map.cluster', { total: count })}
       zIndex={1}
-      onPress={() => onOpen(clusterId)}
+      onPress={() => onOpen(pins)}
     >
       <View collapsable={false} style={styles.target}>
         <View style={[styles.disc, styles.cluster]}>

@@ -1,6 +1,6 @@
 import { boundsAround } from '@shelfround/domain';
 import { expect, test } from 'vitest';
-import { CLOSEST_SPAN, PinIndex } from './PinIndex';
+import { canSpread, CLOSEST_SPAN, PinIndex, spotWithout } from './PinIndex';
 
 const WIDTH = 360;
 const pins = Array.from({ length: 11_000 }, (_, id) => ({
@@ -19,17 +19,32 @@ test('11,000 pins make few markers, which count every one', () => {
 test('a few taps on clusters reach single pins, with few markers on the way', () => {
   let spots = index.spotsIn(boundsAround(pins), WIDTH);
   for (let taps = 0; taps < 5 && !spots.some(({ pin }) => pin); taps++) {
-    spots = index.spotsIn(boundsAround(index.pinsOf(spots[0].clusterId), CLOSEST_SPAN), WIDTH);
+    spots = index.spotsIn(boundsAround(spots[0].pins, CLOSEST_SPAN), WIDTH);
     expect(spots.length).toBeLessThan(100);
   }
   expect(pins).toContain(spots.find(({ pin }) => pin).pin);
 });
 
+test('a cluster of a town and its villages stands on the town', () => {
+  const town = Array.from({ length: 2000 }, (_, id) => ({ id, lat: 41.6, lng: -93.6 + id / 1e5 }));
+  const villages = [1, 2, 3, 4, 5].map((n) => ({ id: -n, lat: 41.6, lng: -93.6 + n / 5 }));
+  const view = { south: 38, west: -97, north: 45, east: -89 };
+  expect(new PinIndex([...villages, ...town]).spotsIn(view, WIDTH)).toMatchObject([
+    { count: 2005, lng: expect.closeTo(-93.6, 1) },
+  ]);
+});
+
+test('pins that are drawn apart leave their cluster', () => {
+  const [a, b, c] = pins;
+  const cluster = { lat: a.lat, lng: a.lng, pins: [a, b, c], count: 3 };
+  expect(spotWithout(cluster, new Set([a.id]))).toMatchObject([{ count: 2 }]);
+  expect(spotWithout(cluster, new Set([a.id, b.id]))).toEqual([{ pin: c }]);
+  expect(spotWithout({ pin: a }, new Set([a.id]))).toEqual([]);
+});
+
 test('stores at one address stay one marker at any zoom, which lists them', () => {
   const mall = [1, 2].map((id) => ({ id, lat: 41.6, lng: -93.6 }));
-  const together = new PinIndex(mall);
-  const spots = together.spotsIn(boundsAround(mall, 0.0001), WIDTH);
-  expect(spots).toMatchObject([{ count: 2 }]);
-  expect(together.canSpread(spots[0].clusterId)).toBe(false);
-  expect(together.pinsOf(spots[0].clusterId)).toEqual(mall);
+  const spots = new PinIndex(mall).spotsIn(boundsAround(mall, 0.0001), WIDTH);
+  expect(spots).toMatchObject([{ count: 2, pins: mall }]);
+  expect([canSpread(mall), canSpread(pins.slice(0, 2))]).toEqual([false, true]);
 });

@@ -4,7 +4,7 @@ import {
   type Point,
   type VisitStatus,
 } from '@shelfround/domain';
-import { and, between, eq, sql } from 'drizzle-orm';
+import { and, between, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { dayBounds } from '@/utils/days';
 import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
@@ -26,17 +26,23 @@ export function isSamePlace(a: Point, b: Point): boolean {
   return Math.max(Math.abs(a.lat - b.lat), Math.abs(a.lng - b.lng)) < 2 / STEPS_PER_DEGREE;
 }
 
-/** As one value and without names, since an admin has tens of thousands. */
+function allSteps(degrees: Column): SQL<number[]> {
+  return sql`group_concat(cast(${degrees} * ${STEPS_PER_DEGREE} as integer))`.mapWith(
+    (steps: string) => JSON.parse(`[${steps}]`) as number[],
+  );
+}
+
+/** As one row and without names, since an admin has tens of thousands. */
 export async function listPlaces(store: Store, userId = store.userId): Promise<Place[]> {
-  const steps = [lat, lng].map((degrees) => sql`cast(${degrees} * ${STEPS_PER_DEGREE} as integer)`);
-  const [found] = await store.db
-    .select({ json: sql<string>`json_group_array(json_array(${id}, ${steps[0]}, ${steps[1]}))` })
+  const [all] = await store.db
+    .select({ ids: sql<string>`group_concat(${id})`, lats: allSteps(lat), lngs: allSteps(lng) })
     .from(customers)
     .where(and(IS_PINNED, await servedBy(store, userId)));
-  return (JSON.parse(found?.json ?? '[]') as [string, number, number][]).map((place) => ({
-    id: place[0],
-    lat: place[1] / STEPS_PER_DEGREE,
-    lng: place[2] / STEPS_PER_DEGREE,
+  if (!all?.ids) return [];
+  return all.ids.split(',').map((placeId, at) => ({
+    id: placeId,
+    lat: (all.lats[at] as number) / STEPS_PER_DEGREE,
+    lng: (all.lngs[at] as number) / STEPS_PER_DEGREE,
   }));
 }
 
