@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { foldText } from '@shelfround/domain';
 import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { updateCustomer } from '@/services/entities/customers';
@@ -87,9 +88,12 @@ test.each(readdirSync(RELEASES))(
       new Set(['accepted', 'failed', 'queued']),
     );
     expectAllKept(before, phoneRows(file));
-    for (const { name, schema } of SYNCED_TABLES) {
-      for (const record of await phone.records(name))
+    for (const { name, schema, searchFields } of SYNCED_TABLES) {
+      for (const record of await phone.records(name)) {
         expect(record).toMatchObject(schema.parse(record));
+        const searched = searchFields?.map((field) => record[field]).join(' ');
+        expect(record.search).toBe(searched && foldText(searched));
+      }
     }
 
     await phone.sync();

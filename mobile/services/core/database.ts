@@ -1,8 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, Sqlite, SqlValue } from '../device/sqlite';
-import migrations from './migrations/statements.json';
-import { restoreIndexes } from './sync/deferredIndexes';
+import { migrate } from './migrations/migrate';
 
 type Query = SqlConnection['query'];
 
@@ -16,8 +15,6 @@ const TUNINGS = {
   // A tap waits while the write-ahead log is emptied, and a start reads it whole. A search reads
   // the same pages at each key.
   usual: ['journal_mode = WAL', 'wal_autocheckpoint = 250', 'cache_size = -32000'],
-  // A long log is less work in all.
-  longPush: ['journal_mode = WAL', 'wal_autocheckpoint = 4000'],
   // Without the log a new page is written once. The records on their way need the memory.
   firstSync: ['journal_mode = DELETE', 'cache_size = -2000'],
 };
@@ -59,7 +56,7 @@ export class LocalDatabase {
     await connection.query('PRAGMA journal_size_limit = 50000000', []);
     await connection.query('PRAGMA temp_store = MEMORY', []);
     const database = new LocalDatabase(connection);
-    await database.migrate();
+    await database.transaction(migrate);
     return database;
   }
 
@@ -139,17 +136,5 @@ export class LocalDatabase {
     this.tuning = undefined;
     for (const setting of TUNINGS[wanted]) await this.connection.query(`PRAGMA ${setting}`, []);
     this.tuning = wanted;
-  }
-
-  private migrate(): Promise<void> {
-    return this.transaction(async (db) => {
-      const { raw } = db;
-      const version = Number((await raw('PRAGMA user_version', []))[0]?.[0]);
-      if (version >= migrations.length) return;
-      // Migrations expect every index, and the first sync may have been cut short.
-      if (version > 0) await restoreIndexes(db);
-      for (const statement of migrations.slice(version).flat()) await raw(statement, []);
-      await raw(`PRAGMA user_version = ${migrations.length}`, []);
-    });
   }
 }

@@ -22,8 +22,6 @@ export function keysOf(type: SyncedTable, { fields, rows }: RecordTable): string
 export function writeTable(db: Db, type: SyncedTable, table: RecordTable): Promise<void> {
   return replaceRows(db, type, table.rows, (column) => {
     const at = table.fields.indexOf(column.name);
-    return at < 0
-      ? (row) => storedValue(type, column, recordOf(type, table, row))
-      : (row) => row[at] ?? null;
+    return at < 0 ? () => storedValue(column) : (row) => row[at] ?? null;
   });
 }

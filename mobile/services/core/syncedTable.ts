@@ -15,7 +15,7 @@ export type SyncedTable<T extends Fields = Fields, Input = unknown> = {
   table: SQLiteTable;
   key: SQLiteColumn;
   /** What fills the table's `search` column. Lists sort by it too, so the name comes first. */
-  searchText?(record: T): (string | null)[];
+  searchFields?: readonly string[];
   /** A record for which this holds is dropped after `HISTORY_DAYS` unchanged. It may use the placeholder `historyStart`. */
   closedWhen?: SQL;
   /** In place of `HISTORY_DAYS`. */
@@ -28,6 +28,7 @@ type Same<A, B> = [A, keyof A] extends [B, keyof B] ? ([B] extends [A] ? unknown
 export function syncedTable<T extends Fields, Input, Table extends SQLiteTable>(
   definition: Omit<SyncedTable<T, Input>, 'table' | 'key'> & {
     table: Table & Same<Omit<Table['$inferSelect'], 'search'>, NoInfer<T>>;
+    searchFields?: readonly (keyof NoInfer<T>)[];
   },
 ): SyncedTable<T, Input> {
   const table: SQLiteTable = definition.table;
@@ -52,16 +53,22 @@ function namesOf(columns: SQLiteColumn[], prefix = ''): string {
   return `(${columns.map(({ name }) => `${prefix}"${name}"`).join()})`;
 }
 
-/** Bypasses drizzle's builder, which takes longer than SQLite does on thousands of rows. */
+/**
+ * Bypasses drizzle's builder, which takes longer than SQLite does on thousands of rows.
+ * `readerOf` is not asked for the `search` column.
+ */
 export async function replaceRows<Row>(
   db: Db,
-  { table, key }: SyncedTable,
+  { table, key, searchFields = [] }: SyncedTable,
   rows: readonly Row[],
   readerOf: (column: SQLiteColumn) => (row: Row) => SqlValue,
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.values(getTableColumns(table));
-  const readers = columns.map(readerOf);
+  const byName = getTableColumns(table);
+  const columns = Object.values(byName);
+  const searched = searchFields.map((field) => readerOf(byName[field] as SQLiteColumn));
+  const searchOf = (row: Row): string => foldText(searched.map((read) => read(row)).join(' '));
+  const readers = columns.map((column) => (column === byName.search ? searchOf : readerOf(column)));
   const insert = `insert or replace into "${getTableName(table)}" ${namesOf(columns)} values `;
   const placeholders = `(${columns.map(() => '?').join()})`;
   const others = columns.filter((column) => column !== key);
@@ -77,17 +84,21 @@ export async function replaceRows<Row>(
   }
 }
 
-/** What a column holds for a record. */
-export function storedValue(type: SyncedTable, column: SQLiteColumn, record: Fields): SqlValue {
-  if (column.name === 'search') return foldText(type.searchText?.(record).join(' ') ?? '');
-  const value = record[column.name] ?? column.default;
+/** What a column holds for a field's value. */
+export function storedValue(column: SQLiteColumn, given?: unknown): SqlValue {
+  const value = given ?? column.default;
   return value === undefined || value === null
     ? null
     : (column.mapToDriverValue(value) as SqlValue);
 }
 
 export function writeRows(db: Db, type: SyncedTable, records: readonly Fields[]): Promise<void> {
-  return replaceRows(db, type, records, (column) => (record) => storedValue(type, column, record));
+  return replaceRows(
+    db,
+    type,
+    records,
+    (column) => (record) => storedValue(column, record[column.name]),
+  );
 }
 
 export async function deleteRows(db: Db, type: SyncedTable, ids: readonly string[]): Promise<void> {

@@ -73,7 +73,7 @@ export async function listCollections(
         id ? eq(payments.collectionId, id) : undefined,
         customerId ? eq(payments.customerId, customerId) : undefined,
         invoiceId ? eq(payments.invoiceId, invoiceId) : undefined,
-        await matchesDocument(store.db, payments, [payments.number, payments.chequeNumber], {
+        await matchesDocument(store.db, payments, {
           search,
           customerId,
         }),

@@ -69,7 +69,7 @@ export function listDispatch(
         AT_STAGE[stage],
         ids && isIn(orders.id, ids),
         matches(
-          sql`concat_ws(' ', lower(${orders.number}), ${customers.search}, ${territories.search}, ${users.search})`,
+          sql`concat_ws(' ', ${orders.search}, ${customers.search}, ${territories.search}, ${users.search})`,
           search,
         ),
       ),

@@ -1,81 +1,132 @@
 import { searchWords } from '@shelfround/domain';
-import { and, eq, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from '../core/database';
 import { isIn, matches } from '../core/queries';
 import { customers } from '../tables/customers';
+import { NUMBER_STEM } from '../tables/indexes';
+import { products } from '../tables/products';
 
-/** With more matches than this, going down the list fills a page sooner than finding them all. */
-const FEW = 2000;
+const SEARCH = sql`search`;
+const SAMPLED_CUSTOMERS = 200;
+/** Customers with a word this rare are quick to list. */
+const RARE_SHARE = 0.1;
+/** The documents of more customers than this soon fill a page, going down the list. */
+const FEW_CUSTOMERS = 20;
+/** The most documents that are worth reading one by one. */
+const MOST_ROWS = 4000;
+/** With more stems than this, the numbers do not run in series, and reading them all is quicker. */
+const MOST_STEMS = 8000;
 
-/** The row ids that a query gives, if they are few. */
-async function fewRows(db: Db, query: SQL): Promise<number[] | undefined> {
+/** A long list's index should hold these columns. */
+type Documents = SQLiteTable & {
+  search: SQLiteColumn;
+  customerId: SQLiteColumn;
+  productId?: SQLiteColumn;
+};
+type Reference = { id: SQLiteColumn; to: SQLiteTable };
+type Request = { search: string; customerId: string | undefined; hasStemIndex?: boolean };
+
+/** A shorter word is in a great many numbers. */
+function isLong(word: string): boolean {
+  return [...word].length >= 4;
+}
+
+/** A query's one column, unless it has more rows than `most`. */
+async function upTo<T>(db: Db, most: number, query: SQL): Promise<T[] | undefined> {
   const [row] = await db.values<[string]>(
-    sql`with found (id) as (${query} limit ${FEW + 1}) select json_group_array(id) from found`,
+    sql`with found (value) as (${query} limit ${most + 1}) select json_group_array(value) from found`,
   );
-  const ids = JSON.parse(row?.[0] ?? '[]') as number[];
-  return ids.length > FEW ? undefined : ids;
+  const values = JSON.parse(row?.[0] ?? '[]') as T[];
+  return values.length > most ? undefined : values;
 }
 
-/** A condition for the customers that have all these words, if they are few. */
-async function fewCustomers(db: Db, words: string[]): Promise<SQL | undefined> {
-  const hasWords = matches(customers.search, words.join(' '));
-  const rows =
-    hasWords && (await fewRows(db, sql`select rowid from ${customers} where ${hasWords}`));
-  return rows && isIn(sql`${customers}.rowid`, rows);
+/** Ids are random, so the first customers are a fair sample. */
+async function rareAmongCustomers(db: Db, words: string[]): Promise<string[]> {
+  const means = words.map((word) => sql`avg(${matches(SEARCH, word)})`);
+  const [shares] = await db.values<(number | null)[]>(
+    sql`select ${sql.join(means, sql`, `)} from (select search from ${customers} order by id limit ${SAMPLED_CUSTOMERS})`,
+  );
+  return words.filter((_, at) => (shares?.[at] ?? 0) <= RARE_SHARE);
 }
 
-/** LIKE ignores case at half the cost of lowering each value, and digits are found sooner still. */
-function contains(text: SQLWrapper, word: string): SQL | undefined {
-  const digits = /\d+$/.exec(word)?.[0];
-  return and(
-    digits ? sql`instr(${text}, ${digits})` : undefined,
-    sql`${text} like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`,
+/** If a number holds a word, its stem holds that word less its last two characters. */
+async function inLikelyStems(db: Db, table: SQLiteTable, word: string): Promise<SQL | undefined> {
+  const sought = [...word].slice(0, -2).join('');
+  if (!sought) return undefined;
+  const stem = sql.raw(NUMBER_STEM);
+  const stems = await upTo<string | null>(
+    db,
+    MOST_STEMS,
+    sql`with recursive leap (last) as (
+      select '' union all
+      select (select ${stem} from ${table} where ${stem} > last order by 1 limit 1) from leap where last is not null)
+    select iif(instr(last, ${sought}), last, null) from leap`,
   );
+  const likely = stems?.filter((one) => one !== null);
+  return likely && isIn(stem, likely);
+}
+
+/** It costs a look-up for each document tested. */
+function byLookUp({ id, to }: Reference, word: string): SQL | undefined {
+  return matches(sql`(select search from ${to} where id = ${id})`, word);
+}
+
+/** It costs a list of all that have the word. By way of row ids, only an index is scanned for them. */
+function byList({ id, to }: Reference, word: string): SQL {
+  return sql`${id} in (select id from ${to} where rowid in (select rowid from ${to} where ${matches(SEARCH, word)}))`;
+}
+
+function referencesOf({ customerId, productId }: Documents): Reference[] {
+  return [
+    { id: customerId, to: customers },
+    ...(productId ? [{ id: productId, to: products }] : []),
+  ];
+}
+
+/** Takes the first of these words that few documents have, and gives a condition for those. */
+async function inFewRows(
+  db: Db,
+  table: Documents,
+  words: string[],
+  hasStemIndex: boolean,
+): Promise<SQL | undefined> {
+  for (const word of words) {
+    const isLikely = hasStemIndex ? await inLikelyStems(db, table, word) : undefined;
+    const ways = [
+      ...referencesOf(table).map((reference) => byList(reference, word)),
+      and(isLikely, matches(table.search, word)),
+    ].map((way) => sql`select rowid from ${table} where ${way}`);
+    const rows = await upTo<number>(db, MOST_ROWS, sql.join(ways, sql` union all `));
+    if (rows) return isIn(sql`${table}.rowid`, rows);
+  }
+  return undefined;
 }
 
 /**
- * A condition for documents that have each typed word in their customer or in one of their own
- * `texts`, such as a number. SQLite cannot tell how many will match, so the quickest of four ways
- * to say it is chosen here. A long list's index should hold the texts and `customerId`.
+ * A condition for documents that have each typed word in their number, customer or product.
+ * SQLite cannot tell how many will match, so the quickest way to find them is chosen here.
  */
 export async function matchesDocument(
   db: Db,
-  table: SQLiteTable & { customerId: SQLiteColumn },
-  texts: SQLWrapper[],
-  { search, customerId }: { search: string; customerId: string | undefined },
+  table: Documents,
+  { search, customerId, hasStemIndex = false }: Request,
 ): Promise<SQL | undefined> {
   const words = searchWords(search);
-  if (words.length === 0) return undefined;
+  const has = (word: string, by: typeof byLookUp): SQL | undefined =>
+    or(matches(table.search, word), ...referencesOf(table).map((one) => by(one, word)));
+  const hasAll = (listed: string[] = []): SQL | undefined =>
+    and(...words.map((word) => has(word, listed.includes(word) ? byList : byLookUp)));
+  if (customerId || words.length === 0) return hasAll();
 
-  const inText = (word: string): SQL | undefined => or(...texts.map((one) => contains(one, word)));
-  const inCustomer = (word: string): SQL | undefined => matches(customers.search, word);
-  const isFor = (which: SQL | undefined): SQL =>
-    sql`${table.customerId} in (select ${customers.id} from ${customers} where ${which})`;
+  const rare = await rareAmongCustomers(db, words);
+  const ofLongWord = await inFewRows(db, table, rare.filter(isLong), hasStemIndex);
+  if (ofLongWord) return and(ofLongWord, hasAll());
 
-  // The first costs a look-up for each document tested, and the second a list of customers for each word.
-  const inEither = and(...words.map((word) => or(inText(word), inCustomer(word))));
-  const byLookUp = or(
-    and(...words.map(inText)),
-    sql`exists (select 1 from ${customers} where ${eq(customers.id, table.customerId)} and ${inEither})`,
-  );
-  const byLists = and(...words.map((word) => or(inText(word), isFor(inCustomer(word)))));
+  const named = sql`select rowid from ${customers} where ${matches(SEARCH, search)}`;
+  if (!(await upTo(db, FEW_CUSTOMERS, named))) return hasAll(rare);
 
-  if (customerId) return byLookUp;
-
-  // Like one customer, one rare word leaves few documents to test.
-  const fewWhere = (which: SQL | undefined): Promise<number[] | undefined> =>
-    fewRows(db, sql`select rowid from ${table} where ${which}`);
-  for (const word of words) {
-    const named = await fewCustomers(db, [word]);
-    const theirs = named && (await fewWhere(isFor(named)));
-    const others = theirs && (await fewWhere(inText(word)));
-    if (others) return and(isIn(sql`${table}.rowid`, [...theirs, ...others]), byLookUp);
-  }
-
-  // Words with no digit are seldom in a number, so together they narrow the search too.
-  const names = words.filter((word) => !/\d/.test(word));
-  const named = await fewCustomers(db, names);
-  if (named) return or(and(isFor(named), byLookUp), and(or(...names.map(inText)), byLists));
-  return names.length === words.length ? byLookUp : byLists;
+  const short = rare.filter((word) => !isLong(word));
+  const ofShortWord = await inFewRows(db, table, short, hasStemIndex);
+  return ofShortWord ? and(ofShortWord, hasAll()) : hasAll(rare.length > 0 ? rare : words);
 }

@@ -52,8 +52,9 @@ export async function listOrders(
         id ? eq(orders.id, id) : undefined,
         customerId ? eq(orders.customerId, customerId) : undefined,
         visitId ? eq(orders.visitId, visitId) : undefined,
-        statuses && inArray(orders.status, statuses),
-        await matchesDocument(db, orders, [orders.number], { search, customerId }),
+        // Or SQLite would take a status to have fewer orders than a search has found.
+        statuses && sql`likelihood(${inArray(orders.status, statuses)}, 0.001)`,
+        await matchesDocument(db, orders, { search, customerId, hasStemIndex: true }),
       ),
     )
     .orderBy(desc(orders.orderedAt))

@@ -43,10 +43,6 @@ export async function listReturns(
   { db }: Store,
   { search = '', limit = -1, id, customerId, invoiceId }: Partial<ListRequest> & Filter,
 ): Promise<ReturnSummary[]> {
-  const product = db
-    .select({ search: products.search })
-    .from(products)
-    .where(eq(products.id, returns.productId));
   return db
     .select({
       ...getTableColumns(returns),
@@ -66,7 +62,7 @@ export async function listReturns(
         id ? eq(returns.id, id) : undefined,
         customerId ? eq(returns.customerId, customerId) : undefined,
         invoiceId ? eq(returns.invoiceId, invoiceId) : undefined,
-        await matchesDocument(db, returns, [returns.number, product], { search, customerId }),
+        await matchesDocument(db, returns, { search, customerId }),
       ),
     )
     .orderBy(desc(returns.returnedAt))

@@ -14,7 +14,7 @@ export const assortmentType = syncedTable({
   name: 'assortment',
   schema: assortmentSchema,
   table: assortments,
-  searchText: ({ name }) => [name],
+  searchFields: ['name'],
 });
 
 export const assortmentItems = sqliteTable(

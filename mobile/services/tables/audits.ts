@@ -54,7 +54,7 @@ export const tradeAssetType = syncedTable({
   name: 'tradeAsset',
   schema: tradeAssetSchema,
   table: tradeAssets,
-  searchText: ({ type, barcode, serial }) => [type, barcode, serial],
+  searchFields: ['type', 'barcode', 'serial'],
 });
 
 export const assetAudits = sqliteTable(

@@ -17,5 +17,5 @@ export const campaignType = syncedTable({
   name: 'campaign',
   schema: campaignSchema,
   table: campaigns,
-  searchText: ({ name }) => [name],
+  searchFields: ['name'],
 });

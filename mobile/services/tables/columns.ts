@@ -5,6 +5,8 @@ import { integer, real, text } from 'drizzle-orm/sqlite-core';
 export const recordColumns = { id: text().primaryKey(), updatedAt: text().notNull() };
 export const placeColumns = { lat: real(), lng: real() };
 export const searchColumn = { search: text().notNull() };
+/** SQLite adds a column to a table only with a default. */
+export const numberSearchColumn = { search: text().notNull().default('') };
 export const deletedColumn = { deleted: integer({ mode: 'boolean' }).notNull() };
 export const visitWorkColumns = {
   ...recordColumns,

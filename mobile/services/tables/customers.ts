@@ -7,6 +7,9 @@ import { deletedColumn, placeColumns, recordColumns, searchColumn } from './colu
 /** The sum is null if either coordinate is missing, and 0 at 0,0. A query must say it in the same words to use `customer_place`. */
 export const IS_PINNED = sql`deleted = 0 and abs(lat) + abs(lng) > 0`;
 
+/** A query must say it in the same words to use `customer_schedule`. */
+export const IS_SCHEDULED = sql`deleted = 0 and ("visitEveryWeeks" is not null or "visitWeekdays" != '[]')`;
+
 export const customers = sqliteTable(
   'customer',
   {
@@ -30,6 +33,17 @@ export const customers = sqliteTable(
     index('customer_territory').on(table.territoryId, table.deleted),
     // A map is drawn from this without reading a row.
     index('customer_place').on(table.id, table.lat, table.lng, table.deleted).where(IS_PINNED),
+    // The planner finds what is due from this without reading a row.
+    index('customer_schedule')
+      .on(
+        table.territoryId,
+        table.deleted,
+        table.id,
+        table.visitWeekdays,
+        table.visitEveryWeeks,
+        table.search,
+      )
+      .where(IS_SCHEDULED),
   ],
 );
 
@@ -37,5 +51,5 @@ export const customerType = syncedTable({
   name: 'customer',
   schema: customerSchema,
   table: customers,
-  searchText: ({ name, code, address }) => [name, code, address],
+  searchFields: ['name', 'code', 'address'],
 });

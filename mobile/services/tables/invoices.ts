@@ -2,13 +2,15 @@ import { invoiceSchema, type OrderLine } from '@shelfround/domain';
 import { eq, sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import { recordColumns } from './columns';
+import { numberSearchColumn, recordColumns } from './columns';
+import { stemIndex } from './indexes';
 
 /** `paid` includes this phone's queued payments. */
 export const invoices = sqliteTable(
   'invoice',
   {
     ...recordColumns,
+    ...numberSearchColumn,
     customerId: text().notNull(),
     number: text().notNull(),
     amount: real().notNull(),
@@ -22,7 +24,8 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoice_customer').on(table.customerId),
     // A search goes through this without reading a row.
-    index('invoice_due').on(table.dueDate, table.number, table.customerId),
+    index('invoice_due').on(table.dueDate, table.search, table.customerId),
+    stemIndex('invoice_stem', table.search),
     index('invoice_open')
       .on(table.dueDate)
       .where(sql`paid < amount`),
@@ -36,5 +39,6 @@ export const invoiceType = syncedTable({
   name: 'invoice',
   schema: invoiceSchema,
   table: invoices,
+  searchFields: ['number'],
   closedWhen: eq(invoices.paid, invoices.amount),
 });

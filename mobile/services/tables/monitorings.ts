@@ -17,7 +17,7 @@ export const monitoringType = syncedTable({
   name: 'monitoring',
   schema: monitoringSchema,
   table: monitorings,
-  searchText: ({ name }) => [name],
+  searchFields: ['name'],
 });
 
 export const answers = sqliteTable(

@@ -8,7 +8,8 @@ import {
 import { inArray, sql } from 'drizzle-orm';
 import { index, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import { handoverColumns, placeColumns, recordColumns } from './columns';
+import { handoverColumns, numberSearchColumn, placeColumns, recordColumns } from './columns';
+import { stemIndex } from './indexes';
 
 export const orders = sqliteTable(
   'order',
@@ -16,6 +17,7 @@ export const orders = sqliteTable(
     ...recordColumns,
     ...placeColumns,
     ...handoverColumns,
+    ...numberSearchColumn,
     number: text(),
     customerId: text().notNull(),
     visitId: text(),
@@ -31,7 +33,8 @@ export const orders = sqliteTable(
   },
   (table) => [
     // A search goes through this without reading a row.
-    index('order_time').on(table.orderedAt, table.number, table.customerId),
+    index('order_time').on(table.orderedAt, table.search, table.customerId),
+    stemIndex('order_stem', table.search),
     index('order_status').on(table.status, table.orderedAt),
     index('order_customer').on(table.customerId, table.status),
     // Adds up the month's sales without reading a row.
@@ -45,6 +48,7 @@ export const orderType = syncedTable({
   name: 'order',
   schema: orderSchema,
   table: orders,
+  searchFields: ['number'],
   closedWhen: inArray(orders.status, ['delivered', 'partially_delivered', 'cancelled']),
 });
 

@@ -2,13 +2,14 @@ import { paymentReversalSchema, paymentSchema, type PaymentMethod } from '@shelf
 import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import { placeColumns, recordColumns } from './columns';
+import { numberSearchColumn, placeColumns, recordColumns } from './columns';
 
 export const payments = sqliteTable(
   'payment',
   {
     ...recordColumns,
     ...placeColumns,
+    ...numberSearchColumn,
     collectionId: text().notNull(),
     number: text(),
     customerId: text().notNull(),
@@ -23,7 +24,7 @@ export const payments = sqliteTable(
   },
   (table) => [
     // A search goes through this without reading a row.
-    index('payment_time').on(table.receivedAt, table.number, table.chequeNumber, table.customerId),
+    index('payment_time').on(table.receivedAt, table.search, table.customerId),
     index('payment_customer').on(table.customerId),
     index('payment_collection').on(table.collectionId),
   ],
@@ -33,6 +34,7 @@ export const paymentType = syncedTable({
   name: 'payment',
   schema: paymentSchema,
   table: payments,
+  searchFields: ['number', 'chequeNumber'],
   closedWhen: sql`true`,
 });
 

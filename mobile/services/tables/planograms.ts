@@ -27,7 +27,7 @@ export const planogramType = syncedTable({
   name: 'planogram',
   schema: planogramSchema,
   table: planograms,
-  searchText: ({ name }) => [name],
+  searchFields: ['name'],
 });
 
 export const planogramChecks = sqliteTable(

@@ -23,5 +23,5 @@ export const productType = syncedTable({
   name: 'product',
   schema: productSchema,
   table: products,
-  searchText: ({ name, sku, barcode, category }) => [name, sku, barcode, category],
+  searchFields: ['name', 'sku', 'barcode', 'category'],
 });

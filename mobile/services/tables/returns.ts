@@ -2,13 +2,14 @@ import { returnSchema, type Return, type ReturnStatus } from '@shelfround/domain
 import { ne } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
-import { placeColumns, recordColumns } from './columns';
+import { numberSearchColumn, placeColumns, recordColumns } from './columns';
 
 export const returns = sqliteTable(
   'return',
   {
     ...recordColumns,
     ...placeColumns,
+    ...numberSearchColumn,
     number: text(),
     customerId: text().notNull(),
     productId: text().notNull(),
@@ -26,7 +27,8 @@ export const returns = sqliteTable(
     userId: text().notNull(),
   },
   (table) => [
-    index('return_time').on(table.returnedAt),
+    // A search goes through this without reading a row.
+    index('return_time').on(table.returnedAt, table.search, table.customerId, table.productId),
     index('return_customer').on(table.customerId),
   ],
 );
@@ -35,5 +37,6 @@ export const returnType = syncedTable({
   name: 'return',
   schema: returnSchema,
   table: returns,
+  searchFields: ['number'],
   closedWhen: ne(returns.status, 'pending'),
 });

@@ -48,5 +48,5 @@ export const visitTemplateType = syncedTable({
   name: 'visitTemplate',
   schema: visitTemplateSchema,
   table: visitTemplates,
-  searchText: ({ name }) => [name],
+  searchFields: ['name'],
 });

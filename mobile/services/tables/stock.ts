@@ -24,7 +24,7 @@ export const locationType = syncedTable({
   name: 'location',
   schema: locationSchema,
   table: locations,
-  searchText: ({ name, code }) => [name, code],
+  searchFields: ['name', 'code'],
 });
 
 export const stockItems = sqliteTable(

@@ -23,6 +23,6 @@ export const taskType = syncedTable({
   name: 'task',
   schema: taskSchema,
   table: tasks,
-  searchText: ({ title }) => [title],
+  searchFields: ['title'],
   closedWhen: eq(tasks.status, 'done'),
 });

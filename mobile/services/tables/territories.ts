@@ -17,5 +17,5 @@ export const territoryType = syncedTable({
   name: 'territory',
   schema: territorySchema,
   table: territories,
-  searchText: ({ name, code }) => [name, code],
+  searchFields: ['name', 'code'],
 });

@@ -16,5 +16,5 @@ export const userType = syncedTable({
   name: 'user',
   schema: userSchema,
   table: users,
-  searchText: ({ name }) => [name],
+  searchFields: ['name'],
 });

@@ -1,13 +1,9 @@
 import { visitSchema, type VisitFlag, type VisitStatus } from '@shelfround/domain';
-import { and, eq, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, lt, or, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedTable } from '../core/syncedTable';
 import { recordColumns } from './columns';
-
-/** drizzle-kit cuts an index's expression at each comma, and quotes any piece that it was not given. */
-function expression(text: string): SQL[] {
-  return text.split(',').map((piece) => sql.raw(piece));
-}
+import { expression } from './indexes';
 
 /** A query must say it in the same words to use `visit_open`. */
 export const IS_OPEN_VISIT = sql`status in ('in_progress', 'paused')`;

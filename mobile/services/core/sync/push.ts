@@ -98,14 +98,13 @@ async function pushFrom(store: Store, api: Api, first: Batch): Promise<void> {
       const isWhole = verdicts.length >= batch.ids.length;
       // A failed op that was discarded, corrected or retried meanwhile must go before that batch.
       const goesOn = isWhole && next.ids.length > 0 && (await countFailed(store)) === failed;
-      const tuning = goesOn || batch !== first ? 'longPush' : undefined;
       if (goesOn) {
-        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts), { tuning });
+        await store.transaction(({ db }) => keptVerdicts.set(db, verdicts));
         await sendSeals(store, api);
         [batch, reply] = [next, send(store, api, next)];
         await letLeave(reply);
       }
-      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true, tuning });
+      await store.transaction((tx) => saveVerdicts(tx, verdicts), { isRepeatable: true });
       if (!isWhole) throw new Unreachable('busy');
       if (!goesOn) return;
     }

@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { expect, onTestFinished, test } from 'vitest';
+import { LocalDatabase } from '@/services/core/database';
+import migrations from '@/services/core/migrations/statements.json';
+import { listInvoices } from '@/services/entities/invoices';
+import { newPhone } from '../support/phone.ts';
+
+const MIGRATIONS_IN_0_4_0 = 16;
+
+test('invoices stored under 0.4.0 are found by a number in any script', async () => {
+  const phone = await newPhone();
+  onTestFinished(() => phone.stop());
+  const stored = new Database(join(phone.folder, 'old.db'));
+  stored.exec(`${migrations.slice(0, MIGRATIONS_IN_0_4_0).flat().join(';')};
+    PRAGMA user_version = ${MIGRATIONS_IN_0_4_0};
+    WITH RECURSIVE series (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM series LIMIT 4500)
+    INSERT INTO invoice (id, "updatedAt", "customerId", number, amount, paid, "dueDate")
+    SELECT n, '', '', 'СЧ-' || n, 1, 0, '' FROM series`);
+  stored.close();
+
+  const database = await LocalDatabase.open(phone.device.sqlite, 'old.db');
+
+  const found = (search) => listInvoices({ db: database.reader() }, { search });
+  expect(await found('сч')).toHaveLength(4500);
+  expect(await found('СЧ-4499')).toMatchObject([{ number: 'СЧ-4499' }]);
+  await database.close();
+});
