@@ -122,6 +122,21 @@ test('a supervisor plans two days for a rep, from the due stores and from the ma
     .toEqual([birch, alder, ankeny, cedar].map((customerId) => ({ customerId })));
 });
 
+test('many due stores are shown and added thirty at a time', async ({ server, openPhone }) => {
+  const stores = Array.from({ length: 65 }, (_, n) => ({
+    name: `Store ${10 + n}`,
+    visitEveryWeeks: 1,
+  }));
+  const phone = await openPhone((await teamWith(server, stores)).rep);
+
+  await phone.tap('Plan');
+  await phone.sees('65 stores due', 'Store 39');
+  await phone.doesNotSee('Store 40');
+  await phone.tap('Show more', 'Add first 60');
+
+  await phone.sees('1. Store 10', '60. Store 69', '5 stores due', 'Store 74');
+});
+
 test('Today shows events among visits and sends none, and a task is ticked off', async ({
   server,
   openPhone,

@@ -4,6 +4,7 @@ import { isSamePlace, listPins, listPlaces } from '@/services/entities/pins';
 import {
   listPlannedStops,
   listScheduled,
+  listStops,
   proposeStops,
   savePlans,
 } from '@/services/entities/plans';
@@ -15,6 +16,13 @@ import { phoneOf, serverForSuite } from '../support/suite.ts';
 
 const server = await serverForSuite();
 const namesOf = (stops) => stops.map((stop) => stop.name ?? stop.customerName).join('');
+
+async function proposedNames({ store }, planDay) {
+  const { day } = planDay;
+  const due = proposeStops(await listScheduled(store, planDay, day), { day, today: day });
+  const ids = due.map(({ id }) => id);
+  return namesOf(await listStops(store, ids));
+}
 
 afterEach(() => {
   vi.unstubAllEnvs();
@@ -137,10 +145,7 @@ test('due stores are proposed with the most overdue first, and a missed or skipp
     });
   await phone.sync();
 
-  const { day } = planDay;
-  expect(
-    namesOf(proposeStops(await listScheduled(phone.store, planDay, day), { day, today: day })),
-  ).toBe('CBA');
+  expect(await proposedNames(phone, planDay)).toBe('CBA');
 });
 
 test('a visit made ahead of its planned day counts from its check-in', async () => {
@@ -154,10 +159,7 @@ test('a visit made ahead of its planned day counts from its check-in', async () 
   });
   await phone.sync();
 
-  const { day } = planDay;
-  expect(
-    namesOf(proposeStops(await listScheduled(phone.store, planDay, day), { day, today: day })),
-  ).toBe('B');
+  expect(await proposedNames(phone, planDay)).toBe('B');
 });
 
 test('a store has the same text and place as a stop, a pin and a proposal', async () => {
@@ -174,9 +176,10 @@ test('a store has the same text and place as a stop, a pin and a proposal', asyn
   const places = await listPlaces(phone.store);
   expect(places.filter((place) => isSamePlace(place, a))).toMatchObject([{ id: a.id }]);
   expect(places.map(({ id }) => id)).not.toContain(b.id);
+  expect(await listStops(phone.store, [a.id])).toEqual([a]);
   expect(await listScheduled(phone.store, planDay, planDay.day)).toMatchObject([
-    { ...a, visitWeekdays: [1, 4], lastDay: planDay.day },
-    { ...b, visitWeekdays: [], visitEveryWeeks: 2 },
+    { id: a.id, visitWeekdays: [1, 4], lastDay: planDay.day },
+    { id: b.id, visitWeekdays: [], visitEveryWeeks: 2 },
   ]);
 });
 

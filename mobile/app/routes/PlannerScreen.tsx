@@ -133,7 +133,7 @@ export function PlannerScreen(): ReactNode {
                 />
               </Section>
             )}
-            <DueStores due={planner.due} onAdd={planner.add} />
+            {planner.due.length > 0 && <DueStores due={planner.due} onAdd={planner.add} />}
           </Animated.ScrollView>
         </Stack>
       </View>

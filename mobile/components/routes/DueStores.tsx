@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DueStop } from '@/services/entities/plans';
+import { useSession } from '@/context/session';
+import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
+import { listStops, type DueStore, type RouteStop } from '@/services/entities/plans';
 import { Button } from '../buttons/Button';
 import { Item } from '../data/Item';
+import { QueryState } from '../data/QueryState';
 import { Panel } from '../layout/Panel';
 import { Section } from '../layout/Section';
 import { Pill } from '../ui/Pill';
@@ -14,20 +17,28 @@ export function DueStores({
   due,
   onAdd,
 }: {
-  due: DueStop[];
-  onAdd(stops: DueStop[]): void;
+  due: DueStore[];
+  onAdd(stops: RouteStop[]): void;
 }): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
-  if (due.length === 0) return null;
-  const shown = due.slice(0, limit);
+  const { store } = useSession();
+  const overdue = new Map(due.slice(0, limit).map(({ id, daysOverdue }) => [id, daysOverdue]));
+  const ids = [...overdue.keys()];
+  const query = useSteadyQuery(listStops, ids);
+  if (!query.data) return <QueryState query={query} />;
+  // A store leaves at the tap, before the next rows are read.
+  const shown = query.data.flatMap((stop) => {
+    const daysOverdue = overdue.get(stop.id);
+    return daysOverdue === undefined ? [] : { ...stop, daysOverdue };
+  });
   const hasMore = due.length > limit;
   return (
     <Section
       title={t('planner.due', { count: due.length })}
       action={{
         label: hasMore ? t('planner.addFirst', { total: limit }) : t('planner.addAll'),
-        onPress: () => onAdd(shown),
+        onPress: () => listStops(store, ids).then(onAdd),
       }}
     >
       <Panel>

@@ -8,7 +8,7 @@ import {
   getPlanning,
   proposeStops,
   savePlans,
-  type DueStop,
+  type DueStore,
   type Plan,
   type PlanDay,
   type Planning,
@@ -20,7 +20,7 @@ import { useToday } from '../core/useToday';
 type Planner = {
   query: UseQueryResult<Planning>;
   stops: RouteStop[];
-  due: DueStop[];
+  due: DueStore[];
   unsavedDays: number;
   add(stops: RouteStop[]): void;
   remove(id: string): void;

@@ -7,32 +7,38 @@ import {
   type Visit,
 } from '@shelfround/domain';
 import dayjs from 'dayjs';
-import { and, between, desc, eq, gte, isNotNull, lte, ne, or, sql } from 'drizzle-orm';
+import { and, between, desc, eq, gte, lte, ne, or, sql } from 'drizzle-orm';
 import { dayBounds, dayOf } from '@/utils/days';
 import { createRecord, findRecord, updateRecord } from '../core/outbox/records';
-import { matches, type ListRequest } from '../core/queries';
+import { isIn, matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
-import { customers } from '../tables/customers';
+import { customers, IS_SCHEDULED } from '../tables/customers';
 import { visits, visitType } from '../tables/visits';
 import { workLabel } from './customers';
-import { packedRows } from './packedRows';
 import { servedBy } from './territories';
 import { listDayStops, nextOrder, removeVisit } from './visits';
 
 /** A customer, as a stop on a route. */
 export type RouteStop = Pick<Customer, 'id' | 'name' | 'address' | 'lat' | 'lng'>;
-export type DueStop = RouteStop & { daysOverdue: number };
+export type DueStore = { id: string; daysOverdue: number };
 export type PlanDay = { userId: string; day: string };
 export type Plan = PlanDay & {
   stops: RouteStop[];
   /** The customers that were planned when editing began. Saving removes no others. */
   startedWith: string[];
 };
-type Scheduled = RouteStop & Schedule & { lastDay: string | null };
+type Scheduled = Schedule & { id: string; lastDay: string | null };
 export type Planning = { saved: RouteStop[]; scheduled: Scheduled[] };
 
 const { id, name, address, lat, lng, visitWeekdays, visitEveryWeeks } = customers;
 const stopFields = { id, name, address, lat, lng };
+
+/** In the order of their ids. */
+export async function listStops({ db }: Store, ids: string[]): Promise<RouteStop[]> {
+  const stops = await db.select(stopFields).from(customers).where(isIn(id, ids));
+  const byId = new Map(stops.map((stop) => [stop.id, stop]));
+  return ids.flatMap((stopId) => byId.get(stopId) ?? []);
+}
 
 export async function listPossibleStops(
   store: Store,
@@ -92,18 +98,19 @@ export async function listScheduled(
     )
     .orderBy(desc(visitedAt))
     .limit(1);
-  const schedule = { visitWeekdays, visitEveryWeeks, at: sql<string | null>`${lastVisit}` };
+  // As one value and without names, since an office has thousands.
+  const row = sql`json_array(${id}, json(${visitWeekdays}), ${visitEveryWeeks}, ${lastVisit})`;
   const [found] = await store.db
-    .select({ rows: packedRows({ ...stopFields, ...schedule }, customers.search) })
+    .select({ json: sql<string>`json_group_array(${row} order by ${customers.search})` })
     .from(customers)
-    .where(
-      and(
-        eq(customers.deleted, false),
-        or(isNotNull(visitEveryWeeks), sql`${visitWeekdays} != '[]'`),
-        await servedBy(store, userId),
-      ),
-    );
-  return (found?.rows ?? []).map(({ at, ...row }) => ({ ...row, lastDay: at && dayOf(at) }));
+    .where(and(IS_SCHEDULED, await servedBy(store, userId)));
+  type Row = [id: string, weekdays: number[], everyWeeks: number | null, at: string | null];
+  return (JSON.parse(found?.json ?? '[]') as Row[]).map(([storeId, weekdays, everyWeeks, at]) => ({
+    id: storeId,
+    visitWeekdays: weekdays,
+    visitEveryWeeks: everyWeeks,
+    lastDay: at && dayOf(at),
+  }));
 }
 
 /** In one read, so that the planner is drawn once. */
@@ -123,7 +130,7 @@ export function proposeStops(
   scheduled: readonly Scheduled[],
   days: { day: string; today: string },
   unsaved: readonly Plan[] = [],
-): DueStop[] {
+): DueStore[] {
   const earlier = groupBy(
     unsaved
       .filter(({ day }) => day < days.day)
@@ -141,7 +148,7 @@ export function proposeStops(
       const key = `${customer.visitWeekdays.join()} ${customer.visitEveryWeeks} ${lastDay}`;
       if (!verdicts.has(key)) verdicts.set(key, daysOverdue(customer, { ...days, lastDay }));
       const overdue = verdicts.get(key) ?? null;
-      return overdue === null ? [] : { ...customer, daysOverdue: overdue };
+      return overdue === null ? [] : { id: customer.id, daysOverdue: overdue };
     })
     .sort((a, b) => b.daysOverdue - a.daysOverdue);
 }
