@@ -111,3 +111,31 @@ test('a visit’s review says where an audit was made', async ({ server, openPho
   await expect(office.page.getByText(/^\d+\s\w+ from the store$/).first()).toBeVisible();
   await office.picture('review-audit');
 });
+
+test('Today starts with the figures last shown, then counts the work that came since', async ({
+  server,
+  openPhone,
+}) => {
+  const { rep, supervisor, customer, order } = await addFieldTeam(server);
+  const sell = (qty) => order(rep, customer, new Date().toISOString(), [qty]);
+  await sell(7);
+  const office = await openPhone(supervisor);
+  const { page } = office;
+  await expect(page.getByTestId('kpi strip')).toContainText('35');
+  await office.tap('Settings');
+  await sell(9);
+  await office.tap('Sync now', 'Customers', new RegExp(customer.name));
+  await office.sees(/45\.00/);
+
+  await page.addInitScript(() => {
+    window.whileCounting = '';
+    new MutationObserver(() => {
+      const strip = document.querySelector('[data-testid="kpi strip"][aria-busy="true"]');
+      if (strip) window.whileCounting = strip.textContent;
+    }).observe(document, { subtree: true, childList: true, characterData: true });
+  });
+  await office.restart();
+
+  await expect(page.getByTestId('kpi strip')).toContainText('80');
+  expect(await page.evaluate(() => window.whileCounting)).toContain('35');
+});

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { storeOn } from '@/services/core/store';
 import { listInvoices } from '@/services/entities/invoices';
-import { getKpis } from '@/services/entities/kpis';
+import { getKeptKpis, getKpis, keepKpis } from '@/services/entities/kpis';
 import { addFieldTeam } from '../support/fieldWork.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
 
@@ -20,6 +20,22 @@ test('a large team’s visits and sales all count, each once', async () => {
   expect(
     await getKpis(store, { month: now.slice(0, 7), kpis: ['visits', 'sales_value'], ofTeam: true }),
   ).toEqual({ visits: 12, sales_value: 60 });
+});
+
+test('kept figures outlive a restart, and never stand in for another month or territory', async () => {
+  const { supervisor } = await server.addTeam();
+  const phone = await phoneOf(supervisor);
+  const request = { month: '2027-01', kpis: ['visits'], ofTeam: true };
+  await keepKpis(phone.store, request, { visits: 12 });
+  await phone.restart();
+
+  expect(await getKeptKpis(phone.store, request)).toEqual({ visits: 12 });
+  expect(await getKeptKpis(phone.store, { ...request, month: '2027-02' })).toEqual({});
+
+  const territoryIds = [(await server.admin.create('territory')).id];
+  await server.admin.call('PATCH', `/users/${supervisor.id}`, { territoryIds });
+  await phone.sync();
+  expect(await getKeptKpis(phone.store, request)).toEqual({});
 });
 
 test('each word of a search may be in a document’s number or its customer', async () => {

@@ -23,8 +23,8 @@ export function Touchable({ onPress, style, children, disabled, ...rest }: Props
   return (
     <Pressable
       role="button"
-      {...rest}
       aria-busy={isBusy}
+      {...rest}
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOffice, monthOf, targetPace, type Kpi, type Role } from '@shelfround/domain';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
-import { getKpis } from '@/services/entities/kpis';
+import { useMonthKpis } from '@/hooks/reports/useMonthKpis';
 import { listTargets } from '@/services/entities/targets';
+import { stale } from '@/styles/theme';
 import { formatShortMonth } from '@/utils/format';
 import { Touchable } from '../buttons/Touchable';
 import { Hero } from '../layout/Hero';
@@ -32,15 +33,15 @@ export function KpiStrip(): ReactNode {
   const { user } = useProfile();
   const today = useCompanyToday();
   const [month, kpis, ofTeam] = [monthOf(today), SHOWN[user.role], isOffice(user)];
-  // Reads take turns and a team's month is the longest, so it is asked for after the rest of the screen.
-  const asked = useDeferredValue(kpis, []);
-  const figures = useLocalQuery(getKpis, { month, kpis: asked, ofTeam }).data;
+  const { figures, isCounting } = useMonthKpis({ month, kpis, ofTeam });
   const targets = useLocalQuery(listTargets, month, user.id).data;
   if (kpis.length === 0) return null;
 
   return (
     <Touchable
       testID="kpi strip"
+      aria-busy={isCounting}
+      style={isCounting && stale}
       accessibilityHint={t(ofTeam ? 'kpis.teamThisMonth' : 'kpis.thisMonth')}
       onPress={() => navigation.navigate(ofTeam ? 'TeamBoard' : 'Figures')}
     >

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { stale } from '@/styles/theme';
 import { Button } from '../buttons/Button';
 import type { Action } from '../buttons/Touchable';
 import { QueryState } from '../data/QueryState';
@@ -55,11 +56,9 @@ export function ReportSection<T>({ title, action, query, empty, children }: Prop
 
   return (
     <Section title={title} action={action}>
-      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.stale}>
+      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && stale}>
         {body()}
       </View>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ stale: { opacity: 0.5 } });

@@ -7,7 +7,9 @@ import {
   type Kpis,
 } from '@shelfround/domain';
 import type { Db } from '../core/database';
+import { stateValue } from '../core/localState';
 import type { Store } from '../core/store';
+import { pullPosition } from '../core/sync/pullPosition';
 import { monitorings } from '../tables/monitorings';
 import { getCompany } from './settings';
 import { listColleagues } from './territoryUsers';
@@ -38,7 +40,7 @@ const QUERIES = kpiQueries({
   isCovered: `c."territoryId" IN (SELECT id FROM "territory")`,
 });
 
-type Request = {
+export type KpiRequest = {
   month: string;
   /** `numeric_distribution` needs everyone's answers, which only a rep's phone holds. */
   kpis: readonly Kpi[];
@@ -63,7 +65,7 @@ function tally(
 /** From what this phone holds, unsent work included. That is enough for the current month. */
 export async function getKpis(
   store: Store,
-  { month, kpis, ofTeam }: Request,
+  { month, kpis, ofTeam }: KpiRequest,
 ): Promise<Partial<Kpis>> {
   if (kpis.length === 0) return {};
   const { db, clock, userId } = store;
@@ -89,4 +91,23 @@ export async function getKpis(
     );
   }
   return figures;
+}
+
+const keptKpis = stateValue<{ subject?: string; figures: Partial<Kpis> }>('kpis', { figures: {} });
+
+async function subjectOf(db: Db, request: KpiRequest): Promise<string> {
+  return JSON.stringify([request, (await pullPosition.get(db)).view]);
+}
+
+export function keepKpis(store: Store, request: KpiRequest, figures: Partial<Kpis>): Promise<void> {
+  return store.transaction(
+    async ({ db }) => keptKpis.set(db, { subject: await subjectOf(db, request), figures }),
+    { isRepeatable: true },
+  );
+}
+
+/** The figures last kept, unless the month, or the user's role or territories, have changed. */
+export async function getKeptKpis({ db }: Store, request: KpiRequest): Promise<Partial<Kpis>> {
+  const kept = await keptKpis.get(db);
+  return kept.subject === (await subjectOf(db, request)) ? kept.figures : {};
 }
