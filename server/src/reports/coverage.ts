@@ -23,19 +23,18 @@ export async function campaignCoverage(
   );
   const [coverage] = await rows<CampaignCoverage>(
     `WITH store AS MATERIALIZED (
-       SELECT c.id, c.name, t.id AS "territoryId", t.name AS "territoryName", (
+       SELECT c.id, c.name, c."territoryId", (
          SELECT true FROM answer a
          WHERE a."customerId" = c.id AND a."monitoringId" = ANY(:monitoringIds)
            AND ${inPeriodSql('a."createdAt"')} AND (a.value <> '' OR a."photoIds" <> '{}') LIMIT 1) AS covered
-       FROM customer c JOIN territory t ON t.id = c."territoryId"
-       WHERE NOT c.deleted AND ${IN_TERRITORIES}
-         AND t.id IN (SELECT id FROM ${LINEAGE} WHERE "topId" = ANY(:runsIn)))
+       FROM customer c WHERE NOT c.deleted AND ${IN_TERRITORIES}
+         AND c."territoryId" IN (SELECT id FROM ${LINEAGE} WHERE "topId" = ANY(:runsIn)))
      SELECT
-       ARRAY(SELECT json_build_object('id', "territoryId", 'name', "territoryName", 'stores', count(*), 'covered', count(covered))
-         FROM store GROUP BY "territoryId", "territoryName"
-         ORDER BY count(covered)::float / count(*), "territoryName") AS territories,
+       ARRAY(SELECT json_build_object('id', id, 'name', name, 'stores', stores, 'covered', covered)
+         FROM (SELECT "territoryId" AS id, count(*) AS stores, count(covered) AS covered FROM store GROUP BY 1) counted
+         JOIN territory USING (id) ORDER BY covered::float / stores, name) AS territories,
        ARRAY(SELECT json_build_object('id', id, 'name', name)
-         FROM store WHERE covered IS NULL ORDER BY name, id ${PAGE}) AS waiting`,
+         FROM (SELECT id, name FROM store WHERE covered IS NULL ORDER BY name, id ${PAGE}) shown) AS waiting`,
     {
       monitoringIds: monitorings.map((one) => one.id),
       runsIn: campaign.territoryIds,
