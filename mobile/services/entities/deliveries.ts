@@ -77,6 +77,20 @@ export function listDueDeliveries(
   );
 }
 
+/** Only what those deliveries carry and who drives them, since a depot has hundreds. */
+export function listDueLoads(
+  { db }: Store,
+  day: string,
+  driverId?: string,
+): Promise<Pick<DeliveryStop, 'driverId' | 'driverName' | 'lines'>[]> {
+  return db
+    .select({ driverId: deliveries.driverId, driverName: users.name, lines: deliveries.lines })
+    .from(deliveries)
+    .leftJoin(users, eq(users.id, deliveries.driverId))
+    .where(and(isDueBy(day), driverId ? eq(deliveries.driverId, driverId) : undefined))
+    .orderBy(users.search, deliveries.position);
+}
+
 /** The user's stops on one day. Today also has those left over from earlier days. */
 export function listRound(store: Store, day: string): Promise<DeliveryStop[]> {
   const isLeftOver = day === dayOf(store.clock.now()) ? isDueBy(day) : undefined;
