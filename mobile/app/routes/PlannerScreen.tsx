@@ -21,10 +21,12 @@ import { useDevice } from '@/context/device';
 import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
+import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { usePosition, usePositionWatch } from '@/hooks/map/usePosition';
 import { useOptimiser } from '@/hooks/routes/useOptimiser';
 import { usePlanner } from '@/hooks/routes/usePlanner';
 import { useShownDay } from '@/hooks/today/useShownDay';
+import { listPlaces } from '@/services/entities/pins';
 import { column, space } from '@/styles/theme';
 import { formatDistance } from '@/utils/distance';
 
@@ -41,6 +43,8 @@ export function PlannerScreen(): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const [prefersHere, setPrefersHere] = useState<boolean>();
   const planner = usePlanner({ userId, day });
+  // Read after the plan, so that the map opens on its stops and need not move to them.
+  const pins = useLocalQuery(listPlaces, userId).data;
   const guard = useDiscardGuard(planner.unsavedDays > 0);
   const optimise = useOptimiser();
   usePositionWatch();
@@ -49,7 +53,7 @@ export function PlannerScreen(): ReactNode {
   const { stops, unsavedDays } = planner;
   const here = userId === user.id ? position : null;
   const start = (prefersHere ?? day === today) ? here : null;
-  const editing = { userId, stops, onAdd: planner.add, onRemove: planner.remove };
+  const editing = { stops, onAdd: planner.add, onRemove: planner.remove };
   const isWide = width > height;
 
   async function save(): Promise<void> {
@@ -90,7 +94,7 @@ export function PlannerScreen(): ReactNode {
       <View style={[styles.panes, isWide && styles.sideBySide]}>
         {MapView && (
           <Stack flex={isWide ? 7 : 3}>
-            <PlannerMap MapView={MapView} start={start} {...editing} />
+            {pins && <PlannerMap MapView={MapView} pins={pins} start={start} {...editing} />}
           </Stack>
         )}
         <Stack flex={5}>
@@ -137,7 +141,7 @@ export function PlannerScreen(): ReactNode {
           </Animated.ScrollView>
         </Stack>
       </View>
-      {isAdding && <StopPicker {...editing} onClose={() => setIsAdding(false)} />}
+      {isAdding && <StopPicker userId={userId} {...editing} onClose={() => setIsAdding(false)} />}
     </Screen>
   );
 }

@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import type { MapComponent } from '@/services/device/MapView';
-import { listPins, listPlaces, type Pin, type Place } from '@/services/entities/pins';
+import { listPins, type Pin, type Place } from '@/services/entities/pins';
 import type { RouteStop } from '@/services/entities/plans';
 import { usePalette } from '@/styles/theme';
 import { Item } from '../data/Item';
@@ -16,7 +15,7 @@ import { numberedPins } from './numberedPins';
 
 type Props = {
   MapView: MapComponent;
-  userId: string;
+  pins: Place[];
   stops: RouteStop[];
   start: Point | null;
   onAdd(stops: RouteStop[]): void;
@@ -24,15 +23,13 @@ type Props = {
 };
 
 /** The route over the user's customers. A tap on a pin adds it; one that is ambiguous opens a choice. */
-export function PlannerMap({ MapView, userId, stops, start, onAdd, onRemove }: Props): ReactNode {
+export function PlannerMap({ MapView, pins, stops, start, onAdd, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = usePalette();
   const { store } = useSession();
   const { notifyError } = useNotices();
-  const pins = useLocalQuery(listPlaces, userId).data;
   const [choices, setChoices] = useState<Pin[]>([]);
   const [tappedIds, setTappedIds] = useState<string[]>([]);
-  if (!pins) return null;
 
   function add(tapped: Pin[]): void {
     setTappedIds((ids) => [...ids, ...tapped.map(({ id }) => id)]);
