@@ -33,7 +33,7 @@ test('6,000 rows from one transaction all arrive, across a lost page and a resta
   phone.intercept('/sync', (send) => send(), dropRequest);
 
   await expect(phone.sync()).rejects.toThrow('noReply');
-  expect(await phone.records('customer')).toHaveLength(501);
+  expect(await phone.records('customer')).toHaveLength(251);
   await phone.restart();
   await phone.sync();
 

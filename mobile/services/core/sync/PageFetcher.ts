@@ -7,7 +7,7 @@ import { letLeave, within } from './waits';
 type Pace = { limit: number; pagesAtOnce: number };
 
 /** A tap waits behind at most one small page being applied. */
-const USUAL: Pace = { limit: 500, pagesAtOnce: 2 };
+const USUAL: Pace = { limit: 250, pagesAtOnce: 4 };
 /** Nobody can tap during the first sync. Memory sets the limit. */
 const FIRST: Pace = { limit: 1500, pagesAtOnce: 4 };
 
