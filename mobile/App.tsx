@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SignInScreen } from '@/app/auth/SignInScreen';
+import { StartingScreen } from '@/app/auth/StartingScreen';
 import { QueryState } from '@/components/data/QueryState';
 import { NoticesProvider } from '@/components/dialogs/NoticesProvider';
 import { DeviceContext } from '@/context/device';
@@ -61,7 +62,7 @@ function Entrance({ serverUrl = '', allowsHttp }: Omit<Props, 'device'>): ReactN
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  if (!isReady) return null;
+  if (!isReady) return <StartingScreen />;
   if (state.phase === 'broken')
     return <QueryState query={{ isPending: false, error: state.error, refetch: resume }} />;
   if (state.phase === 'signedOut') {

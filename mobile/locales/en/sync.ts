@@ -20,6 +20,8 @@ export const sync = {
   discardMessage:
     'It will be removed from this phone and will not take effect. This cannot be undone.',
   review: 'Review',
+  startingTitle: 'One moment',
+  startingMessage: 'After an update, getting your data ready can take a minute. Keep the app open.',
   firstTitle: 'Getting your data',
   firstMessage: 'This happens once. After it, Shelfround works without signal.',
 } as const;
