@@ -13,8 +13,6 @@ export const TOUCH_SIZE = 44;
 
 /** Keeps content at a readable width on a tablet. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
-/** Figures that stay on screen while newer ones load. */
-export const stale = { opacity: 0.5 } as const;
 
 /** The app listens to the system once, or every text and icon would. */
 export const IsDarkContext = createContext(false);

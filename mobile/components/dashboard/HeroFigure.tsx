@@ -4,13 +4,19 @@ import { TOUCH_SIZE } from '@/styles/theme';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../ui/Text';
 
-type Props = { value: string; label: string; onPress?(): unknown; children?: ReactNode };
+type Props = {
+  value: string;
+  label: string;
+  isStale?: boolean;
+  onPress?(): unknown;
+  children?: ReactNode;
+};
 
 /** One of several figures across a `Hero`. */
-export function HeroFigure({ value, label, onPress, children }: Props): ReactNode {
+export function HeroFigure({ value, label, isStale, onPress, children }: Props): ReactNode {
   const content = (
     <>
-      <Text variant="heading" color="onHero">
+      <Text variant="heading" color={isStale ? 'onHeroMuted' : 'onHero'}>
         {value}
       </Text>
       <Text variant="caption" color="onHeroMuted" style={styles.label}>

@@ -8,7 +8,6 @@ import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
 import { useMonthKpis } from '@/hooks/reports/useMonthKpis';
 import { listTargets } from '@/services/entities/targets';
-import { stale } from '@/styles/theme';
 import { formatShortMonth } from '@/utils/format';
 import { Touchable } from '../buttons/Touchable';
 import { Hero } from '../layout/Hero';
@@ -41,7 +40,6 @@ export function KpiStrip(): ReactNode {
     <Touchable
       testID="kpi strip"
       aria-busy={isCounting}
-      style={isCounting && stale}
       accessibilityHint={t(ofTeam ? 'kpis.teamThisMonth' : 'kpis.thisMonth')}
       onPress={() => navigation.navigate(ofTeam ? 'TeamBoard' : 'Figures')}
     >
@@ -54,6 +52,7 @@ export function KpiStrip(): ReactNode {
           return (
             <HeroFigure
               key={kpi}
+              isStale={isCounting}
               value={format(kpi, figures?.[kpi])}
               label={
                 kpi === 'sales_value'

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { stale } from '@/styles/theme';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../buttons/Button';
 import type { Action } from '../buttons/Touchable';
 import { QueryState } from '../data/QueryState';
@@ -56,9 +55,11 @@ export function ReportSection<T>({ title, action, query, empty, children }: Prop
 
   return (
     <Section title={title} action={action}>
-      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && stale}>
+      <View aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.stale}>
         {body()}
       </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ stale: { opacity: 0.5 } });
