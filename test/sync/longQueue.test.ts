@@ -52,7 +52,7 @@ test('the replies alone leave the phone with the server’s records', async () =
 
   const [held, stored] = [byId(await phone.records('order')), await rep.records('order')];
   expect(stored).toHaveLength(2500);
-  expect(stored.map(({ id }) => held.get(id))).toMatchObject(stored);
+  expect(stored.map(({ id }) => ({ ...held.get(id), search: undefined }))).toEqual(stored);
   expect(await paid()).toBe(30);
 });
 

@@ -8,7 +8,23 @@ import { newPhone } from '../support/phone.ts';
 
 const MIGRATIONS_IN_0_4_0 = 16;
 
-test('invoices stored under 0.4.0 are found by a number in any script', async () => {
+/** SQLite on a phone whose disk fills at the second update of its invoices. */
+function fillingUp({ open }) {
+  let updates = 0;
+  return {
+    async open(name) {
+      const connection = await open(name);
+      onTestFinished(() => connection.close());
+      const query = (sql, params) =>
+        sql.startsWith('update "invoice"') && ++updates === 2
+          ? Promise.reject(new Error('disk is full'))
+          : connection.query(sql, params);
+      return { ...connection, query };
+    },
+  };
+}
+
+test('invoices stored under 0.4.0 are found in any script, also after a failed upgrade', async () => {
   const phone = await newPhone();
   onTestFinished(() => phone.stop());
   const stored = new Database(join(phone.folder, 'old.db'));
@@ -19,7 +35,9 @@ test('invoices stored under 0.4.0 are found by a number in any script', async ()
     SELECT n, '', '', 'СЧ-' || n, 1, 0, '' FROM series`);
   stored.close();
 
-  const database = await LocalDatabase.open(phone.device.sqlite, 'old.db');
+  const { sqlite } = phone.device;
+  await expect(LocalDatabase.open(fillingUp(sqlite), 'old.db')).rejects.toThrow('disk is full');
+  const database = await LocalDatabase.open(sqlite, 'old.db');
 
   const found = (search) => listInvoices({ db: database.reader() }, { search });
   expect(await found('сч')).toHaveLength(4500);

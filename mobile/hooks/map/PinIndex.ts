@@ -13,7 +13,7 @@ export const CLOSEST_SPAN = 0.002;
 /** What one marker stands for. A cluster's `pins` stay the same array at its zoom. */
 export type Spot<T> = { pin: T } | (Point & { pins: T[]; count: number });
 
-/** Its place is the mean of its pins. The library's own would count each square once. */
+/** Its place weighs each square by its pins. The library's own would count each square once. */
 type Group<T> = Point & { pins: T[] };
 type Level<T> = Supercluster<Group<T>, Group<T>>;
 

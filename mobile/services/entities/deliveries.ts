@@ -65,26 +65,19 @@ function isDueBy(day: string): SQL | undefined {
   return and(eq(deliveries.status, 'assigned'), lte(deliveries.date, day));
 }
 
-/** Deliveries still to be made by that day, late ones included. */
+/** Deliveries still to be made by that day, late ones included. A depot has hundreds, so each is brief. */
 export function listDueDeliveries(
-  store: Store,
-  day: string,
-  driverId?: string,
-): Promise<DeliveryStop[]> {
-  return listStops(
-    store,
-    and(isDueBy(day), driverId ? eq(deliveries.driverId, driverId) : undefined),
-  );
-}
-
-/** Only what those deliveries carry and who drives them, since a depot has hundreds. */
-export function listDueLoads(
   { db }: Store,
   day: string,
   driverId?: string,
-): Promise<Pick<DeliveryStop, 'driverId' | 'driverName' | 'lines'>[]> {
+): Promise<Pick<DeliveryStop, 'id' | 'driverId' | 'driverName' | 'lines'>[]> {
   return db
-    .select({ driverId: deliveries.driverId, driverName: users.name, lines: deliveries.lines })
+    .select({
+      id: deliveries.id,
+      driverId: deliveries.driverId,
+      driverName: users.name,
+      lines: deliveries.lines,
+    })
     .from(deliveries)
     .leftJoin(users, eq(users.id, deliveries.driverId))
     .where(and(isDueBy(day), driverId ? eq(deliveries.driverId, driverId) : undefined))

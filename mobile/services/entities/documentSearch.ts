@@ -115,18 +115,23 @@ export async function matchesDocument(
   const words = searchWords(search);
   const has = (word: string, by: typeof byLookUp): SQL | undefined =>
     or(matches(table.search, word), ...referencesOf(table).map((one) => by(one, word)));
-  const hasAll = (listed: string[] = []): SQL | undefined =>
+  // Always the same rule: `listed` only changes its cost.
+  const hasAll = ({ listed = [] }: { listed?: string[] } = {}): SQL | undefined =>
     and(...words.map((word) => has(word, listed.includes(word) ? byList : byLookUp)));
   if (customerId || words.length === 0) return hasAll();
 
+  // A long word that is rare leaves few documents, and is quick to find.
   const rare = await rareAmongCustomers(db, words);
   const ofLongWord = await inFewRows(db, table, rare.filter(isLong), hasStemIndex);
   if (ofLongWord) return and(ofLongWord, hasAll());
 
   const named = sql`select rowid from ${customers} where ${matches(SEARCH, search)}`;
-  if (!(await upTo(db, FEW_CUSTOMERS, named))) return hasAll(rare);
+  if (!(await upTo(db, FEW_CUSTOMERS, named))) return hasAll({ listed: rare });
 
+  // The whole list may have to be read, so even a short word is worth finding first.
   const short = rare.filter((word) => !isLong(word));
   const ofShortWord = await inFewRows(db, table, short, hasStemIndex);
-  return ofShortWord ? and(ofShortWord, hasAll()) : hasAll(rare.length > 0 ? rare : words);
+  return ofShortWord
+    ? and(ofShortWord, hasAll())
+    : hasAll({ listed: rare.length > 0 ? rare : words });
 }

@@ -7,7 +7,7 @@ import {
   type StockLocation,
 } from '@shelfround/domain';
 import type { Store } from '../core/store';
-import { listDueLoads } from './deliveries';
+import { listDueDeliveries } from './deliveries';
 import { listLocations } from './locations';
 import { withProducts, type WithProduct } from './products';
 import { levelsByLocation } from './stock';
@@ -29,7 +29,7 @@ export async function listPickLists(
   store: Store,
   { day, warehouseId, driverId }: PickRequest,
 ): Promise<PickList[]> {
-  const due = groupBy(await listDueLoads(store, day, driverId), (stop) => stop.driverId);
+  const due = groupBy(await listDueDeliveries(store, day, driverId), (stop) => stop.driverId);
   const vans = await listLocations(store, { kind: 'van' });
   const rounds = [...due].map(([id, stops]) => ({
     id,

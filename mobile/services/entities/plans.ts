@@ -33,7 +33,7 @@ export type Planning = { saved: RouteStop[]; scheduled: Scheduled[] };
 const { id, name, address, lat, lng, visitWeekdays, visitEveryWeeks } = customers;
 const stopFields = { id, name, address, lat, lng };
 
-/** In the order of their ids. */
+/** In the order given. */
 export async function listStops({ db }: Store, ids: string[]): Promise<RouteStop[]> {
   const stops = await db.select(stopFields).from(customers).where(isIn(id, ids));
   const byId = new Map(stops.map((stop) => [stop.id, stop]));

@@ -34,7 +34,8 @@ export async function campaignCoverage(
          FROM (SELECT "territoryId" AS id, count(*) AS stores, count(covered) AS covered FROM store GROUP BY 1) counted
          JOIN territory USING (id) ORDER BY covered::float / stores, name) AS territories,
        ARRAY(SELECT json_build_object('id', id, 'name', name)
-         FROM (SELECT id, name FROM store WHERE covered IS NULL ORDER BY name, id ${PAGE}) shown) AS waiting`,
+         FROM (SELECT id, name FROM store WHERE covered IS NULL ORDER BY name, id ${PAGE}) shown
+         ORDER BY name, id) AS waiting`,
     {
       monitoringIds: monitorings.map((one) => one.id),
       runsIn: campaign.territoryIds,
