@@ -46,6 +46,7 @@ test('documents are found by store, by number, or by both', async () => {
     expect(await found(list, '%')).toEqual(['XY 5%']);
     expect(await found(list, '_')).toEqual(['AB_3']);
     expect(await found(list, 'eleven 9')).toEqual([]);
+    expect(await found(list, '!')).toEqual([]);
     for (const typed of ['СЧ №8 É', 'сч no8 e'])
       expect(await found(list, typed)).toEqual(['СЧ №8 É']);
   }

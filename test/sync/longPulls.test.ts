@@ -8,21 +8,14 @@ import { copyCustomer } from '../support/copyCustomer.ts';
 import { dropRequest, hang, startPhone } from '../support/phone.ts';
 import { lineOf } from '../support/records.ts';
 import { phoneOf, serverForSuite } from '../support/suite.ts';
+import { watchedSqlite } from '../support/watchedSqlite.ts';
 
 const server = await serverForSuite();
 const { admin } = server;
 
 /** Restarts a phone so that `before` runs ahead of each of its SQLite statements. */
 function watchStatements(phone, before) {
-  const { open } = phone.device.sqlite;
-  phone.device.sqlite.open = async (name) => {
-    const connection = await open(name);
-    async function query(sql, params) {
-      await before(sql, params, name);
-      return connection.query(sql, params);
-    }
-    return { ...connection, query };
-  };
+  phone.device.sqlite = watchedSqlite(phone.device.sqlite, before);
   return phone.restart();
 }
 

@@ -5,23 +5,16 @@ import { LocalDatabase } from '@/services/core/database';
 import migrations from '@/services/core/migrations/statements.json';
 import { listInvoices } from '@/services/entities/invoices';
 import { newPhone } from '../support/phone.ts';
+import { watchedSqlite } from '../support/watchedSqlite.ts';
 
 const MIGRATIONS_IN_0_4_0 = 16;
 
 /** SQLite on a phone whose disk fills at the second update of its invoices. */
-function fillingUp({ open }) {
+function fillingUp(sqlite) {
   let updates = 0;
-  return {
-    async open(name) {
-      const connection = await open(name);
-      onTestFinished(() => connection.close());
-      const query = (sql, params) =>
-        sql.startsWith('update "invoice"') && ++updates === 2
-          ? Promise.reject(new Error('disk is full'))
-          : connection.query(sql, params);
-      return { ...connection, query };
-    },
-  };
+  return watchedSqlite(sqlite, (sql) => {
+    if (sql.startsWith('update "invoice"') && ++updates === 2) throw new Error('disk is full');
+  });
 }
 
 test('invoices stored under 0.4.0 are found in any script, also after a failed upgrade', async () => {
