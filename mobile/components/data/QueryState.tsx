@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeError } from '@/services/core/errors';
 import { Unreachable } from '@/services/core/http';
-import { space, usePalette } from '@/styles/theme';
+import { space } from '@/styles/theme';
+import { Spinner } from '../ui/Spinner';
 import { EmptyState } from './EmptyState';
 
 export type PendingQuery = { isPending: boolean; error: unknown; refetch(): unknown };
@@ -15,16 +16,7 @@ export function QueryState({
   query: PendingQuery;
 }): ReactNode {
   const { t } = useTranslation();
-  const colors = usePalette();
-  if (isPending)
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
+  if (isPending) return <Spinner style={styles.spinner} />;
   if (!error)
     return (
       <EmptyState
