@@ -200,6 +200,7 @@ describe('reading', () => {
     ['a separator ending each row', 'sku|name|price\n1|Pâté|1250|\n2|Tea|12.5|'],
     ['repeated headings', 'sku,name,price\n1,Pâté,1250\nsku,name,price\n2,Tea,12.5'],
     ['dropped last cells', 'sku,name,price,barcode\n1,Pâté,1250\n2,Tea,12.5,59001270'],
+    ['a script’s rounding errors', 'sku,name,price\n1,Pâté,1250\n2,Tea,12.499999999999998'],
   ])('%s give the clean result', async (_, file) => {
     expect(await load('products', file)).toMatchObject({ created: 2, errors: [] });
     expect(await stored('product')).toMatchObject([

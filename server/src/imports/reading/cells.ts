@@ -2,7 +2,7 @@ import { day, type DateOrder, type DecimalMark } from '@shelfround/domain';
 import { quote, RowFault } from '../faults.ts';
 import type { FieldRule, Value } from '../kinds/kind.ts';
 import { spelledDate } from './dates.ts';
-import { spelledNumber } from './numbers.ts';
+import { asShown, spelledNumber } from './numbers.ts';
 
 /** What is known of how a column is written. */
 export type Spelling = {
@@ -104,7 +104,7 @@ const READERS: Record<FieldRule['type'], Reader> = {
   choice: (text) => text.toLowerCase(),
   code: readCode,
   barcode: (text, field) => readCode(text, field, { hasZeroFractions: true }),
-  number: readNumber,
+  number: (...cell) => asShown(readNumber(...cell)),
   coordinate: readCoordinate,
   date: readDate,
 };

@@ -31,3 +31,8 @@ export function provenMark(text: string): DecimalMark | undefined {
   if (fitsPoint === fitsComma) return undefined;
   return fitsPoint ? '.' : ',';
 }
+
+/** A spreadsheet shows 15 digits. Workbooks and scripts save 0.3 as 0.30000000000000004. */
+export function asShown(value: number): number {
+  return Number(value.toPrecision(15));
+}

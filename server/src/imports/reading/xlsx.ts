@@ -3,6 +3,7 @@ import { overLimit, quote, unreadable } from '../faults.ts';
 import { RowList } from '../row-list.ts';
 import { NO_RESULT } from './cells.ts';
 import { dayOfSerial } from './dates.ts';
+import { asShown } from './numbers.ts';
 import { SheetSize } from './sheet-size.ts';
 import { HEADING_SEARCH_ROWS, type CountHeadings, type Sheet, type SheetRow } from './table.ts';
 import { openWorkbook, unescapeText, type Workbook } from './workbook.ts';
@@ -30,8 +31,7 @@ function textOf(book: Workbook, { t: type = 'n', s = '0' }: Attributes, value: s
     return dayOfSerial(Number(value) + (book.countsFrom1904 ? DAYS_FROM_1900_TO_1904 : 0)) ?? value;
   // Its last digits are lost. In this spelling it is refused as a code.
   if (Number(value) >= 1e15) return Number(value).toExponential(5).toUpperCase();
-  // A spreadsheet shows 15 digits, and stores 0.3 as 0.30000000000000004.
-  return String(Number(Number(value).toPrecision(15))).padStart(style, '0');
+  return String(asShown(Number(value))).padStart(style, '0');
 }
 
 async function readRows(
