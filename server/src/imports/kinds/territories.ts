@@ -20,16 +20,20 @@ export const territories: Kind<Territory, ImportField<'territories'>> = {
   },
   identify: identifyTerritories,
   async save(manager, changes) {
-    await upsertRows(
-      manager,
-      TerritoryEntity,
-      changes.map(({ record }) => record),
-    );
+    const records = changes.map(({ record }) => record);
+    await upsertRows(manager, TerritoryEntity, records);
+    // Only these and the territories inside them can have other ancestors now.
     await manager.query(
-      `WITH RECURSIVE tree AS (
-         SELECT id, '[]'::jsonb AS above FROM territory WHERE "parentId" IS NULL
-         UNION ALL SELECT child.id, to_jsonb(tree.id) || above FROM territory child JOIN tree ON child."parentId" = tree.id)
-       UPDATE territory r SET "ancestorIds" = above FROM tree WHERE r.id = tree.id AND "ancestorIds" <> above`,
+      `WITH RECURSIVE moved AS (
+         SELECT id, "parentId" FROM territory WHERE id = ANY($1)
+         UNION SELECT child.id, child."parentId" FROM territory child JOIN moved ON child."parentId" = moved.id
+       ), climb AS (
+         SELECT id, "parentId" AS next, '[]'::jsonb AS above FROM moved
+         UNION ALL SELECT climb.id, parent."parentId", above || to_jsonb(next)
+         FROM climb JOIN territory parent ON parent.id = next AND NOT above ? next::text)
+       UPDATE territory r SET "ancestorIds" = above FROM climb
+       WHERE r.id = climb.id AND next IS NULL AND "ancestorIds" <> above`,
+      [records.map(({ id }) => id)],
     );
   },
 };
