@@ -4,10 +4,11 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from '../core/database';
 import { isIn, matches } from '../core/queries';
 import { customers } from '../tables/customers';
-import { NUMBER_STEM } from '../tables/indexes';
+import { hasStemIndex, NUMBER_STEM } from '../tables/indexes';
 import { products } from '../tables/products';
 
 const SEARCH = sql`search`;
+const STEM = sql.raw(NUMBER_STEM);
 const SAMPLED_CUSTOMERS = 200;
 /** Customers with a word this rare are quick to list. */
 const RARE_SHARE = 0.1;
@@ -25,7 +26,7 @@ type Documents = SQLiteTable & {
   productId?: SQLiteColumn;
 };
 type Reference = { id: SQLiteColumn; to: SQLiteTable };
-type Request = { search: string; customerId: string | undefined; hasStemIndex?: boolean };
+type Request = { search: string; customerId: string | undefined };
 
 /** A shorter word is in a great many numbers. */
 function isLong(word: string): boolean {
@@ -50,21 +51,26 @@ async function rareAmongCustomers(db: Db, words: string[]): Promise<string[]> {
   return words.filter((_, at) => (shares?.[at] ?? 0) <= RARE_SHARE);
 }
 
-/** If a number holds a word, its stem holds that word less its last two characters. */
-async function inLikelyStems(db: Db, table: SQLiteTable, word: string): Promise<SQL | undefined> {
-  const sought = [...word].slice(0, -2).join('');
-  if (!sought) return undefined;
-  const stem = sql.raw(NUMBER_STEM);
-  const stems = await upTo<string | null>(
+async function listStems(db: Db, table: SQLiteTable): Promise<string[] | undefined> {
+  if (!hasStemIndex(table)) return undefined;
+  return upTo<string>(
     db,
     MOST_STEMS,
     sql`with recursive leap (last) as (
       select '' union all
-      select (select ${stem} from ${table} where ${stem} > last order by 1 limit 1) from leap where last is not null)
-    select iif(instr(last, ${sought}), last, null) from leap`,
+      select (select ${STEM} from ${table} where ${STEM} > last order by 1 limit 1) from leap where last is not null)
+    select last from leap where last is not null`,
   );
-  const likely = stems?.filter((one) => one !== null);
-  return likely && isIn(stem, likely);
+}
+
+/** A word in a number is within its stem, or runs one or two characters past the stem's end. */
+function inLikelyStems(stems: string[], word: string): SQL | undefined {
+  const [onePast = '', twoPast] = [-1, -2].map((end) => [...word].slice(0, end).join(''));
+  if (!twoPast) return undefined;
+  return isIn(
+    STEM,
+    stems.filter((stem) => stem.includes(word) || stem.endsWith(onePast) || stem.endsWith(twoPast)),
+  );
 }
 
 /** It costs a look-up for each document tested. */
@@ -85,17 +91,12 @@ function referencesOf({ customerId, productId }: Documents): Reference[] {
 }
 
 /** Takes the first of these words that few documents have, and gives a condition for those. */
-async function inFewRows(
-  db: Db,
-  table: Documents,
-  words: string[],
-  hasStemIndex: boolean,
-): Promise<SQL | undefined> {
+async function inFewRows(db: Db, table: Documents, words: string[]): Promise<SQL | undefined> {
+  const stems = words.some(({ length }) => length > 2) ? await listStems(db, table) : undefined;
   for (const word of words) {
-    const isLikely = hasStemIndex ? await inLikelyStems(db, table, word) : undefined;
     const ways = [
       ...referencesOf(table).map((reference) => byList(reference, word)),
-      and(isLikely, matches(table.search, word)),
+      and(stems && inLikelyStems(stems, word), matches(table.search, word)),
     ].map((way) => sql`select rowid from ${table} where ${way}`);
     const rows = await upTo<number>(db, MOST_ROWS, sql.join(ways, sql` union all `));
     if (rows) return isIn(sql`${table}.rowid`, rows);
@@ -110,7 +111,7 @@ async function inFewRows(
 export async function matchesDocument(
   db: Db,
   table: Documents,
-  { search, customerId, hasStemIndex = false }: Request,
+  { search, customerId }: Request,
 ): Promise<SQL | undefined> {
   const words = searchWords(search);
   const has = (word: string, by: typeof byLookUp): SQL | undefined =>
@@ -122,7 +123,7 @@ export async function matchesDocument(
 
   // A long word that is rare leaves few documents, and is quick to find.
   const rare = await rareAmongCustomers(db, words);
-  const ofLongWord = await inFewRows(db, table, rare.filter(isLong), hasStemIndex);
+  const ofLongWord = await inFewRows(db, table, rare.filter(isLong));
   if (ofLongWord) return and(ofLongWord, hasAll());
 
   const named = sql`select rowid from ${customers} where ${matches(SEARCH, search)}`;
@@ -130,7 +131,7 @@ export async function matchesDocument(
 
   // The whole list may have to be read, so even a short word is worth finding first.
   const short = rare.filter((word) => !isLong(word));
-  const ofShortWord = await inFewRows(db, table, short, hasStemIndex);
+  const ofShortWord = await inFewRows(db, table, short);
   return ofShortWord
     ? and(ofShortWord, hasAll())
     : hasAll({ listed: rare.length > 0 ? rare : words });

@@ -72,7 +72,7 @@ export async function listInvoices(
         orderId ? eq(invoices.orderId, orderId) : undefined,
         dueBefore ? lt(invoices.dueDate, dueBefore) : undefined,
         state && STATES[state],
-        await matchesDocument(store.db, invoices, { search, customerId, hasStemIndex: true }),
+        await matchesDocument(store.db, invoices, { search, customerId }),
       ),
     )
     .orderBy(state === 'open' ? invoices.dueDate : desc(invoices.dueDate))

@@ -54,7 +54,7 @@ export async function listOrders(
         visitId ? eq(orders.visitId, visitId) : undefined,
         // Or SQLite would take a status to have fewer orders than a search has found.
         statuses && sql`likelihood(${inArray(orders.status, statuses)}, 0.001)`,
-        await matchesDocument(db, orders, { search, customerId, hasStemIndex: true }),
+        await matchesDocument(db, orders, { search, customerId }),
       ),
     )
     .orderBy(desc(orders.orderedAt))

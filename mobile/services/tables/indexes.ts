@@ -1,5 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { index, type IndexBuilder, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import {
+  getTableConfig,
+  index,
+  type IndexBuilder,
+  type SQLiteColumn,
+  type SQLiteTable,
+} from 'drizzle-orm/sqlite-core';
 
 /** drizzle-kit cuts an index's expression at each comma, and quotes any piece that it was not given. */
 export function expression(text: string): [SQL, ...SQL[]] {
@@ -9,6 +15,10 @@ export function expression(text: string): [SQL, ...SQL[]] {
 /** A number without its last two characters. In a series, a hundred documents share it. */
 export const NUMBER_STEM = 'substr(search, 1, length(search) - 2)';
 
-export function stemIndex(name: string, search: SQLiteColumn): IndexBuilder {
+export function stemIndex(name: `${string}_stem`, search: SQLiteColumn): IndexBuilder {
   return index(name).on(...expression(NUMBER_STEM), search);
+}
+
+export function hasStemIndex(table: SQLiteTable): boolean {
+  return getTableConfig(table).indexes.some(({ config }) => config.name.endsWith('_stem'));
 }
