@@ -6,7 +6,7 @@ import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { ProfileContext, useSession, type Profile } from '@/context/session';
 import { useTelemetry } from '@/context/telemetry';
 import { useForeground } from '@/hooks/core/useForeground';
-import { useLiveQueryClient, useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useLiveQueryClient, useLocalQuery, useOpeningQuery } from '@/hooks/core/useLocalQuery';
 import { useTelemetryUpload } from '@/hooks/core/useTelemetryUpload';
 import type { Store } from '@/services/core/store';
 import { getLastSync } from '@/services/core/sync/pullPosition';
@@ -44,7 +44,7 @@ function WithProfile({ reopensVisit }: { reopensVisit: boolean }): ReactNode {
   const { account } = useSession();
   const query = useLocalQuery(readProfile);
   // Reads run in order, so the profile is up to date by the time this is.
-  const start = useLocalQuery(readStart);
+  const start = useOpeningQuery(readStart);
   const { user, company } = query.data ?? {};
   const profile = useMemo<Profile | undefined>(
     () =>

@@ -16,25 +16,29 @@ import { HeroFigure } from './HeroFigure';
 
 const OF_TEAM: Kpi[] = ['sales_value', 'visits', 'compliance', 'perfect_store'];
 
-const SHOWN: Record<Role, Kpi[]> = {
+const SHOWN: Record<Role, Kpi[] | null> = {
   rep: ['sales_value', 'visits', 'compliance', 'numeric_distribution'],
   driver: ['sales_value', 'visits', 'strike_rate'],
-  warehouse: [],
+  warehouse: null,
   supervisor: OF_TEAM,
   admin: OF_TEAM,
 };
 
 /** This month's figures: the user's own with a bar for each target, or for the office the team's. */
 export function KpiStrip(): ReactNode {
+  const kpis = SHOWN[useProfile().user.role];
+  return kpis && <Figures kpis={kpis} />;
+}
+
+function Figures({ kpis }: { kpis: Kpi[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useKpiFormat();
   const { user } = useProfile();
   const today = useCompanyToday();
-  const [month, kpis, ofTeam] = [monthOf(today), SHOWN[user.role], isOffice(user)];
+  const [month, ofTeam] = [monthOf(today), isOffice(user)];
   const { figures, isCounting } = useMonthKpis({ month, kpis, ofTeam });
   const targets = useLocalQuery(listTargets, month, user.id).data;
-  if (kpis.length === 0) return null;
 
   return (
     <Touchable

@@ -39,7 +39,7 @@ function whole<T>(data: T): T {
 function useRead<Args extends unknown[], T>(
   read: Read<Args, T>,
   args: Args,
-  isSteady: boolean,
+  { isSteady = false, isOnce = false }: { isSteady?: boolean; isOnce?: boolean },
 ): UseQueryResult<Found<T>> {
   const { store, database } = useSession();
   const client = useQueryClient();
@@ -68,7 +68,7 @@ function useRead<Args extends unknown[], T>(
     enabled: () => navigation?.isFocused() ?? true,
     // With a `select`, rows that new arguments leave in place stay the same objects.
     ...(isSteady && { placeholderData: keepPreviousData, select: whole }),
-    staleTime: Infinity,
+    staleTime: ({ state }) => (isOnce && state.data ? 'static' : Infinity),
     gcTime: 0,
   });
 }
@@ -78,7 +78,7 @@ export function useLocalQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useRead(read, args, false);
+  return useRead(read, args, {});
 }
 
 /** The same, but the last result stays on screen while new arguments load. For lists and searches. */
@@ -86,7 +86,15 @@ export function useSteadyQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
 ): UseQueryResult<Found<T>> {
-  return useRead(read, args, true);
+  return useRead(read, args, { isSteady: true });
+}
+
+/** The same, but only until it has found something. For what a screen opens with. */
+export function useOpeningQuery<Args extends unknown[], T>(
+  read: Read<Args, T>,
+  ...args: Args
+): UseQueryResult<Found<T>> {
+  return useRead(read, args, { isOnce: true });
 }
 
 /** The query client of one session, kept in step with its database. */
