@@ -5,6 +5,8 @@ import type { Store } from '@/services/core/store';
 import { useSteadyQuery } from './useLocalQuery';
 
 const FIRST_ROWS = 40;
+/** Each key starts a search afresh, and its time grows with the rows that it must find. */
+const FIRST_MATCHES = 20;
 
 export type ListRead<T, Filter = object> = (
   store: Store,
@@ -39,7 +41,7 @@ export function useList<T, Filter extends object>(
   return {
     query,
     search: request.search,
-    setSearch: (search) => setRequest({ search, limit: FIRST_ROWS }),
+    setSearch: (search) => setRequest({ search, limit: search ? FIRST_MATCHES : FIRST_ROWS }),
     loadMore() {
       if ((query.data?.length ?? 0) >= request.limit)
         setRequest(({ search }) => ({ search, limit: request.limit * 2 }));
