@@ -10,6 +10,8 @@ export const fontSize = { xs: 12, sm: 14, md: 16, lg: 18, xl: 20, xxl: 24, xxxl:
 
 /** The least height and width of anything that can be tapped. */
 export const TOUCH_SIZE = 44;
+/** The least for a row of a list. */
+export const ROW_HEIGHT = 52;
 
 /** Keeps content at a readable width on a tablet. */
 export const column = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;

@@ -18,8 +18,10 @@ async function teamWith(server, stores) {
 
 const timeline = (phone) => phone.page.getByTestId('timeline').getByRole('button');
 
-async function drag({ page }, name, onto) {
+async function drag({ page }, name, onto, whileHeld?) {
   await page.getByTestId(`handle ${name}`).hover();
+  // A row cannot be lifted until it has been measured, or while it is settling.
+  await page.waitForTimeout(1000);
   const from = await page.getByTestId(`handle ${name}`).boundingBox();
   const to = await page.getByTestId(`handle ${onto}`).boundingBox();
   await page.mouse.down();
@@ -27,6 +29,7 @@ async function drag({ page }, name, onto) {
     await page.mouse.move(from.x + 22, from.y + 26 + ((to.y - from.y) * step) / 15);
     await page.waitForTimeout(30);
   }
+  await whileHeld?.();
   await page.mouse.up();
 }
 
@@ -130,11 +133,39 @@ test('many due stores are shown and added thirty at a time', async ({ server, op
   const phone = await openPhone((await teamWith(server, stores)).rep);
 
   await phone.tap('Plan');
-  await phone.sees('65 stores due', 'Store 39');
+  await phone.text('65 stores due').hover();
+  await phone.page.mouse.wheel(0, 50);
+  await phone.sees('Store 39');
   await phone.doesNotSee('Store 40');
   await phone.tap('Show more', 'Add first 60');
 
   await phone.sees('1. Store 10', '60. Store 69', '5 stores due', 'Store 74');
+});
+
+test('a stop is dragged within the first screenful of a long route, and then far past it', async ({
+  server,
+  openPhone,
+}) => {
+  const names = Array.from({ length: 14 }, (_, n) => `Store ${10 + n}`);
+  const { rep, customers } = await teamWith(
+    server,
+    names.map((name) => ({ name })),
+  );
+  for (const [order, { id }] of customers.entries())
+    await rep.create('visit', { customerId: id, order });
+  const phone = await openPhone(rep);
+
+  await phone.tap('Plan');
+  await drag(phone, 'Store 11', 'Store 10');
+  await phone.sees('1. Store 11', /^14 stops/);
+  await drag(phone, 'Store 11', 'Store 14', async () => {
+    await expect(phone.text('14. Store 23')).toBeInViewport();
+    await phone.page.waitForTimeout(1000);
+  });
+  await phone.tap('Save');
+
+  const moved = [...names.filter((name) => name !== 'Store 11'), 'Store 11'];
+  await expect(timeline(phone)).toContainText(moved);
 });
 
 test('Today shows events among visits and sends none, and a task is ticked off', async ({

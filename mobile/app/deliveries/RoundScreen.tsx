@@ -16,6 +16,7 @@ import { useDevice } from '@/context/device';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useScreenful } from '@/hooks/core/useScreenful';
 import { usePosition, usePositionWatch } from '@/hooks/map/usePosition';
 import { useOptimiser } from '@/hooks/routes/useOptimiser';
 import { useShownDay } from '@/hooks/today/useShownDay';
@@ -32,6 +33,7 @@ export function RoundScreen(): ReactNode {
   const { notifyError } = useNotices();
   const { MapView } = useDevice();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { mostDrawn, scrollProps } = useScreenful();
   const optimiser = useOptimiser();
   const query = useLocalQuery(listRound, useShownDay().day);
   usePositionWatch();
@@ -86,7 +88,7 @@ export function RoundScreen(): ReactNode {
         </Stack>
       )}
       <Stack flex={5}>
-        <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.list}>
+        <Animated.ScrollView ref={scrollRef} {...scrollProps} contentContainerStyle={styles.list}>
           <Section
             title={t('routes.total', {
               count: stops.length,
@@ -96,6 +98,7 @@ export function RoundScreen(): ReactNode {
             <RouteList
               items={stops}
               start={start}
+              mostDrawn={mostDrawn}
               scrollRef={scrollRef}
               onReorder={(ordered) => void reorderRound(store, ordered).catch(notifyError)}
             />

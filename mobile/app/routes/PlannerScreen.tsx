@@ -22,6 +22,7 @@ import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useScreenful } from '@/hooks/core/useScreenful';
 import { usePosition, usePositionWatch } from '@/hooks/map/usePosition';
 import { useOptimiser } from '@/hooks/routes/useOptimiser';
 import { usePlanner } from '@/hooks/routes/usePlanner';
@@ -38,19 +39,23 @@ export function PlannerScreen(): ReactNode {
   const { user } = useProfile();
   const { width, height } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { mostDrawn, scrollProps } = useScreenful();
   const { day, today, setDay } = useShownDay();
-  const [userId, setUserId] = useState(user.id);
+  const [{ id: userId, name }, setOwner] = useState({ id: user.id, name: user.name });
   const [isAdding, setIsAdding] = useState(false);
   const [prefersHere, setPrefersHere] = useState<boolean>();
-  const planner = usePlanner({ userId, day });
-  // Read after the plan, so that the map opens on its stops and need not move to them.
   const pins = useLocalQuery(listPlaces, userId).data;
-  const guard = useDiscardGuard(planner.unsavedDays > 0);
+  const planner = usePlanner({ userId, day });
+  // The map waits for the first plan, so that it opens on its stops and need not move to them.
+  const [hasPlan, setHasPlan] = useState(false);
+  if (planner.query.data && !hasPlan) setHasPlan(true);
+  const unsavedDays = planner.unsaved.length;
+  const guard = useDiscardGuard(unsavedDays > 0);
   const optimise = useOptimiser();
   usePositionWatch();
   const position = usePosition();
 
-  const { stops, unsavedDays } = planner;
+  const { stops } = planner;
   const here = userId === user.id ? position : null;
   const start = (prefersHere ?? day === today) ? here : null;
   const editing = { stops, onAdd: planner.add, onRemove: planner.remove };
@@ -94,17 +99,20 @@ export function PlannerScreen(): ReactNode {
       <View style={[styles.panes, isWide && styles.sideBySide]}>
         {MapView && (
           <Stack flex={isWide ? 7 : 3}>
-            {pins && <PlannerMap MapView={MapView} pins={pins} start={start} {...editing} />}
+            {pins && hasPlan && (
+              <PlannerMap MapView={MapView} pins={pins} start={start} {...editing} />
+            )}
           </Stack>
         )}
         <Stack flex={5}>
           <Animated.ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
+            {...scrollProps}
             contentContainerStyle={styles.list}
           >
             <Row style={styles.options}>
-              {isOffice(user) && <PlanOwnerChip userId={userId} onChange={setUserId} />}
+              {isOffice(user) && <PlanOwnerChip name={name} onChange={setOwner} />}
               <Chip icon="add" label={t('planner.add')} onPress={() => setIsAdding(true)} />
               {here && (
                 <Chip
@@ -131,13 +139,16 @@ export function PlannerScreen(): ReactNode {
                   key={`${userId} ${day}`}
                   items={stops}
                   start={start}
+                  mostDrawn={mostDrawn}
                   scrollRef={scrollRef}
                   onReorder={planner.reorder}
                   onRemove={({ id }) => planner.remove(id)}
                 />
               </Section>
             )}
-            {planner.due.length > 0 && <DueStores due={planner.due} onAdd={planner.add} />}
+            {stops.length < mostDrawn && (
+              <DueStores planner={planner} mostDrawn={mostDrawn - stops.length} />
+            )}
           </Animated.ScrollView>
         </Stack>
       </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type Palette } from '@/styles/theme';
+import { ROW_HEIGHT, space, type Palette } from '@/styles/theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     paddingVertical: space.sm,
   },
   texts: { flex: 1, gap: 2 },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { radius, space, themedStyles, TOUCH_SIZE } from '@/styles/theme';
+import { radius, ROW_HEIGHT, space, themedStyles, TOUCH_SIZE } from '@/styles/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Sheet } from '../dialogs/Sheet';
 import { Panel } from '../layout/Panel';
@@ -16,6 +16,8 @@ export type ReorderListProps<T> = {
   renderItem(item: T, index: number): ReactNode;
   onReorder(items: T[]): void;
   onRemove?(item: T): void;
+  /** A row that can be dragged is slow to draw, so those out of sight may wait. */
+  mostDrawn?: number;
   /** The view around the list, which then scrolls when a drag reaches its edge. */
   scrollRef?: AnimatedRef<Animated.ScrollView>;
 };
@@ -27,6 +29,7 @@ export function ReorderList<T extends { id: string }>({
   renderItem,
   onReorder,
   onRemove,
+  mostDrawn,
   scrollRef,
 }: ReorderListProps<T>): ReactNode {
   const { t } = useTranslation();
@@ -80,7 +83,7 @@ export function ReorderList<T extends { id: string }>({
   return (
     <>
       <Sortable.Grid
-        data={items}
+        data={items.slice(0, mostDrawn)}
         rowGap={space.sm}
         customHandle
         hapticsEnabled
@@ -92,7 +95,7 @@ export function ReorderList<T extends { id: string }>({
         itemExiting={null}
         scrollableRef={scrollRef}
         onDragEnd={({ data, fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) onReorder(data);
+          if (fromIndex !== toIndex) onReorder([...data, ...items.slice(data.length)]);
         }}
         renderItem={({ item, index }) => (
           <View style={styles.row}>
@@ -126,6 +129,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },
-  handle: { width: TOUCH_SIZE, height: 52, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: TOUCH_SIZE, height: ROW_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   content: { flex: 1, paddingVertical: space.xs },
 }));

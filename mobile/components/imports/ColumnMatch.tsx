@@ -2,7 +2,7 @@ import type { ImportOutline } from '@shelfround/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/styles/theme';
+import { ROW_HEIGHT, space } from '@/styles/theme';
 import { Touchable } from '../buttons/Touchable';
 import { Item } from '../data/Item';
 import { Sheet } from '../dialogs/Sheet';
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 52,
+    minHeight: ROW_HEIGHT,
     paddingVertical: space.xs,
   },
   label: { maxWidth: '55%' },

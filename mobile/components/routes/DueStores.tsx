@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
 import { useSteadyQuery } from '@/hooks/core/useLocalQuery';
-import { listStops, type DueStore, type RouteStop } from '@/services/entities/plans';
+import { useDueStores, type Planner } from '@/hooks/routes/usePlanner';
+import { listStops, type DueStore } from '@/services/entities/plans';
 import { Button } from '../buttons/Button';
 import { Item } from '../data/Item';
 import { QueryState } from '../data/QueryState';
@@ -13,13 +14,16 @@ import { Pill } from '../ui/Pill';
 /** About a full day. */
 const PAGE = 30;
 
-export function DueStores({
-  due,
-  onAdd,
-}: {
-  due: DueStore[];
-  onAdd(stops: RouteStop[]): void;
-}): ReactNode {
+type Props = { planner: Planner; mostDrawn: number };
+
+/** Its read is the planner's longest, so the rest is drawn meanwhile. */
+export function DueStores(props: Props): ReactNode {
+  const { query, due } = useDueStores(props.planner);
+  if (query.error) return <QueryState query={query} />;
+  return props.planner.query.data && due.length > 0 && <DueList {...props} due={due} />;
+}
+
+function DueList({ planner: { add }, mostDrawn, due }: Props & { due: DueStore[] }): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE);
   const { store } = useSession();
@@ -38,11 +42,11 @@ export function DueStores({
       title={t('planner.due', { count: due.length })}
       action={{
         label: hasMore ? t('planner.addFirst', { total: limit }) : t('planner.addAll'),
-        onPress: () => listStops(store, ids).then(onAdd),
+        onPress: () => listStops(store, ids).then(add),
       }}
     >
       <Panel>
-        {shown.map((stop) => (
+        {shown.slice(0, mostDrawn).map((stop) => (
           <Item
             key={stop.id}
             icon="add-circle-outline"
@@ -53,7 +57,7 @@ export function DueStores({
                 <Pill tone="danger" label={t('planner.late', { count: stop.daysOverdue })} />
               )
             }
-            onPress={() => onAdd([stop])}
+            onPress={() => add([stop])}
           />
         ))}
       </Panel>

@@ -5,23 +5,22 @@ import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/context/notices';
 import { useSession } from '@/context/session';
 import {
-  getPlanning,
+  listPlannedStops,
+  listScheduled,
   proposeStops,
   savePlans,
   type DueStore,
   type Plan,
   type PlanDay,
-  type Planning,
   type RouteStop,
 } from '@/services/entities/plans';
 import { useLocalQuery } from '../core/useLocalQuery';
 import { useToday } from '../core/useToday';
 
-type Planner = {
-  query: UseQueryResult<Planning>;
+export type Planner = PlanDay & {
+  query: UseQueryResult<RouteStop[]>;
   stops: RouteStop[];
-  due: DueStore[];
-  unsavedDays: number;
+  unsaved: Plan[];
   add(stops: RouteStop[]): void;
   remove(id: string): void;
   reorder(stops: RouteStop[]): void;
@@ -33,16 +32,10 @@ export function usePlanner({ userId, day }: PlanDay): Planner {
   const { t } = useTranslation();
   const { store } = useSession();
   const { notifyError } = useNotices();
-  const today = useToday();
   const [plans, setPlans] = useState<Plan[]>([]);
-  const query = useLocalQuery(getPlanning, { userId, day }, today);
-  const scheduled = query.data?.scheduled;
-  const proposed = useMemo(() => {
-    const own = plans.filter((plan) => plan.userId === userId);
-    return day < today ? [] : proposeStops(scheduled ?? [], { day, today }, own);
-  }, [scheduled, plans, userId, day, today]);
+  const query = useLocalQuery(listPlannedStops, { userId, day });
 
-  const saved = query.data?.saved ?? [];
+  const saved = query.data ?? [];
   const planIn = (all: Plan[]): Plan =>
     all.find((plan) => plan.userId === userId && plan.day === day) ?? {
       userId,
@@ -60,10 +53,11 @@ export function usePlanner({ userId, day }: PlanDay): Planner {
   }
 
   return {
+    userId,
+    day,
     query,
     stops,
-    due: without(proposed, stops),
-    unsavedDays: plans.length,
+    unsaved: plans,
     add(added) {
       if (stops.length + without(added, stops).length <= MAX_ROUTE_STOPS)
         change((current) => [...current, ...without(added, current)]);
@@ -78,6 +72,20 @@ export function usePlanner({ userId, day }: PlanDay): Planner {
       ]),
     save: () => savePlans(store, plans),
   };
+}
+
+/** The stores that are due on a planner's day and not yet on its route. */
+export function useDueStores({ userId, day, stops, unsaved }: Planner): {
+  query: UseQueryResult;
+  due: DueStore[];
+} {
+  const today = useToday();
+  const query = useLocalQuery(listScheduled, { userId, day }, today);
+  const proposed = useMemo(() => {
+    const own = unsaved.filter((plan) => plan.userId === userId);
+    return day < today ? [] : proposeStops(query.data ?? [], { day, today }, own);
+  }, [query.data, unsaved, userId, day, today]);
+  return { query, due: without(proposed, stops) };
 }
 
 function without<T extends { id: string }>(stops: T[], others: { id: string }[]): T[] {

@@ -28,7 +28,6 @@ export type Plan = PlanDay & {
   startedWith: string[];
 };
 type Scheduled = Schedule & { id: string; lastDay: string | null };
-export type Planning = { saved: RouteStop[]; scheduled: Scheduled[] };
 
 const { id, name, address, lat, lng, visitWeekdays, visitEveryWeeks } = customers;
 const stopFields = { id, name, address, lat, lng };
@@ -111,18 +110,6 @@ export async function listScheduled(
     visitEveryWeeks: everyWeeks,
     lastDay: at && dayOf(at),
   }));
-}
-
-/** In one read, so that the planner is drawn once. */
-export async function getPlanning(
-  store: Store,
-  planDay: PlanDay,
-  today: string,
-): Promise<Planning> {
-  return {
-    saved: await listPlannedStops(store, planDay),
-    scheduled: await listScheduled(store, planDay, today),
-  };
 }
 
 /** The stores to propose for a day, the most overdue first. Unsaved plans for earlier days count as visits. */
