@@ -53,11 +53,59 @@ test('documents are found by store, by number, or by both', async () => {
   expect(await found(listCollections, 'q41')).toEqual(['FA 107']);
   expect(await found(listReturns, 'pate eleven')).toEqual(['AB_3', 'FA 107']);
 
-  await admin.update('customer', stores[1].id, {
-    territoryId: (await admin.create('territory')).id,
-  });
-  await phone.sync();
-  expect(await found(listOrders, 'ab 3')).toEqual(['AB_3']);
+  const { id: territoryId } = await admin.create('territory');
+  for (const place of [1, 0, 2]) {
+    await admin.update('customer', stores[place].id, { territoryId });
+    await phone.sync();
+    for (const typed of ['ab 3', '3']) expect(await found(listOrders, typed)).toEqual(['AB_3']);
+  }
+});
+
+test('each list finds any piece of a number or a name, whatever shape the numbers have', async () => {
+  const textOf = (letters, minLength, maxLength) =>
+    fc.string({ unit: fc.constantFrom(...letters), minLength, maxLength });
+  const some = (text) => [...new Set(fc.sample(text, { seed: 1, numRuns: 80 }))];
+  const { rep, stores } = await addStores(...some(textOf('abcxy12', 4, 6)));
+  const products = await Promise.all(
+    ['bay', 'c1z'].map((name) => admin.create('product', { name, sku: name, barcode: null })),
+  );
+  const documents = some(textOf('ab-1223', 1, 7)).map((number, at) => ({
+    number,
+    store: stores[at % stores.length],
+    product: products[at % 2],
+  }));
+  for (const { number, store, product } of documents) {
+    const document = { number, customerId: store.id };
+    await rep.create('order', { ...document, lines: [lineOf(product)] });
+    await admin.create('invoice', document);
+    await rep.create('payment', { ...document, amount: 1, method: 'cash' });
+    await rep.create('return', { ...document, productId: product.id, qty: 1, reason: 'damaged' });
+  }
+  const phone = await phoneOf(rep);
+
+  for (const list of [listOrders, listInvoices, listCollections, listReturns]) {
+    const textIn = ({ number, store, product }) =>
+      `${number} ${store.name} ${list === listReturns ? product.name : ''}`;
+    const pieces = fc.constantFrom(...documents).chain((document) =>
+      fc.array(
+        fc
+          .tuple(fc.nat(15), fc.integer({ min: 1, max: 5 }))
+          .map(([from, length]) => textIn(document).slice(from, from + length)),
+        { minLength: 1, maxLength: 2 },
+      ),
+    );
+    await fc.assert(
+      fc.asyncProperty(pieces, async (typed) => {
+        const search = typed.join(' ');
+        const matching = documents.filter((document) =>
+          searchWords(search).every((word) => textIn(document).includes(word)),
+        );
+        const numbers = (found) => found.map(({ number }) => number).sort();
+        expect(numbers(await list(phone.store, { search }))).toEqual(numbers(matching));
+      }),
+      { seed: 1, numRuns: 400 },
+    );
+  }
 });
 
 async function expectPlainMatches({ store }, typed, numRuns) {

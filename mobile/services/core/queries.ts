@@ -1,5 +1,6 @@
 import { searchWords } from '@shelfround/domain';
 import { and, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Db } from './database';
 
 /** What the list shell asks of a list's query. */
 export type ListRequest = { search: string; limit: number };
@@ -12,4 +13,13 @@ export function matches(column: Column | SQL, typed: string): SQL | undefined {
 /** `inArray` for a list of any length: it takes one parameter. */
 export function isIn(column: Column | SQL, values: readonly (string | number)[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/** A query's one column, unless it has more rows than `most`. */
+export async function upTo<T>(db: Db, most: number, query: SQL): Promise<T[] | undefined> {
+  const [row] = await db.values<[string]>(
+    sql`with found (value) as (${query} limit ${most + 1}) select json_group_array(value) from found`,
+  );
+  const values = JSON.parse(row?.[0] ?? '[]') as T[];
+  return values.length > most ? undefined : values;
 }

@@ -30,6 +30,8 @@ export const customers = sqliteTable(
   },
   (table) => [
     index('customer_search').on(table.search),
+    // A search of documents tests their customers in this, without reading a row.
+    index('customer_text').on(table.id, table.search),
     index('customer_territory').on(table.territoryId, table.deleted),
     // A map is drawn from this without reading a row.
     index('customer_place').on(table.id, table.lat, table.lng, table.deleted).where(IS_PINNED),

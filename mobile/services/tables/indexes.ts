@@ -12,8 +12,8 @@ export function expression(text: string): [SQL, ...SQL[]] {
   return text.split(',').map((piece) => sql.raw(piece)) as [SQL, ...SQL[]];
 }
 
-/** A number without its last two characters. In a series, a hundred documents share it. */
-export const NUMBER_STEM = 'substr(search, 1, length(search) - 2)';
+/** A number less up to two digits at its end. In a series, a hundred documents share it. */
+export const NUMBER_STEM = `substr(search, 1, max(length(search) - 2, length(rtrim(search, '0123456789'))))`;
 
 export function stemIndex(name: `${string}_stem`, search: SQLiteColumn): IndexBuilder {
   return index(name).on(...expression(NUMBER_STEM), search);

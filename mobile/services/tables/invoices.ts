@@ -22,8 +22,14 @@ export const invoices = sqliteTable(
     userId: text(),
   },
   (table) => [
-    index('invoice_customer').on(table.customerId),
-    // A search goes through this without reading a row.
+    // A search goes through either of these without reading a row.
+    index('invoice_customer').on(
+      table.customerId,
+      table.dueDate,
+      table.search,
+      table.paid,
+      table.amount,
+    ),
     index('invoice_due').on(table.dueDate, table.search, table.customerId),
     stemIndex('invoice_stem', table.search),
     index('invoice_open')

@@ -32,11 +32,11 @@ export const orders = sqliteTable(
     history: text({ mode: 'json' }).$type<OrderEvent[]>().notNull().default([]),
   },
   (table) => [
-    // A search goes through this without reading a row.
+    // A search goes through either of these without reading a row.
     index('order_time').on(table.orderedAt, table.search, table.customerId),
+    index('order_customer').on(table.customerId, table.status, table.orderedAt, table.search),
     stemIndex('order_stem', table.search),
     index('order_status').on(table.status, table.orderedAt),
-    index('order_customer').on(table.customerId, table.status),
     // Adds up the month's sales without reading a row.
     index('order_sold')
       .on(table.userId, table.orderedAt, table.total, table.deliveredTotal)
