@@ -1,4 +1,4 @@
-import { addMonths, dayInZone, KPIS, monthOf, monthRange } from '@shelfround/domain';
+import { addMonths, dayInZone, KPIS, listDays, monthOf, monthRange } from '@shelfround/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { countUnsent } from '@/services/core/outbox/status';
@@ -276,6 +276,18 @@ test('distribution over many territories counts and lists each pair once', async
   const pages = await Promise.all([0, 60].map((offset) => report(rep, 'distribution', { offset })));
   expect(pages.map(({ length }) => length)).toEqual([60, 30]);
   expect(new Set(pages.flat().map(({ id }) => id)).size).toBe(90);
+});
+
+test('the team’s figures count a store once on each day of the month', async () => {
+  const { rep, supervisor, customer, visit } = await addFieldTeam(server);
+  const days = listDays(monthRange(month));
+  for (const day of days) {
+    for (const time of ['00:00:00', '23:30:00']) await visit(rep, customer, inLima(day, time));
+  }
+
+  expect(await report(supervisor, 'team-kpis', { month })).toContainEqual(
+    expect.objectContaining({ userId: rep.id, visits: days.length }),
+  );
 });
 
 test('an order counts on its phone before it is sent, and once after', async () => {

@@ -1,4 +1,5 @@
 import {
+  groupBy,
   kpiQueries,
   KPIS,
   kpiValue,
@@ -10,7 +11,7 @@ import {
 } from '@shelfround/domain';
 import { DIALECT, dialectParameters } from './kpi-dialect.ts';
 import { listMembers, memberAsked, type Member } from './members.ts';
-import { rowsInParts, territoryParts } from './parts.ts';
+import { dayParts, rowsInParts, territoryParts } from './parts.ts';
 import type { Report } from './report.ts';
 
 const QUERIES = kpiQueries(DIALECT);
@@ -23,12 +24,14 @@ async function measure<K extends Kpi>(
   parameters: object,
 ): Promise<(member: Member) => Pick<Kpis, K>> {
   const shared = { ...parameters, userId: members.length === 1 ? members[0]?.id : null };
-  const covered = territoryParts([...new Set(members.flatMap((member) => member.territoryIds))]);
+  const parts: Partial<Record<Kpi, object[]>> = {
+    numeric_distribution: territoryParts([...new Set(members.flatMap((one) => one.territoryIds))]),
+    visits: members.length > 1 ? dayParts(report) : undefined,
+  };
   const measured = await Promise.all(
     kpis.map(async (kpi) => {
-      const parts = kpi === 'numeric_distribution' ? covered : [{}];
-      const rows = await rowsInParts<KpiTally>(report, QUERIES[kpi], shared, parts);
-      return { kpi, tallies: new Map(rows.map((row) => [row.ownerId, row])) };
+      const rows = await rowsInParts<KpiTally>(report, QUERIES[kpi], shared, parts[kpi] ?? [{}]);
+      return { kpi, tallies: groupBy(rows, ({ ownerId }) => ownerId) };
     }),
   );
   return ({ id, territoryIds }) =>

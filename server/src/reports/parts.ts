@@ -1,4 +1,4 @@
-import { chunks, REPORT_PAGE_SIZE } from '@shelfround/domain';
+import { chunks, dayInZone, dayStartInZone, REPORT_PAGE_SIZE } from '@shelfround/domain';
 import type { Report } from './report.ts';
 
 // The heaviest sums run in parts, side by side, and are added up afterwards.
@@ -36,6 +36,16 @@ export function timeParts({ start, end }: Report['period']): Report['period'][] 
   return Array.from({ length: MAX_PARTS }, (_, index) => ({
     start: edge(index),
     end: edge(index + 1),
+  }));
+}
+
+/** The same, but no day is split. */
+export function dayParts({ period, company: { timeZone } }: Report): Report['period'][] {
+  const dayStart = (instant: string): string =>
+    dayStartInZone(dayInZone(instant, timeZone), timeZone);
+  return timeParts(period).map(({ start, end }) => ({
+    start: dayStart(start),
+    end: dayStart(end),
   }));
 }
 
