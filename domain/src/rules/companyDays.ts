@@ -58,6 +58,7 @@ export function addMonths(month: string, count: number): string {
 }
 
 export function monthRange(month: string): DayRange {
-  const from = `${month}-01`;
-  return { from, to: `${month}-${dayjs(from).daysInMonth()}` };
+  // Day 0 of the next month. A list of targets asks hundreds of times, and dayjs is slow at this.
+  const last = new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0));
+  return { from: `${month}-01`, to: `${month}-${last.getUTCDate()}` };
 }

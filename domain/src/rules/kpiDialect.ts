@@ -13,6 +13,8 @@ export type KpiDialect = {
   dayNumber(instant: string): string;
   /** A table of a JSON list's items, each in the column `value`. */
   itemsOf(list: string): string;
+  /** A sum of money, with no rounding error. */
+  exactSum(amount: string): string;
   /** The text in the type that ids have. */
   asId(text: string): string;
   /** The record with this id is not one that the server refused to create. */

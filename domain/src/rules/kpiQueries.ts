@@ -80,9 +80,8 @@ export function kpiQueries(dialect: KpiDialect): Record<Kpi, string> {
   const meanOf = (kpi: VisitKpi): string =>
     `SELECT "userId" AS "ownerId", sum(points) AS part, count(*) AS whole FROM (${visits[kpi]}) counted GROUP BY 1`;
   return {
-    // Whole ten-thousandths add up exactly, also in SQLite's floating point.
     sales_value: `
-      SELECT "userId" AS "ownerId", sum(round(amount * 10000)) / 10000 AS part, NULL AS whole
+      SELECT "userId" AS "ownerId", ${dialect.exactSum('amount')} AS part, NULL AS whole
       FROM (${salesSql(dialect.stands('id'))}) sale WHERE ${dialect.isAsked} AND ${inPeriodSql('at')} GROUP BY 1`,
     visits: `
       SELECT "userId" AS "ownerId", count(*) AS part, NULL AS whole FROM (

@@ -32,6 +32,8 @@ const QUERIES = kpiQueries({
     return `${nearest} + coalesce((:dayStarts ->> ${nearest}) <= ${instant}, 0)`;
   },
   itemsOf: (list) => `json_each(${list})`,
+  // Whole ten-thousandths add up exactly in floating point.
+  exactSum: (amount) => `sum(round(${amount} * 10000)) / 10000`,
   asId: (text) => text,
   // The first half spares reading each row for its id.
   stands: (id) => `(NOT EXISTS (${REFUSED}) OR ${id} NOT IN (${REFUSED}))`,

@@ -17,6 +17,7 @@ export const DIALECT: KpiDialect = {
   }),
   dayNumber: (instant) => `width_bucket(${instant}, :dayStarts::timestamptz[])`,
   itemsOf: (list) => `jsonb_array_elements(${list})`,
+  exactSum: (amount) => `sum(${amount})`,
   asId: (text) => `(${text})::uuid`,
   stands: () => 'true',
   isAsked: `${ifAsked('"userId"', ':userId')} AND ${IS_VISIBLE}`,
