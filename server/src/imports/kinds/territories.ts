@@ -27,12 +27,12 @@ export const territories: Kind<Territory, ImportField<'territories'>> = {
       `WITH RECURSIVE moved AS (
          SELECT id, "parentId" FROM territory WHERE id = ANY($1)
          UNION SELECT child.id, child."parentId" FROM territory child JOIN moved ON child."parentId" = moved.id
-       ), climb AS (
-         SELECT id, "parentId" AS next, '[]'::jsonb AS above FROM moved
-         UNION ALL SELECT climb.id, parent."parentId", above || to_jsonb(next)
-         FROM climb JOIN territory parent ON parent.id = next AND NOT above ? next::text)
-       UPDATE territory r SET "ancestorIds" = above FROM climb
-       WHERE r.id = climb.id AND next IS NULL AND "ancestorIds" <> above`,
+       ), tree AS (
+         SELECT top.id, coalesce(to_jsonb(parent.id) || parent."ancestorIds", '[]') AS above
+         FROM moved top LEFT JOIN territory parent ON parent.id = top."parentId"
+         WHERE NOT EXISTS (SELECT FROM moved WHERE id = top."parentId")
+         UNION ALL SELECT child.id, to_jsonb(tree.id) || above FROM moved child JOIN tree ON child."parentId" = tree.id)
+       UPDATE territory r SET "ancestorIds" = above FROM tree WHERE r.id = tree.id AND "ancestorIds" <> above`,
       [records.map(({ id }) => id)],
     );
   },
