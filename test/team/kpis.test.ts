@@ -279,13 +279,13 @@ test('distribution over many territories counts and lists each pair once', async
 });
 
 test('the team’s figures count a store once on each day of the month', async () => {
-  const { rep, supervisor, customer, visit } = await addFieldTeam(server);
+  const { rep, customer, visit } = await addFieldTeam(server);
   const days = listDays(monthRange(month));
   for (const day of days) {
     for (const time of ['00:00:00', '23:30:00']) await visit(rep, customer, inLima(day, time));
   }
 
-  expect(await report(supervisor, 'team-kpis', { month })).toContainEqual(
+  expect(await report(server.admin, 'team-kpis', { month })).toContainEqual(
     expect.objectContaining({ userId: rep.id, visits: days.length }),
   );
 });
