@@ -3,9 +3,9 @@ import { dayInZone, sumMoney, type MemberProgress, type ReportFilter } from '@sh
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/context/session';
-import { useServerQuery } from '@/hooks/core/useServerQuery';
 import { useCompanyToday } from '@/hooks/reports/useCompanyToday';
 import { useKpiFormat } from '@/hooks/reports/useKpiFormat';
+import type { TeamProgress } from '@/hooks/reports/useTeamToday';
 import { formatMoment, formatNumber, formatTime, joinFacts } from '@/utils/format';
 import { Meter } from '../data/Meter';
 import { Hero } from '../layout/Hero';
@@ -14,13 +14,11 @@ import { ReportSection } from '../reports/ReportSection';
 import { Text } from '../ui/Text';
 import { HeroFigure } from './HeroFigure';
 
-export function TeamToday({ territoryId }: { territoryId?: string }): ReactNode {
+export function TeamToday({ filter, query }: TeamProgress): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useKpiFormat();
   const today = useCompanyToday();
-  const filter = { from: today, to: today, territoryId };
-  const query = useServerQuery<MemberProgress[]>('/reports/progress', filter);
 
   function open({ id, role }: MemberProgress): void {
     if (role === 'driver') navigation.navigate('Stops', { ...filter, userId: id });
