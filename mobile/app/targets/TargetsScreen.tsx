@@ -33,7 +33,15 @@ export function TargetsScreen(): ReactNode {
   return (
     <ListScreen
       title={t('targets.title')}
-      list={{ query: { data: people, isPending: !people, error: null, refetch: figures.refetch } }}
+      list={{
+        query: {
+          data: people,
+          isPending: !people,
+          isPlaceholderData: figures.isPending || figures.isPlaceholderData,
+          error: null,
+          refetch: figures.refetch,
+        },
+      }}
       filters={
         <>
           <MonthSwitcher month={month} onChange={setMonth} />

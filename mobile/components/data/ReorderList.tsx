@@ -100,7 +100,12 @@ export function ReorderList<T extends { id: string }>({
         renderItem={({ item, index }) => (
           <View style={styles.row}>
             <Sortable.Handle>
-              <View testID={`handle ${nameOf(item)}`} style={styles.handle}>
+              <View
+                testID={`handle ${nameOf(item)}`}
+                style={styles.handle}
+                // The touch would bring the waiting rows, and new rows undo a drag's moves so far.
+                onTouchStart={(event) => event.stopPropagation()}
+              >
                 <Icon name="drag-indicator" color="muted" />
               </View>
             </Sortable.Handle>

@@ -19,8 +19,9 @@ type Props = { planner: Planner; mostDrawn: number };
 /** Its read is the planner's longest, so the rest is drawn meanwhile. */
 export function DueStores(props: Props): ReactNode {
   const { query, due } = useDueStores(props.planner);
-  if (query.error) return <QueryState query={query} />;
-  return props.planner.query.data && due.length > 0 && <DueList {...props} due={due} />;
+  if (!props.planner.query.data) return null;
+  if (!query.data) return <QueryState query={query} />;
+  return due.length > 0 && <DueList {...props} due={due} />;
 }
 
 function DueList({ planner: { add }, mostDrawn, due }: Props & { due: DueStore[] }): ReactNode {

@@ -89,7 +89,7 @@ export function useSteadyQuery<Args extends unknown[], T>(
   return useRead(read, args, { isSteady: true });
 }
 
-/** The same, but only until it has found something. For what a screen opens with. */
+/** The same, but the first result that is not null stays. For what a screen opens with. */
 export function useOpeningQuery<Args extends unknown[], T>(
   read: Read<Args, T>,
   ...args: Args
