@@ -18,9 +18,10 @@ import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
 import { useOrderPad } from '@/hooks/orders/useOrderPad';
-import { useVanSale } from '@/hooks/orders/useVanSale';
+import { useVanSale, type SpareStock } from '@/hooks/orders/useVanSale';
 import { getDraft } from '@/services/entities/orderDrafts';
-import { hasAssortment } from '@/services/entities/orderProducts';
+import { getOrderAids, hasAssortment, type OrderAids } from '@/services/entities/orderProducts';
+import { findSpareVanStock } from '@/services/entities/vanSales';
 import type { OrderDraft } from '@/services/tables/orders';
 
 export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
@@ -28,30 +29,38 @@ export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>
   const { t } = useTranslation();
   const draft = useLocalQuery(getDraft, route.params.customerId);
   const assortment = useLocalQuery(hasAssortment, route.params.customerId);
+  const spare = useLocalQuery(findSpareVanStock).data;
+  const aids = useLocalQuery(getOrderAids, route.params.customerId);
   const saved = useFirstResult(draft);
   if (!saved || assortment.data === undefined)
     return <PendingScreen title={t('orders.new')} query={saved ? assortment : draft} />;
-  return <OrderForm saved={saved} isAssorted={assortment.data} />;
+  // Their buttons would otherwise arrive last, and move the rows under the thumb.
+  if (!aids.isFetched) return <PendingScreen title={t('orders.new')} query={aids} />;
+  return <OrderForm saved={saved} isAssorted={assortment.data} aids={aids.data} spare={spare} />;
 }
 
 /** Each tap saves the draft, which must not draw the form a second time. */
 const OrderForm = memo(function OrderForm({
   saved,
   isAssorted,
+  aids,
+  spare,
 }: {
   saved: OrderDraft;
   isAssorted: boolean;
+  aids: OrderAids | undefined;
+  spare: SpareStock;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useProfile();
   const { confirm } = useNotices();
   const draft = useOrderDraft(saved);
-  const vanSale = useVanSale();
-  const pad = useOrderPad(draft, isAssorted ? 'assortment' : 'all', vanSale.productIds);
+  const vanSale = useVanSale(spare);
+  const pad = useOrderPad(draft, aids, isAssorted ? 'assortment' : 'all', vanSale.productIds);
   const { hasFaults, onFault } = useFaults();
   const [isNoting, setIsNoting] = useState(false);
-  const hasAids = Boolean(pad.aids?.lastOrder.length || pad.aids?.suggestions.length);
+  const hasAids = Boolean(aids?.lastOrder.length || aids?.suggestions.length);
 
   async function submit(): Promise<void> {
     const { id } = await draft.submit(vanSale.isOn);

@@ -2,14 +2,8 @@ import { MAX_QUANTITY, type OrderLine, type Product, type Suggestion } from '@sh
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/context/session';
-import {
-  checkListed,
-  getOrderAids,
-  listOrderProducts,
-  type OrderAids,
-} from '@/services/entities/orderProducts';
+import { checkListed, listOrderProducts, type OrderAids } from '@/services/entities/orderProducts';
 import { useList, type List } from '../core/useList';
-import { useLocalQuery } from '../core/useLocalQuery';
 import { useProductScanner, type ProductScanning } from '../scanning/useProductScanner';
 import type { DraftEditor } from './useOrderDraft';
 
@@ -30,11 +24,15 @@ export type OrderPad = {
 };
 
 /** Which products the Order screen shows, and the quick ways to fill it. */
-export function useOrderPad(draft: DraftEditor, firstView: PadView, onlyIds?: string[]): OrderPad {
+export function useOrderPad(
+  draft: DraftEditor,
+  aids: OrderAids | undefined,
+  firstView: PadView,
+  onlyIds?: string[],
+): OrderPad {
   const { t } = useTranslation();
   const { store } = useSession();
   const { customerId } = draft;
-  const aids = useLocalQuery(getOrderAids, customerId).data;
   // A line stepped down to 0 keeps its row, so that the rows below do not jump under the thumb.
   const [{ view, ids }, setShown] = useState<{ view: PadView; ids?: string[] }>({
     view: firstView,

@@ -1,7 +1,8 @@
-import { sumByProduct } from '@shelfround/domain';
+import { sumByProduct, type Quantity } from '@shelfround/domain';
 import { useState } from 'react';
-import { findSpareVanStock } from '@/services/entities/vanSales';
-import { useLocalQuery } from '../core/useLocalQuery';
+
+/** Missing for a user with no van. */
+export type SpareStock = Quantity[] | null | undefined;
 
 export type VanSale = {
   hasVan: boolean;
@@ -13,9 +14,8 @@ export type VanSale = {
   freeOf(productId: string): number | undefined;
 };
 
-export function useVanSale(): VanSale {
+export function useVanSale(spare: SpareStock): VanSale {
   const [isWanted, setIsWanted] = useState(false);
-  const spare = useLocalQuery(findSpareVanStock).data;
   const free = isWanted && spare ? sumByProduct(spare) : undefined;
   return {
     hasVan: Boolean(spare),
