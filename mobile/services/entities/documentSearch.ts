@@ -13,7 +13,7 @@ const CUSTOMERS = sql`${customers} indexed by customer_text`;
 const SAMPLED = 500;
 /** Customers or products with a word this rare are quick to list. */
 const RARE_SHARE = 0.1;
-/** This share of the documents is quick to go through in the index of their customers. */
+/** All the documents of this share of the customers are quick to go through. */
 const SMALL_SHARE = 0.03;
 /** The documents of more customers than this soon fill a page, going down the list. */
 const FEW_CUSTOMERS = 20;
@@ -79,14 +79,9 @@ async function inFewRows(
   return undefined;
 }
 
-/** Those of the words that only a customer can have, if such customers have few documents. */
-async function narrowName({ db, table, stems }: Searched, words: string[]): Promise<string[]> {
-  const isRuledOut = await Promise.all(words.map((word) => stems.ruleOut(word)));
-  const name = words.filter((_, at) => isRuledOut[at]);
-  if (name.length === 0 || table.productId) return [];
-  const ofDocuments = sql`(select ${table}.id, customer.search from ${table} left join ${CUSTOMERS} on customer.id = ${table.customerId})`;
-  const [share = 1] = await sharesOf(db, ofDocuments, [name.join(' ')]);
-  return share <= SMALL_SHARE ? name : [];
+async function areOnlyInCustomers({ table, stems }: Searched, words: string[]): Promise<boolean> {
+  if (table.productId) return false;
+  return (await Promise.all(words.map((word) => stems.ruleOut(word)))).every(Boolean);
 }
 
 /**
@@ -104,11 +99,9 @@ export async function matchesDocument(
   const except = (some: string[]): string[] => words.filter((word) => !some.includes(word));
 
   // The name of a store or a chain leads to its own documents.
-  const lettered = words.filter((word) => /\D/.test(word));
-  const [together = 1, ...shares] = await sharesOf(db, CUSTOMERS, [lettered.join(' '), ...words]);
-  const isCommonName = together > RARE_SHARE;
-  const name = isCommonName ? [] : await narrowName(searched, lettered);
-  if (name.length > 0)
+  const name = words.filter((word) => /\D/.test(word));
+  const [nameShare = 1, ...shares] = await sharesOf(db, CUSTOMERS, [name.join(' '), ...words]);
+  if (nameShare <= SMALL_SHARE && (await areOnlyInCustomers(searched, name)))
     return and(byList(referencesOf(table)[0], name.join(' ')), hasAll(table, except(name)));
 
   // A long word that is rare leaves few documents. A shorter one is in a great many numbers.
@@ -119,7 +112,7 @@ export async function matchesDocument(
   const ofLongWord = await inFewRows(searched, long);
   if (ofLongWord) return and(ofLongWord, hasAll(table, words));
 
-  const telling = except([...ofManyProducts, ...(isCommonName ? lettered : [])]);
+  const telling = except([...ofManyProducts, ...(nameShare > RARE_SHARE ? name : [])]);
   const named = sql`select 1 from ${CUSTOMERS} where ${matches(SEARCH, telling.join(' ')) ?? 1}`;
   if (!(await upTo(db, FEW_CUSTOMERS, named))) return hasAll(table, words, rare);
 
