@@ -136,3 +136,36 @@ test('a long list draws only the rows near the view, also behind another screen'
   await phone.sees('Kiosk 59');
   await expect(phone.field('Search customers')).toHaveValue('kiosk 59');
 });
+
+test('a search that shortens the list before its rows are measured does not crash', async ({
+  server,
+  openPhone,
+}) => {
+  const { rep, territory } = await server.addTeam();
+  for (const name of ['Alder', 'Birch', 'Cedar'])
+    await server.admin.create('customer', { name, territoryId: territory.id });
+  const phone = await openPhone(rep);
+  // As on a busy phone, sizes are reported late.
+  await phone.page.addInitScript(() => {
+    const { ResizeObserver: Observer, setTimeout: soon } = window;
+    window.ResizeObserver = class extends Observer {
+      constructor(report) {
+        super((...entries) => {
+          window.setTimeout = (work) => soon(work, 1500);
+          report(...entries);
+          window.setTimeout = soon;
+        });
+      }
+    };
+  });
+  await phone.restart();
+
+  await phone.tap('Customers');
+  await phone.sees('Alder', 'Cedar');
+  await phone.fill({ 'Search customers': 'cedar' });
+  await phone.doesNotSee('Alder');
+  await phone.page.waitForTimeout(2000);
+
+  await phone.sees('Cedar');
+  expect(phone.errors).toEqual([]);
+});

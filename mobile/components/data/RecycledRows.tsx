@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactNode, type Ref } from 'react';
+import { createContext, memo, use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 type Props<T> = FlashListProps<T> & {
   ref: Ref<FlashListRef<T>>;
@@ -7,16 +8,29 @@ type Props<T> = FlashListProps<T> & {
   search?: { text: string; isLoading: boolean };
 };
 
+const RowCount = createContext({ current: 0 });
+
+/** A row's size may be reported after the list has shrunk, and FlashList then crashes on its old index. */
+function Cell({ index, onLayout, ...cell }: ViewProps & { index: number }): ReactNode {
+  const count = use(RowCount);
+  return <View {...cell} onLayout={(event) => index < count.current && onLayout?.(event)} />;
+}
+
 function Rows<T extends { id: string }>({ search: _, ...list }: Props<T>): ReactNode {
+  const count = useRef(0);
+  useLayoutEffect(() => void (count.current = list.data?.length ?? 0));
   return (
-    <FlashList
-      keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      // The default on a phone. A browser's is twice as far.
-      drawDistance={250}
-      {...list}
-    />
+    <RowCount value={count}>
+      <FlashList
+        CellRendererComponent={Cell}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        // The default on a phone. A browser's is twice as far.
+        drawDistance={250}
+        {...list}
+      />
+    </RowCount>
   );
 }
 
