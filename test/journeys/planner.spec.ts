@@ -135,7 +135,7 @@ test('many due stores are shown and added thirty at a time', async ({ server, op
   await phone.tap('Plan');
   await phone.text('65 stores due').hover();
   await phone.page.mouse.wheel(0, 50);
-  await phone.sees('Store 39');
+  await phone.sees('65 stores due', 'Store 39');
   await phone.doesNotSee('Store 40');
   await phone.tap('Show more', 'Add first 60');
 
