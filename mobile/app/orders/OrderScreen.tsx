@@ -13,8 +13,7 @@ import { ProductScanner } from '@/components/scanning/ProductScanner';
 import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
 import { useFaults } from '@/hooks/core/useFaults';
-import { useFirstResult } from '@/hooks/core/useFirstResult';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useLocalQuery, useOpeningQuery } from '@/hooks/core/useLocalQuery';
 import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
 import { useOrderPad } from '@/hooks/orders/useOrderPad';
@@ -27,11 +26,11 @@ import type { OrderDraft } from '@/services/tables/orders';
 export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
   useDocumentFix();
   const { t } = useTranslation();
-  const draft = useLocalQuery(getDraft, route.params.customerId);
+  const draft = useOpeningQuery(getDraft, route.params.customerId);
   const assortment = useLocalQuery(hasAssortment, route.params.customerId);
   const spare = useLocalQuery(findSpareVanStock).data;
   const aids = useLocalQuery(getOrderAids, route.params.customerId);
-  const saved = useFirstResult(draft);
+  const saved = draft.data;
   if (!saved || assortment.data === undefined)
     return <PendingScreen title={t('orders.new')} query={saved ? assortment : draft} />;
   // Their buttons would otherwise arrive last, and move the rows under the thumb.

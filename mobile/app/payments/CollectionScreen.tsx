@@ -16,8 +16,7 @@ import { PendingScreen, Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { InvoiceShare } from '@/components/payments/InvoiceShare';
 import { useProfile, useSession } from '@/context/session';
-import { useFirstResult } from '@/hooks/core/useFirstResult';
-import { useLocalQuery } from '@/hooks/core/useLocalQuery';
+import { useOpeningQuery } from '@/hooks/core/useLocalQuery';
 import { useSchemaForm } from '@/hooks/core/useSchemaForm';
 import { useToday } from '@/hooks/core/useToday';
 import { useDocumentFix } from '@/hooks/map/usePosition';
@@ -32,9 +31,9 @@ export function CollectionScreen({
   const { customerId, invoiceId } = route.params;
   const { t } = useTranslation();
   const { company } = useProfile();
-  const query = useLocalQuery(getDebts, customerId);
   // The sum must not change under a rep who is counting the notes. Saving checks it afresh.
-  const debts = useFirstResult(query);
+  const query = useOpeningQuery(getDebts, customerId);
+  const debts = query.data;
   if (!debts) return <PendingScreen title={t('payments.one')} query={query} />;
   if (debts.invoices.length > 0 || company.invoicing === 'erp')
     return <CollectionForm debts={debts} invoiceId={invoiceId} />;

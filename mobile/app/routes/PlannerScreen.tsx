@@ -21,7 +21,6 @@ import { useDevice } from '@/context/device';
 import { useNotices } from '@/context/notices';
 import { useProfile } from '@/context/session';
 import { useDiscardGuard } from '@/hooks/core/useDiscardGuard';
-import { useFirstResult } from '@/hooks/core/useFirstResult';
 import { useLocalQuery } from '@/hooks/core/useLocalQuery';
 import { useScreenful } from '@/hooks/core/useScreenful';
 import { usePosition, usePositionWatch } from '@/hooks/map/usePosition';
@@ -48,7 +47,8 @@ export function PlannerScreen(): ReactNode {
   const pins = useLocalQuery(listPlaces, userId).data;
   const planner = usePlanner({ userId, day });
   // The map waits for the first plan, so that it opens on its stops and need not move to them.
-  const hasPlan = useFirstResult(planner.query) !== undefined;
+  const [hasPlan, setHasPlan] = useState(false);
+  if (planner.query.data && !hasPlan) setHasPlan(true);
   const unsavedDays = planner.unsaved.length;
   const guard = useDiscardGuard(unsavedDays > 0);
   const optimise = useOptimiser();
