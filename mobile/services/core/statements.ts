@@ -1,6 +1,7 @@
 import type { SqlConnection, SqlValue } from '../device/sqlite';
 
-const KEPT_STATEMENTS = 40;
+/** A statement's memory grows with its text. This is some 30 bulk inserts, or 150 of the screens' reads. */
+const KEPT_CHARACTERS = 100_000;
 
 export type Prepared = { run(params: SqlValue[]): Promise<unknown[][]>; release(): Promise<void> };
 
@@ -10,25 +11,38 @@ export function reusingStatements(
   close: () => Promise<void>,
 ): SqlConnection {
   const kept = new Map<string, Prepared>();
+  let characters = 0;
+
+  function take(sql: string): Prepared | undefined {
+    const statement = kept.get(sql);
+    if (kept.delete(sql)) characters -= sql.length;
+    return statement;
+  }
+
+  async function keep(sql: string, statement: Prepared): Promise<void> {
+    // Reads made side by side may each have prepared it.
+    if (kept.has(sql)) return statement.release();
+    kept.set(sql, statement);
+    characters += sql.length;
+    for (const oldest of kept.keys()) {
+      if (characters <= KEPT_CHARACTERS) break;
+      await take(oldest)?.release();
+    }
+  }
+
   return {
     async query(sql, params) {
-      const statement = kept.get(sql) ?? (await prepare(sql));
-      kept.delete(sql);
+      const statement = take(sql) ?? (await prepare(sql));
       const rows = await statement.run(params).catch(async (error: unknown) => {
         // Releasing a statement that failed reports the same failure again.
         await statement.release().catch(() => undefined);
         throw error;
       });
-      kept.set(sql, statement);
-
-      const [oldest] = kept;
-      if (oldest && kept.size > KEPT_STATEMENTS && kept.delete(oldest[0]))
-        await oldest[1].release();
+      await keep(sql, statement);
       return rows;
     },
     async close() {
-      for (const statement of kept.values()) await statement.release();
-      kept.clear();
+      for (const sql of kept.keys()) await take(sql)?.release();
       await close();
     },
   };
