@@ -61,6 +61,28 @@ test('documents are found by store, by number, or by both', async () => {
   }
 });
 
+test('a search finds what has arrived since the last one, and is not misled by a write that was undone', async () => {
+  const { rep, stores } = await addStores('Corner shop');
+  const customerId = stores[0].id;
+  await admin.create('invoice', { customerId, number: 'NORTH-101' });
+  const phone = await phoneOf(rep);
+  const found = async (search, store = phone.store) =>
+    (await listInvoices(store, { search })).map(({ number }) => number);
+  expect(await found('south')).toEqual([]);
+
+  await admin.create('invoice', { customerId, number: 'SOUTH-101' });
+  await phone.sync();
+  expect(await found('south')).toEqual(['SOUTH-101']);
+
+  const undone = phone.store.transaction(async (tx) => {
+    await tx.db.raw('delete from "invoice"', []);
+    expect(await found('south', tx)).toEqual([]);
+    throw new Error('Disk full');
+  });
+  await expect(undone).rejects.toThrow('Disk full');
+  expect(await found('south')).toEqual(['SOUTH-101']);
+});
+
 test('each list finds any piece of a number or a name, whatever shape the numbers have', async () => {
   const textOf = (letters, minLength, maxLength) =>
     fc.string({ unit: fc.constantFrom(...letters), minLength, maxLength });
@@ -146,9 +168,8 @@ test('a search gives the same matches whether its words are rare or in thousands
   await expectPlainMatches(phone, 'giant mart middling deli tiny art i y- k7 7 12 123 zz', 300);
   await expectPlainMatches(phone, 'mart 1236 3000 y-12 y-1236 7-i1 i1232', 100);
   // With a year at their end, no two numbers share a stem.
-  await phone.store.db.raw(
-    `update invoice set number = number || '/27', search = search || '/27'`,
-    [],
+  await phone.store.transaction(({ db }) =>
+    db.raw(`update "invoice" set number = number || '/27', search = search || '/27'`, []),
   );
   await expectPlainMatches(phone, 'mart 1236 36/2 y-9996/27', 30);
 });

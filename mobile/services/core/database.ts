@@ -1,12 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, Sqlite, SqlValue } from '../device/sqlite';
+import { KeptReads, type Keep } from './KeptReads';
 import { migrate } from './migrations/migrate';
 
 type Query = SqlConnection['query'];
 
 /** Drizzle, and the bare connection for bulk statements. */
-export type Db = SqliteRemoteDatabase & { raw: Query };
+export type Db = SqliteRemoteDatabase & { raw: Query; keep: Keep };
 
 /** Is told which tables a commit wrote. */
 export type ChangeListener = (tables: ReadonlySet<string>) => void;
@@ -29,12 +30,15 @@ export type WriteOptions = {
 const WRITTEN_TABLE = /^(?:insert (?:or \w+ )?into|update|delete from) "(\w+)"/i;
 const READ_TABLES = /\b(?:from|join) "(\w+)"/gi;
 
-function drizzleOver(query: Query): Db {
+/** What a transaction reads may yet be rolled back. */
+const keepNothing: Keep = (_table, _name, read) => read();
+
+function drizzleOver(keep: Keep, query: Query): Db {
   const db = drizzle(async (sql, params: SqlValue[], method) => {
     const rows = await query(sql, params);
     return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
   });
-  return Object.assign(db, { raw: query });
+  return Object.assign(db, { raw: query, keep });
 }
 
 /**
@@ -44,6 +48,7 @@ function drizzleOver(query: Query): Db {
 export class LocalDatabase {
   private readonly queue = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
+  private readonly kept = new KeptReads();
   private tuning: Tuning | undefined;
 
   private constructor(private readonly connection: SqlConnection) {}
@@ -62,7 +67,7 @@ export class LocalDatabase {
 
   /** For single reads outside a transaction. */
   reader(): Db {
-    return drizzleOver((sql, params) =>
+    return drizzleOver(this.kept.keep, (sql, params) =>
       this.queue.runExclusive(() => this.connection.query(sql, params)),
     );
   }
@@ -78,7 +83,7 @@ export class LocalDatabase {
     read: (db: Db) => Promise<T>,
     isUrgent = false,
   ): Promise<T> {
-    const db = drizzleOver((sql, params) => {
+    const db = drizzleOver(this.kept.keep, (sql, params) => {
       if (signal.aborted) throw new Error('This read is no longer wanted.');
       for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
       return this.connection.query(sql, params);
@@ -93,7 +98,7 @@ export class LocalDatabase {
     onCommit?: ChangeListener,
   ): Promise<T> {
     const written = new Set<string>();
-    const db = drizzleOver((sql, params) => {
+    const db = drizzleOver(keepNothing, (sql, params) => {
       const table = WRITTEN_TABLE.exec(sql)?.[1];
       if (table) written.add(table);
       return this.connection.query(sql, params);
@@ -112,6 +117,7 @@ export class LocalDatabase {
         await db.raw('ROLLBACK', []).catch(() => undefined);
         throw error;
       } finally {
+        written.forEach((table) => this.kept.forget(table));
         // If this fails, the next write tries again.
         await this.tune('usual').catch(() => undefined);
       }

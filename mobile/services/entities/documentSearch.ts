@@ -5,7 +5,7 @@ import type { Db } from '../core/database';
 import { isIn, matches, upTo } from '../core/queries';
 import { customers } from '../tables/customers';
 import { products } from '../tables/products';
-import { NumberStems } from './numberStems';
+import { areInNoNumber, hasStemWith } from './numberStems';
 
 const SEARCH = sql`search`;
 /** Left to itself, SQLite would go by the primary key and read each row. */
@@ -28,15 +28,18 @@ type Documents = SQLiteTable & {
 };
 type Reference = { id: SQLiteColumn; to: SQLWrapper };
 type Request = { search: string; customerId: string | undefined };
-type Searched = { db: Db; table: Documents; stems: NumberStems };
 
-/** The share of the rows that match each text. Ids are random, so the first are a fair sample. */
-async function sharesOf(db: Db, rows: SQLWrapper, texts: string[]): Promise<number[]> {
-  const means = texts.map((text) => sql`coalesce(avg(${matches(SEARCH, text) ?? 1}), 1)`);
-  const [shares = []] = await db.values<number[]>(
-    sql`select ${sql.join(means, sql`, `)} from (select search from ${rows} order by id limit ${SAMPLED})`,
+/** Gives a way to guess what share of the rows has some words. Ids are random, so the first are a fair sample. */
+async function sampleOf(
+  db: Db,
+  table: typeof customers | typeof products,
+): Promise<(...words: string[]) => number> {
+  const sample = await db.keep(table, 'sample', async () =>
+    db.select({ search: table.search }).from(table).orderBy(table.id).limit(SAMPLED),
   );
-  return shares;
+  return (...words) =>
+    sample.filter(({ search }) => words.every((word) => search.includes(word))).length /
+    sample.length;
 }
 
 /** It costs a look-up for each document tested. */
@@ -64,24 +67,16 @@ function hasAll(table: Documents, words: string[], listed: string[] = []): SQL |
 }
 
 /** Takes the first of these words that few documents have, and gives a condition for those. */
-async function inFewRows(
-  { db, table, stems }: Searched,
-  words: string[],
-): Promise<SQL | undefined> {
+async function inFewRows(db: Db, table: Documents, words: string[]): Promise<SQL | undefined> {
   for (const word of words) {
     const ways = [
       ...referencesOf(table).map((reference) => byList(reference, word)),
-      and(await stems.narrowTo(word), matches(table.search, word)),
+      and(await hasStemWith(db, table, word), matches(table.search, word)),
     ].map((way) => sql`select rowid from ${table} where ${way}`);
     const rows = await upTo<number>(db, MOST_ROWS, sql.join(ways, sql` union all `));
     if (rows) return isIn(sql`${table}.rowid`, rows);
   }
   return undefined;
-}
-
-async function areOnlyInCustomers({ table, stems }: Searched, words: string[]): Promise<boolean> {
-  if (table.productId) return false;
-  return (await Promise.all(words.map((word) => stems.ruleOut(word)))).every(Boolean);
 }
 
 /**
@@ -95,21 +90,22 @@ export async function matchesDocument(
 ): Promise<SQL | undefined> {
   const words = searchWords(search);
   if (customerId || words.length === 0) return hasAll(table, words);
-  const searched = { db, table, stems: new NumberStems(db, table) };
   const except = (some: string[]): string[] => words.filter((word) => !some.includes(word));
 
   // The name of a store or a chain leads to its own documents.
   const name = words.filter((word) => /\D/.test(word));
-  const [nameShare = 1, ...shares] = await sharesOf(db, CUSTOMERS, [name.join(' '), ...words]);
-  if (nameShare <= SMALL_SHARE && (await areOnlyInCustomers(searched, name)))
+  const customersWith = await sampleOf(db, customers);
+  const nameShare = customersWith(...name);
+  if (nameShare <= SMALL_SHARE && !table.productId && (await areInNoNumber(db, table, name)))
     return and(byList(referencesOf(table)[0], name.join(' ')), hasAll(table, except(name)));
 
   // A long word that is rare leaves few documents. A shorter one is in a great many numbers.
-  const common = (of: number[]): string[] => words.filter((_, at) => (of[at] ?? 0) > RARE_SHARE);
-  const ofManyProducts = table.productId ? common(await sharesOf(db, products, words)) : [];
-  const rare = except([...common(shares), ...ofManyProducts]);
+  const common = (shareWith: typeof customersWith): string[] =>
+    words.filter((word) => shareWith(word) > RARE_SHARE);
+  const ofManyProducts = table.productId ? common(await sampleOf(db, products)) : [];
+  const rare = except([...common(customersWith), ...ofManyProducts]);
   const long = rare.filter((word) => [...word].length >= 4);
-  const ofLongWord = await inFewRows(searched, long);
+  const ofLongWord = await inFewRows(db, table, long);
   if (ofLongWord) return and(ofLongWord, hasAll(table, words));
 
   const telling = except([...ofManyProducts, ...(nameShare > RARE_SHARE ? name : [])]);
@@ -118,7 +114,7 @@ export async function matchesDocument(
 
   // The whole list may have to be read, so even a short word is worth finding first.
   const short = rare.filter((word) => !long.includes(word));
-  const ofShortWord = await inFewRows(searched, short);
+  const ofShortWord = await inFewRows(db, table, short);
   return ofShortWord
     ? and(ofShortWord, hasAll(table, words))
     : hasAll(table, words, rare.length > 0 ? rare : words);
