@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { MAX_QUANTITY } from '@shelfround/domain';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/buttons/IconButton';
 import { ListScreen } from '@/components/data/ListScreen';
@@ -17,49 +17,38 @@ import { useLocalQuery, useOpeningQuery } from '@/hooks/core/useLocalQuery';
 import { useDocumentFix } from '@/hooks/map/usePosition';
 import { useOrderDraft } from '@/hooks/orders/useOrderDraft';
 import { useOrderPad } from '@/hooks/orders/useOrderPad';
-import { useVanSale, type SpareStock } from '@/hooks/orders/useVanSale';
+import { usePadProducts, type PadProducts } from '@/hooks/orders/usePadProducts';
+import { useVanSale, type VanSale } from '@/hooks/orders/useVanSale';
 import { getDraft } from '@/services/entities/orderDrafts';
-import { getOrderAids, hasAssortment, type OrderAids } from '@/services/entities/orderProducts';
-import { findSpareVanStock } from '@/services/entities/vanSales';
+import { getOrderTerms, type OrderTerms } from '@/services/entities/orderTerms';
 import type { OrderDraft } from '@/services/tables/orders';
 
 export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactNode {
   useDocumentFix();
   const { t } = useTranslation();
-  const draft = useOpeningQuery(getDraft, route.params.customerId);
-  const assortment = useLocalQuery(hasAssortment, route.params.customerId);
-  const spare = useLocalQuery(findSpareVanStock).data;
-  const aids = useLocalQuery(getOrderAids, route.params.customerId);
-  const saved = draft.data;
-  if (!saved || assortment.data === undefined)
-    return <PendingScreen title={t('orders.new')} query={saved ? assortment : draft} />;
-  // Their buttons would otherwise arrive last, and move the rows under the thumb.
-  if (!aids.isFetched) return <PendingScreen title={t('orders.new')} query={aids} />;
-  return <OrderForm saved={saved} isAssorted={assortment.data} aids={aids.data} spare={spare} />;
+  const { customerId } = route.params;
+  const draft = useOpeningQuery(getDraft, customerId);
+  const terms = useLocalQuery(getOrderTerms, customerId);
+  const vanSale = useVanSale(terms.data?.spare);
+  const products = usePadProducts(customerId, vanSale.productIds);
+  // Drawn all at once, so that no late button moves the rows under the thumb.
+  if (!draft.data || !terms.data)
+    return <PendingScreen title={t('orders.new')} query={draft.data ? terms : draft} />;
+  return <OrderForm saved={draft.data} terms={terms.data} vanSale={vanSale} products={products} />;
 }
 
-/** Each tap saves the draft, which must not draw the form a second time. */
-const OrderForm = memo(function OrderForm({
-  saved,
-  isAssorted,
-  aids,
-  spare,
-}: {
-  saved: OrderDraft;
-  isAssorted: boolean;
-  aids: OrderAids | undefined;
-  spare: SpareStock;
-}): ReactNode {
+type Props = { saved: OrderDraft; terms: OrderTerms; vanSale: VanSale; products: PadProducts };
+
+function OrderForm({ saved, terms: { isAssorted, aids }, vanSale, products }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useProfile();
   const { confirm } = useNotices();
   const draft = useOrderDraft(saved);
-  const vanSale = useVanSale(spare);
-  const pad = useOrderPad(draft, aids, isAssorted ? 'assortment' : 'all', vanSale.productIds);
+  const pad = useOrderPad(draft, aids, products);
   const { hasFaults, onFault } = useFaults();
   const [isNoting, setIsNoting] = useState(false);
-  const hasAids = Boolean(aids?.lastOrder.length || aids?.suggestions.length);
+  const hasAids = aids.lastOrder.length > 0 || aids.suggestions.length > 0;
 
   async function submit(): Promise<void> {
     const { id } = await draft.submit(vanSale.isOn);
@@ -108,19 +97,13 @@ const OrderForm = memo(function OrderForm({
             onSubmit={submit}
           />
         }
-        list={pad.list}
-        topKey={pad.topKey}
+        list={products.list}
+        topKey={products.topKey}
         searchLabel={t('products.search')}
-        filters={
-          <PadViews
-            pad={pad}
-            views={isAssorted ? ['assortment', 'all', 'order'] : ['all', 'order']}
-            count={draft.lines.length}
-          />
-        }
-        header={hasAids && !pad.list.search ? <PadAids pad={pad} /> : undefined}
+        filters={<PadViews products={products} isAssorted={isAssorted} lines={draft.lines} />}
+        header={hasAids && !products.list.search ? <PadAids pad={pad} /> : undefined}
         empty={
-          pad.view === 'order'
+          products.view === 'order'
             ? { icon: 'shopping-cart', title: t('orders.emptyDraft') }
             : {
                 icon: 'inventory-2',
@@ -153,4 +136,4 @@ const OrderForm = memo(function OrderForm({
       {isNoting && <NoteSheet draft={draft} onClose={() => setIsNoting(false)} />}
     </ProductScanner>
   );
-});
+}

@@ -1,37 +1,35 @@
+import type { OrderLine } from '@shelfround/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { OrderPad, PadView } from '@/hooks/orders/useOrderPad';
+import type { OrderPad } from '@/hooks/orders/useOrderPad';
+import type { PadProducts, PadView } from '@/hooks/orders/usePadProducts';
 import { Button } from '../buttons/Button';
 import { Row } from '../layout/Stack';
 import { Banner } from '../ui/Banner';
 import { Chips } from '../ui/Chips';
 
-type Props = { pad: OrderPad };
+type Props = { products: PadProducts; isAssorted: boolean; lines: OrderLine[] };
 
-export function PadViews({
-  pad,
-  views,
-  count,
-}: Props & { views: PadView[]; count: number }): ReactNode {
+export function PadViews({ products: { view, show }, isAssorted, lines }: Props): ReactNode {
   const { t } = useTranslation();
+  const views: PadView[] = isAssorted ? ['assortment', 'all', 'order'] : ['all', 'order'];
   const labels = {
     assortment: t('orders.assortment'),
-    all: t(views.includes('assortment') ? 'common.all' : 'orders.allProducts'),
-    order: t('orders.inOrder', { count }),
+    all: t(isAssorted ? 'common.all' : 'orders.allProducts'),
+    order: t('orders.inOrder', { count: lines.length }),
   };
   return (
     <Chips
-      value={pad.view}
-      onChange={pad.show}
+      value={views.includes(view) ? view : 'all'}
+      onChange={(next) => show(next, lines)}
       choices={views.map((value) => ({ value, label: labels[value] }))}
     />
   );
 }
 
 /** Repeat and Suggest, above the products. */
-export function PadAids({ pad: { aids, filledBy, fill } }: Props): ReactNode {
+export function PadAids({ pad: { aids, filledBy, fill } }: { pad: OrderPad }): ReactNode {
   const { t } = useTranslation();
-  if (!aids) return null;
   return (
     <>
       <Row>

@@ -1,9 +1,6 @@
 import { sumByProduct, type Quantity } from '@shelfround/domain';
 import { useState } from 'react';
 
-/** Missing for a user with no van. */
-export type SpareStock = Quantity[] | null | undefined;
-
 export type VanSale = {
   hasVan: boolean;
   isOn: boolean;
@@ -14,7 +11,7 @@ export type VanSale = {
   freeOf(productId: string): number | undefined;
 };
 
-export function useVanSale(spare: SpareStock): VanSale {
+export function useVanSale(spare: Quantity[] | undefined): VanSale {
   const [isWanted, setIsWanted] = useState(false);
   const free = isWanted && spare ? sumByProduct(spare) : undefined;
   return {

@@ -3,11 +3,12 @@ import {
   ORDERS_CONSIDERED,
   productsFoundMissing,
   suggestOrder,
+  type AssortmentStatus,
   type OrderLine,
   type Product,
   type Suggestion,
 } from '@shelfround/domain';
-import { and, eq, inArray, ne, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, ne, notInArray, type SQL } from 'drizzle-orm';
 import { matches, type ListRequest } from '../core/queries';
 import type { Store } from '../core/store';
 import { assortmentItems } from '../tables/assortments';
@@ -23,46 +24,51 @@ const STANDING = ['queued', 'submitted', 'confirmed', 'delivered', 'partially_de
 
 type Request = ListRequest & {
   customerId: string;
-  onlyAssortment: boolean;
+  /** Just the customer's assortment, if they have one. */
+  prefersAssortment: boolean;
   /** Just these products, in this order. */
   ids?: string[];
 };
 
+function isOrderable({ db }: Store, customerId: string, onlyAssortment: boolean): SQL | undefined {
+  const { productId, assortmentId, status } = assortmentItems;
+  const items = db
+    .select({ productId })
+    .from(assortmentItems)
+    .innerJoin(customers, eq(customers.assortmentId, assortmentId))
+    .where(and(eq(customers.id, customerId), (onlyAssortment ? ne : eq)(status, 'delisted')));
+  return and(
+    eq(products.deleted, false),
+    (onlyAssortment ? inArray : notInArray)(products.id, items),
+  );
+}
+
+export async function hasAssortment(store: Store, customerId: string): Promise<boolean> {
+  const listed = await store.db
+    .select({ id: products.id })
+    .from(products)
+    .where(isOrderable(store, customerId, true))
+    .limit(1);
+  return listed.length > 0;
+}
+
 /** What a customer can order. */
 export async function listOrderProducts(
   store: Store,
-  { customerId, onlyAssortment, ids, search, limit }: Request,
+  { customerId, prefersAssortment, ids, search, limit }: Request,
 ): Promise<Product[]> {
   if (ids) {
     const places = new Map(ids.map((id, place) => [id, place]));
     const named = await listProducts(store, { search, ids, limit: -1 });
     return named.sort((a, b) => Number(places.get(a.id)) - Number(places.get(b.id)));
   }
-  const { productId, assortmentId, status } = assortmentItems;
-  const items = store.db
-    .select({ productId })
-    .from(assortmentItems)
-    .innerJoin(customers, eq(customers.assortmentId, assortmentId))
-    .where(and(eq(customers.id, customerId), (onlyAssortment ? ne : eq)(status, 'delisted')));
+  const onlyAssortment = prefersAssortment && (await hasAssortment(store, customerId));
   return store.db
     .select()
     .from(products)
-    .where(
-      and(
-        matches(products.search, search),
-        eq(products.deleted, false),
-        onlyAssortment ? inArray(products.id, items) : notInArray(products.id, items),
-      ),
-    )
+    .where(and(matches(products.search, search), isOrderable(store, customerId, onlyAssortment)))
     .orderBy(products.search)
     .limit(limit);
-}
-
-export async function hasAssortment(store: Store, customerId: string): Promise<boolean> {
-  return (
-    (await listOrderProducts(store, { customerId, onlyAssortment: true, search: '', limit: 1 }))
-      .length > 0
-  );
 }
 
 export async function checkListed(
@@ -81,10 +87,9 @@ export async function checkListed(
 /** Those that can still be ordered, at today's prices. */
 async function priced<Line extends Omit<OrderLine, 'price'>>(
   store: Store,
-  customerId: string,
+  statuses: Record<string, AssortmentStatus>,
   lines: readonly Line[],
 ): Promise<(Line & OrderLine)[]> {
-  const statuses = await getAssortmentStatuses(store, customerId);
   return (await withProducts(store, lines)).flatMap((line) =>
     line.product && !line.product.deleted && statuses[line.productId] !== 'delisted'
       ? [{ ...line, price: line.product.price }]
@@ -99,23 +104,22 @@ export type OrderAids = {
   suggestions: (Suggestion & OrderLine)[];
 };
 
-export async function getOrderAids(store: Store, customerId: string): Promise<OrderAids> {
-  const latest = await listOrders(store, {
-    customerId,
-    statuses: STANDING,
-    limit: ORDERS_CONSIDERED,
-  });
+async function missingInThisVisit(store: Store, customerId: string): Promise<string[]> {
   const { visitId } = await originOf(store, customerId);
   const findings = visitId ? await getFindings(store, visitId) : null;
+  return findings ? productsFoundMissing(findings) : [];
+}
+
+export async function getOrderAids(store: Store, customerId: string): Promise<OrderAids> {
+  const [latest, missing, statuses] = await Promise.all([
+    listOrders(store, { customerId, statuses: STANDING, limit: ORDERS_CONSIDERED }),
+    missingInThisVisit(store, customerId),
+    getAssortmentStatuses(store, customerId),
+  ]);
   const lastLines = latest[0]?.lines ?? [];
-  const lastOrder = await priced(store, customerId, lastLines);
-  return {
-    lastOrder,
-    droppedCount: lastLines.length - lastOrder.length,
-    suggestions: await priced(
-      store,
-      customerId,
-      suggestOrder(latest, findings ? productsFoundMissing(findings) : []),
-    ),
-  };
+  const [lastOrder, suggestions] = await Promise.all([
+    priced(store, statuses, lastLines),
+    priced(store, statuses, suggestOrder(latest, missing)),
+  ]);
+  return { lastOrder, droppedCount: lastLines.length - lastOrder.length, suggestions };
 }

@@ -9,8 +9,10 @@ import { listStock, requireStock } from './stock';
 export async function findSpareVanStock(store: Store): Promise<Quantity[] | undefined> {
   const van = await findVan(store);
   if (!van) return undefined;
-  const promised = await promisedStock(store);
-  const onBoard = await listStock(store, { locationId: van.id, search: '', limit: -1 });
+  const [promised, onBoard] = await Promise.all([
+    promisedStock(store),
+    listStock(store, { locationId: van.id, search: '', limit: -1 }),
+  ]);
   return onBoard.map(({ id, qty }) => ({
     productId: id,
     qty: Math.max(0, qty - (promised.get(id) ?? 0)),
