@@ -11,7 +11,7 @@ import {
 } from '@shelfround/domain';
 import { DIALECT, dialectParameters } from './kpi-dialect.ts';
 import { listMembers, memberAsked, type Member } from './members.ts';
-import { dayParts, isRegional, rowsInParts, territoryParts } from './parts.ts';
+import { dayParts, rowsInParts, territoryParts } from './parts.ts';
 import type { Report } from './report.ts';
 
 const QUERIES = kpiQueries(DIALECT);
@@ -26,7 +26,8 @@ async function measure<K extends Kpi>(
   const shared = { ...parameters, userId: members.length === 1 ? members[0]?.id : null };
   const parts: Partial<Record<Kpi, object[]>> = {
     numeric_distribution: territoryParts([...new Set(members.flatMap((one) => one.territoryIds))]),
-    visits: members.length > 1 && !isRegional(report) ? dayParts(report) : undefined,
+    // Even a region's are picked out of the whole company's, by time.
+    visits: members.length > 1 ? dayParts(report) : undefined,
   };
   const measured = await Promise.all(
     kpis.map(async (kpi) => {
