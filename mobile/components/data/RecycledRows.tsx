@@ -1,5 +1,14 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { createContext, memo, use, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  memo,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { View, type ViewProps } from 'react-native';
 
 type Props<T> = FlashListProps<T> & {
@@ -7,6 +16,9 @@ type Props<T> = FlashListProps<T> & {
   /** What has been typed, and whether its rows are still to come. */
   search?: { text: string; isLoading: boolean };
 };
+
+/** How far past the screen rows are drawn. Until a list is scrolled, every key would redraw them unseen. */
+const AHEAD = { atRest: 50, scrolled: 250 };
 
 const RowCount = createContext({ current: 0 });
 
@@ -17,6 +29,7 @@ function Cell({ index, onLayout, ...cell }: ViewProps & { index: number }): Reac
 }
 
 function Rows<T extends { id: string }>({ search: _, ...list }: Props<T>): ReactNode {
+  const [ahead, setAhead] = useState(AHEAD.atRest);
   const count = useRef(0);
   useLayoutEffect(() => void (count.current = list.data?.length ?? 0));
   return (
@@ -26,8 +39,8 @@ function Rows<T extends { id: string }>({ search: _, ...list }: Props<T>): React
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        // The default on a phone. A browser's is twice as far.
-        drawDistance={250}
+        drawDistance={ahead}
+        onScroll={() => setAhead(AHEAD.scrolled)}
         {...list}
       />
     </RowCount>
