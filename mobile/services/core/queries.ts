@@ -15,11 +15,16 @@ export function isIn(column: Column | SQL, values: readonly (string | number)[])
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
+/** The first values of a query's one column. They travel as one row, which is far quicker. */
+export async function firstValues<T>(db: Db, count: number, query: SQL): Promise<T[]> {
+  const [row] = await db.values<[string]>(
+    sql`with found (value) as (${query} limit ${count}) select json_group_array(value) from found`,
+  );
+  return JSON.parse(row?.[0] ?? '[]') as T[];
+}
+
 /** A query's one column, unless it has more rows than `most`. */
 export async function upTo<T>(db: Db, most: number, query: SQL): Promise<T[] | undefined> {
-  const [row] = await db.values<[string]>(
-    sql`with found (value) as (${query} limit ${most + 1}) select json_group_array(value) from found`,
-  );
-  const values = JSON.parse(row?.[0] ?? '[]') as T[];
+  const values = await firstValues<T>(db, most + 1, query);
   return values.length > most ? undefined : values;
 }

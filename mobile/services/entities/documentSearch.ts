@@ -2,7 +2,7 @@ import { searchWords } from '@shelfround/domain';
 import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from '../core/database';
-import { isIn, matches, upTo } from '../core/queries';
+import { firstValues, isIn, matches, upTo } from '../core/queries';
 import { customers } from '../tables/customers';
 import { products } from '../tables/products';
 import { areInNoNumber, hasStemWith } from './numberStems';
@@ -32,14 +32,14 @@ type Request = { search: string; customerId: string | undefined };
 /** Gives a way to guess what share of the rows has some words. Ids are random, so the first are a fair sample. */
 async function sampleOf(
   db: Db,
-  table: typeof customers | typeof products,
+  table: SQLiteTable,
+  rows: SQLWrapper = table,
 ): Promise<(...words: string[]) => number> {
-  const sample = await db.keep(table, 'sample', async () =>
-    db.select({ search: table.search }).from(table).orderBy(table.id).limit(SAMPLED),
+  const sample = await db.keep(table, 'sample', () =>
+    firstValues<string>(db, SAMPLED, sql`select search from ${rows} order by id`),
   );
   return (...words) =>
-    sample.filter(({ search }) => words.every((word) => search.includes(word))).length /
-    sample.length;
+    sample.filter((text) => words.every((word) => text.includes(word))).length / sample.length;
 }
 
 /** It costs a look-up for each document tested. */
@@ -94,7 +94,7 @@ export async function matchesDocument(
 
   // The name of a store or a chain leads to its own documents.
   const name = words.filter((word) => /\D/.test(word));
-  const customersWith = await sampleOf(db, customers);
+  const customersWith = await sampleOf(db, customers, CUSTOMERS);
   const nameShare = customersWith(...name);
   if (nameShare <= SMALL_SHARE && !table.productId && (await areInNoNumber(db, table, name)))
     return and(byList(referencesOf(table)[0], name.join(' ')), hasAll(table, except(name)));
