@@ -83,12 +83,17 @@ export class LocalDatabase {
     read: (db: Db) => Promise<T>,
     isUrgent = false,
   ): Promise<T> {
+    const started: Promise<unknown>[] = [];
     const db = drizzleOver(this.kept.keep, (sql, params) => {
       if (signal.aborted) throw new Error('This read is no longer wanted.');
       for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
-      return this.connection.query(sql, params);
+      const rows = this.connection.query(sql, params);
+      started.push(rows);
+      return rows;
     });
-    return this.queue.runExclusive(() => read(db), isUrgent ? 1 : 0);
+    // Of reads made side by side, one may fail while the others are still running.
+    const readToEnd = (): Promise<T> => read(db).finally(() => Promise.allSettled(started));
+    return this.queue.runExclusive(readToEnd, isUrgent ? 1 : 0);
   }
 
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */

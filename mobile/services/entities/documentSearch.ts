@@ -38,6 +38,7 @@ async function sampleOf(
   const sample = await db.keep(table, 'sample', () =>
     firstValues<string>(db, SAMPLED, sql`select search from ${rows} order by id`),
   );
+  if (sample.length === 0) return () => 1;
   return (...words) =>
     sample.filter((text) => words.every((word) => text.includes(word))).length / sample.length;
 }
