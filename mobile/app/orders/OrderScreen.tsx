@@ -30,7 +30,7 @@ export function OrderScreen({ route }: StaticScreenProps<{ customerId: string }>
   const draft = useOpeningQuery(getDraft, customerId);
   const terms = useLocalQuery(getOrderTerms, customerId);
   const vanSale = useVanSale(terms.data?.spare);
-  const products = usePadProducts(customerId, vanSale.productIds);
+  const products = usePadProducts(customerId, terms.data?.isAssorted, vanSale.productIds);
   // Drawn all at once, so that no late button moves the rows under the thumb.
   if (!draft.data || !terms.data)
     return <PendingScreen title={t('orders.new')} query={draft.data ? terms : draft} />;

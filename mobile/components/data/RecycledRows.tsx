@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-type Props<T> = FlashListProps<T> & {
+type Props<T> = Omit<FlashListProps<T>, 'onScroll'> & {
   ref: Ref<FlashListRef<T>>;
   /** What has been typed, and whether its rows are still to come. */
   search?: { text: string; isLoading: boolean };

@@ -20,7 +20,7 @@ export function PadViews({ products: { view, show }, isAssorted, lines }: Props)
   };
   return (
     <Chips
-      value={views.includes(view) ? view : 'all'}
+      value={view}
       onChange={(next) => show(next, lines)}
       choices={views.map((value) => ({ value, label: labels[value] }))}
     />

@@ -7,19 +7,23 @@ export type PadView = 'assortment' | 'all' | 'order';
 
 export type PadProducts = {
   list: List<Product>;
-  /** A customer with no assortment has all products in that view too. */
   view: PadView;
   /** Changes whenever the list should start from its top. */
   topKey: string;
   show(view: PadView, lines: readonly { productId: string }[]): void;
 };
 
-/** Which products the Order screen shows. */
-export function usePadProducts(customerId: string, onlyIds: string[] | undefined): PadProducts {
+/** Which products the Order screen shows. They are first read before `isAssorted` is known. */
+export function usePadProducts(
+  customerId: string,
+  isAssorted: boolean | undefined,
+  onlyIds: string[] | undefined,
+): PadProducts {
   // A line stepped down to 0 keeps its row, so that the rows below do not jump under the thumb.
   const [{ view, ids }, setShown] = useState<{ view: PadView; ids?: string[] }>({
     view: 'assortment',
   });
+  if (view === 'assortment' && isAssorted === false) setShown({ view: 'all' });
   const list = useList(listOrderProducts, {
     customerId,
     prefersAssortment: view === 'assortment',
