@@ -21,12 +21,13 @@ async function idFinder(
   keys: string[],
 ): Promise<(key: string) => string | undefined> {
   const metadata = manager.dataSource.getMetadata(kind.entity);
+  // From an array PostgreSQL can tell how many keys there are, and so whether to use the index.
   const stored = await manager.query<Stored[]>(
     `SELECT id, "${kind.key}" AS key FROM "${metadata.tableName}"
      WHERE lower(normalize(translate("${kind.key}", '\u00a0\u202f\r', '  ')))
-       IN (SELECT lower(json_array_elements_text($1)))
+       IN (SELECT lower(sought) FROM unnest($1::text[]) sought)
      ${metadata.hasColumnWithPropertyPath('deleted') ? 'AND NOT deleted' : ''} ORDER BY id`,
-    [JSON.stringify(keys.filter((key) => !key.includes('\0')))],
+    [keys.filter((key) => !key.includes('\0'))],
   );
   const [exact, anyCase] = [new Map<string, string>(), new Map<string, string>()];
   await inTurns(stored, ({ id, key }) => {
