@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: 'Shelfround',
   slug: 'shelfround',
   scheme: 'shelfround',
-  version: '0.6.0',
+  version: '0.6.1',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
