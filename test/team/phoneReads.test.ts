@@ -74,6 +74,19 @@ test('a read that is no longer wanted stops at its next statement, and frees the
   expect(await listInvoices(store, {})).toEqual([]);
 });
 
+test('when one of two reads made side by side fails, the other stops too', async () => {
+  const { database } = (await phoneOf((await server.addTeam()).rep)).session;
+  let other;
+
+  const read = database.snapshot(new Set(), new AbortController().signal, (db) => {
+    other = new Promise((resolve) => setTimeout(resolve)).then(() => db.raw('select 1', []));
+    return Promise.all([other, db.raw('select * from nowhere', [])]);
+  });
+
+  await expect(read).rejects.toThrow('no such table');
+  await expect(other).rejects.toThrow('This read is no longer wanted.');
+});
+
 test('an urgent read waits for the write under way, and for nothing behind it', async () => {
   const { database } = (await phoneOf((await server.addTeam()).rep)).session;
   const turns = [];

@@ -84,16 +84,20 @@ export class LocalDatabase {
     isUrgent = false,
   ): Promise<T> {
     const started: Promise<unknown>[] = [];
+    let isOver = false;
     const db = drizzleOver(this.kept.keep, (sql, params) => {
-      if (signal.aborted) throw new Error('This read is no longer wanted.');
+      if (signal.aborted || isOver) throw new Error('This read is no longer wanted.');
       for (const [, table = ''] of sql.matchAll(READ_TABLES)) seen.add(table);
       const rows = this.connection.query(sql, params);
       started.push(rows);
       return rows;
     });
     // Of reads made side by side, one may fail while the others are still running.
-    const readToEnd = (): Promise<T> => read(db).finally(() => Promise.allSettled(started));
-    return this.queue.runExclusive(readToEnd, isUrgent ? 1 : 0);
+    function end(): Promise<unknown> {
+      isOver = true;
+      return Promise.allSettled(started);
+    }
+    return this.queue.runExclusive(() => read(db).finally(end), isUrgent ? 1 : 0);
   }
 
   /** Inside `work`, use only its `db`: any other would wait for this transaction to end. */

@@ -3,6 +3,8 @@ import type { Store } from '../core/store';
 import { getOrderAids, hasAssortment, type OrderAids } from './orderProducts';
 import { findSpareVanStock } from './vanSales';
 
+const NO_AIDS: OrderAids = { lastOrder: [], droppedCount: 0, suggestions: [] };
+
 export type OrderTerms = {
   isAssorted: boolean;
   aids: OrderAids;
@@ -14,8 +16,9 @@ export type OrderTerms = {
 export async function getOrderTerms(store: Store, customerId: string): Promise<OrderTerms> {
   const [isAssorted, aids, spare] = await Promise.all([
     hasAssortment(store, customerId),
-    getOrderAids(store, customerId),
-    findSpareVanStock(store),
+    // An order can be taken without these.
+    getOrderAids(store, customerId).catch(() => NO_AIDS),
+    findSpareVanStock(store).catch(() => undefined),
   ]);
   return { isAssorted, aids, spare };
 }
