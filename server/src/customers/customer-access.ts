@@ -1,7 +1,7 @@
 import { forbidden, isOffice, Refusal, type Customer } from '@shelfround/domain';
 import { coversTerritory } from '../auth/caller.ts';
 import type { OpContext } from '../sync/record-type.ts';
-import type { Scope } from '../sync/scopes.ts';
+import { idsAmong, type Scope } from '../sync/scopes.ts';
 import { TerritoryEntity } from '../territories/territory.entity.ts';
 import { holdsTerritory } from '../territories/territory.sync.ts';
 import { requireTeamMember } from '../users/team.ts';
@@ -11,6 +11,8 @@ import { CustomerEntity } from './customer.entity.ts';
 /** The territory of the record's customer, wherever that customer moves. */
 export const CUSTOMER_SCOPE: Scope = {
   sql: `SELECT 'territory:' || c."territoryId" FROM customer c WHERE c.id = r."customerId"`,
+  isAmong: (scopes) =>
+    `EXISTS (SELECT FROM customer WHERE id = r."customerId" AND "territoryId" = ANY(${idsAmong('territory', scopes)}))`,
   follows: { table: 'customer', column: 'customerId' },
 };
 

@@ -11,11 +11,10 @@ import { Semaphore } from 'async-mutex';
 import { DataSource } from 'typeorm';
 import type * as z from 'zod';
 import type { Caller } from '../auth/caller.ts';
-import { CUSTOMER_SCOPE } from '../customers/customer-access.ts';
 import { Directory } from '../imports/kinds/references.ts';
 import { SettingEntity } from '../settings/setting.entity.ts';
 import { RecordTypes } from '../sync/record-types.ts';
-import { territoriesAmong, type Scope } from '../sync/scopes.ts';
+import type { Scope } from '../sync/scopes.ts';
 import { askableScopes } from '../sync/visibility.ts';
 import { csvFile } from './csv-file.ts';
 import { LAYOUTS, type Layout } from './layouts.ts';
@@ -44,11 +43,9 @@ function isBefore(when: NonNullable<Layout['when']>, day: string): string {
     : `${when.instant} < (${day})::timestamp AT TIME ZONE $1`;
 }
 
-/** Whether the scope is among those in $2. For many records, the customers are found once. */
+/** Whether the scope is among those in $2. */
 function isHeld(scope: Scope): string {
-  return scope === CUSTOMER_SCOPE
-    ? `EXISTS (SELECT FROM customer WHERE id = r."customerId" AND "territoryId" = ANY(${territoriesAmong('$2')}))`
-    : `(ARRAY[]::text[] || (${scope.sql})) && $2`;
+  return scope.isAmong?.('$2') ?? `(ARRAY[]::text[] || (${scope.sql})) && $2`;
 }
 
 @Injectable()

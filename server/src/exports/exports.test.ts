@@ -126,6 +126,26 @@ test("each kind gives a team's work by its codes, and none of it to another team
     expect(await rowsOf(stranger, kind)).toEqual([]);
 });
 
+test('a rep exports their own work at a store that has moved away, and only their own van’s stock', async () => {
+  const { rep, territory, customer, clerk, warehouse, stocked } = await addDepot(server);
+  const [other, product] = [await server.addUser('rep', [territory]), await stocked(40)];
+  const van = await admin.create('location', {
+    code: other.id,
+    name: 'Van',
+    kind: 'van',
+    userId: other.id,
+  });
+  const load = { type: 'load', productId: product.id, qty: 6, from: warehouse.id, to: van.id };
+  await clerk.create('stockMove', load);
+  for (const user of [rep, other]) await user.create('visit', { customerId: customer.id });
+  const { id: territoryId } = await admin.create('territory');
+  await admin.update('customer', customer.id, { territoryId });
+
+  expect(await rowsOf(rep, 'visits')).toMatchObject([{ userName: rep.name }]);
+  expect(await rowsOf(other, 'stock')).toMatchObject([{ locationId: van.code, qty: '6' }]);
+  expect(await rowsOf(rep, 'stock')).toEqual([]);
+});
+
 test("a period is in the company's days, and a filter that cannot apply is refused", async () => {
   const { rep, customer, product } = await server.addTeam();
   await admin.set('timeZone', 'America/Chicago');

@@ -15,7 +15,7 @@ import {
 import { Not } from 'typeorm';
 import { cappedTime } from '../sync/push/decide.ts';
 import type { OpContext, RecordType } from '../sync/record-type.ts';
-import { COMPANY, roleScope, type Scope } from '../sync/scopes.ts';
+import { COMPANY, idsAmong, roleScope, type Scope } from '../sync/scopes.ts';
 import { UserEntity } from '../users/user.entity.ts';
 import { LocationEntity } from './location.entity.ts';
 import { moveStock, vanOf } from './move-stock.ts';
@@ -26,6 +26,8 @@ import { StockMoveEntity } from './stock-move.entity.ts';
 function holderScope(column: string): Scope {
   return {
     sql: `SELECT 'user:' || l."userId" FROM location l WHERE l.id = r."${column}"`,
+    isAmong: (scopes) =>
+      `r."${column}" IN (SELECT id FROM location WHERE "userId" = ANY(${idsAmong('user', scopes)}))`,
     follows: { table: 'location', column },
   };
 }

@@ -6,6 +6,8 @@ import type { Caller } from '../auth/caller.ts';
 export type Scope = {
   /** SQL over the alias `r` that gives a scope's name, an array of them, or null. */
   sql: string;
+  /** SQL for whether it is in an array of scopes, where going by `sql` is slow over many records. */
+  isAmong?(scopes: string): string;
   /** The record is published again whenever the row that `column` points to in `table` moves. */
   follows?: { table: string; column: string };
   /** For a user's scope: the field that names them. */
@@ -19,16 +21,20 @@ export function roleScope(role: Role): Scope {
 }
 
 export function userScope(column = 'userId'): Scope {
-  return { sql: `'user:' || r."${column}"`, userField: column };
+  return {
+    sql: `'user:' || r."${column}"`,
+    isAmong: (scopes) => `r."${column}" = ANY(${idsAmong('user', scopes)})`,
+    userField: column,
+  };
 }
 
 export function territoryScope(column = 'territoryId'): Scope {
   return { sql: `'territory:' || r."${column}"` };
 }
 
-/** SQL for the ids of the territories in an array of scopes. */
-export function territoriesAmong(scopes: string): string {
-  return `ARRAY(SELECT substring(held FROM '^territory:(.+)')::uuid FROM unnest(${scopes}) held)`;
+/** SQL for the ids of the territories, or the users, in an array of scopes. */
+export function idsAmong(kind: 'territory' | 'user', scopes: string): string {
+  return `ARRAY(SELECT substring(held FROM '^${kind}:(.+)')::uuid FROM unnest(${scopes}) held)`;
 }
 
 export function ownScope(caller: Caller): string {
