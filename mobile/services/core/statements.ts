@@ -1,6 +1,6 @@
 import type { SqlConnection, SqlValue } from '../device/sqlite';
 
-/** A statement's memory grows with its text. This is some 30 bulk inserts, or 150 of the screens' reads. */
+/** A statement's memory grows with its text. This is some 20 bulk inserts, or 150 of the screens' reads. */
 const KEPT_CHARACTERS = 100_000;
 
 export type Prepared = { run(params: SqlValue[]): Promise<unknown[][]>; release(): Promise<void> };
